@@ -1,0 +1,1 @@
+"""The interface to the language model, and the prompts that it accepts."""
