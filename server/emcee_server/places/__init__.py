@@ -1,0 +1,1 @@
+"""Places, shows and cities, and the suggestions that are computed from them."""

@@ -1,0 +1,1 @@
+"""Parsers that turn an operator's files into place and show records."""

@@ -1,0 +1,111 @@
+"""Why a place suits someone. Every part of a reason is computed, so every part is true."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
+from datetime import UTC, datetime
+from functools import lru_cache
+from typing import Protocol
+from zoneinfo import ZoneInfo
+
+# The package's type stub omits its exceptions.
+from opening_hours import OpeningHours, State, UnknownCountryError  # type: ignore[attr-defined]
+
+from emcee_server.places.categories import (
+    INTEREST_BY_CATEGORY,
+    VISITING_HOURS_BY_CATEGORY,
+    PlaceCategory,
+)
+from emcee_server.places.free_times import (
+    Interval,
+    expand_free_times,
+    intersect_intervals,
+    list_outing_starts,
+    merge_intervals,
+)
+
+
+class Venue(Protocol):
+    @property
+    def category(self) -> PlaceCategory: ...
+    @property
+    def opening_hours(self) -> str | None: ...
+    @property
+    def time_zone(self) -> str: ...
+    @property
+    def country_code(self) -> str: ...
+
+
+@dataclass(frozen=True)
+class Reason:
+    # The interest that the place's category matches.
+    interest: str | None
+    # The start of the first free hour at which a visit is possible.
+    free_at: datetime | None
+    # Whether published opening hours confirm `free_at`.
+    is_open: bool
+
+
+@dataclass
+class Preferences:
+    """The interests and the upcoming free intervals of one person, or those that a group shares."""
+
+    interests: Collection[str]
+    free_intervals: Sequence[Interval]
+    _visiting_intervals: dict[tuple[PlaceCategory, str], list[Interval]] = field(
+        default_factory=dict, init=False, repr=False
+    )
+
+    def get_visiting_intervals(self, category: PlaceCategory, time_zone: str) -> list[Interval]:
+        """Return the free intervals that fall at a time of day that suits `category`."""
+        key = (category, time_zone)
+        if self.free_intervals and key not in self._visiting_intervals:
+            visiting_times = [
+                {"day": day, "start": start, "end": end}
+                for day in range(7)
+                for start, end in VISITING_HOURS_BY_CATEGORY[category]
+            ]
+            window = Interval(self.free_intervals[0].start, self.free_intervals[-1].end)
+            self._visiting_intervals[key] = intersect_intervals(
+                self.free_intervals, expand_free_times(visiting_times, time_zone, window)
+            )
+        return self._visiting_intervals.get(key, [])
+
+
+def build_reason(venue: Venue, preferences: Preferences) -> Reason:
+    interest = INTEREST_BY_CATEGORY[venue.category]
+    free_at = _find_visit_start(venue, preferences)
+    return Reason(
+        interest=interest if interest in preferences.interests else None,
+        free_at=free_at,
+        is_open=free_at is not None and venue.opening_hours is not None,
+    )
+
+
+def _find_visit_start(venue: Venue, preferences: Preferences) -> datetime | None:
+    for interval in preferences.get_visiting_intervals(venue.category, venue.time_zone):
+        if starts := list_outing_starts(_list_open_intervals(venue, interval)):
+            return starts[0]
+    return None
+
+
+def _list_open_intervals(venue: Venue, window: Interval) -> list[Interval]:
+    """Return the parts of `window` in which `venue` is not known to be closed."""
+    if venue.opening_hours is None:
+        return [window]
+    schedule = _parse_opening_hours(venue.opening_hours, venue.time_zone, venue.country_code)
+    zone = ZoneInfo(venue.time_zone)
+    periods = schedule.intervals(window.start.astimezone(zone), window.end.astimezone(zone))
+    return merge_intervals(
+        Interval(start.astimezone(UTC), end.astimezone(UTC))
+        for start, end, state, _comment in periods
+        if state == State.OPEN
+    )
+
+
+@lru_cache(maxsize=10_000)
+def _parse_opening_hours(expression: str, time_zone: str, country_code: str) -> OpeningHours:
+    try:
+        return OpeningHours(expression, ZoneInfo(time_zone), country_code)
+    except UnknownCountryError:
+        # The library has no public holidays for `country_code`.
+        return OpeningHours(expression, ZoneInfo(time_zone))

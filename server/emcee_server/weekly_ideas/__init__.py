@@ -1,0 +1,1 @@
+"""The plan ideas that pairs of friends receive every Sunday."""
