@@ -1,0 +1,42 @@
+import { useEffect, useId, type PropsWithChildren } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { registerOverlay } from '../stores/overlayStore';
+import { ToastHost } from './ToastHost';
+
+interface OverlayProps extends PropsWithChildren {
+  /** The accessible name of the dialog. */
+  label?: string;
+  /** Called on Android back, the Escape key and the VoiceOver escape gesture. */
+  onClose: () => void;
+}
+
+/** The full-window layer of a sheet or a dialog, open for as long as it is mounted. */
+export function Overlay({ label, onClose, children }: OverlayProps) {
+  const overlayId = useId();
+  useEffect(() => registerOverlay(overlayId), [overlayId]);
+
+  const content = (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        {children}
+        <ToastHost overlayId={overlayId} />
+      </View>
+    </GestureHandlerRootView>
+  );
+  // iOS cannot present a second Modal while a sibling is open or closing.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}

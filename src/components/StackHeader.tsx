@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const BACK_BUTTONS = {
+  back: { icon: 'chevron-back', labelKey: 'actions.back' },
+  close: { icon: 'close', labelKey: 'actions.close' },
+  down: { icon: 'chevron-down', labelKey: 'actions.close' },
+} as const;
+
+interface StackHeaderProps {
+  title: string;
+  subtitle?: string;
+  backIcon?: keyof typeof BACK_BUTTONS | 'none';
+  /** Defaults to going back in the stack. */
+  onBack?: () => void;
+  onTitlePress?: () => void;
+  actions?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  subtitle,
+  backIcon = 'back',
+  onBack,
+  onTitlePress,
+  actions,
+}: StackHeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const backButton = backIcon === 'none' ? null : BACK_BUTTONS[backIcon];
+  const titlesStyle = [styles.titles, backButton === null && styles.titlesAtEdge];
+  const titles = (
+    <>
+      <Text role="heading" variant="heading" numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      {backButton && (
+        <IconButton
+          icon={backButton.icon}
+          label={t(backButton.labelKey)}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      {onTitlePress ? (
+        <Touchable onPress={onTitlePress} style={titlesStyle}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={titlesStyle}>{titles}</View>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, layout, spacing }) => ({
+  header: {
+    minHeight: layout.headerHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  titles: {
+    flex: 1,
+    minHeight: layout.touchTarget,
+    justifyContent: 'center',
+    marginHorizontal: spacing.xs,
+  },
+  titlesAtEdge: { marginStart: 10 },
+}));

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../types';
+
+export type AccountParamList = Record<never, never>;
+
+export const accountRoutes: RouteTable<AccountParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../types';
+
+export type AssistantParamList = Record<never, never>;
+
+export const assistantRoutes: RouteTable<AssistantParamList> = {};

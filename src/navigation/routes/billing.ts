@@ -1,0 +1,5 @@
+import type { RouteTable } from '../types';
+
+export type BillingParamList = Record<never, never>;
+
+export const billingRoutes: RouteTable<BillingParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../types';
+
+export type ChatsParamList = Record<never, never>;
+
+export const chatsRoutes: RouteTable<ChatsParamList> = {};

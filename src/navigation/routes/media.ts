@@ -1,0 +1,5 @@
+import type { RouteTable } from '../types';
+
+export type MediaParamList = Record<never, never>;
+
+export const mediaRoutes: RouteTable<MediaParamList> = {};

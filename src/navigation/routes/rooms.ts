@@ -1,0 +1,5 @@
+import type { RouteTable } from '../types';
+
+export type RoomsParamList = Record<never, never>;
+
+export const roomsRoutes: RouteTable<RoomsParamList> = {};
