@@ -1,0 +1,1 @@
+"""Party games that the members of a chat play together."""
