@@ -2,7 +2,7 @@
 
 from math import ceil
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from emcee_server.games.rules.interface import View
 from emcee_server.games.rules.party import (
@@ -33,9 +33,9 @@ class StoryLine(BaseModel):
 
 class EscalatedState(GameState):
     prompts: list[StoryPrompt]
-    stories: list[list[StoryLine]] = []
-    remaining_writer_ids: list[str] = []
-    votes: dict[str, str] = {}
+    stories: list[list[StoryLine]] = Field(default_factory=list)
+    remaining_writer_ids: list[str] = Field(default_factory=list)
+    votes: dict[str, str] = Field(default_factory=dict)
     written_twist: str | None = None
 
     @property

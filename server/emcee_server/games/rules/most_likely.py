@@ -1,5 +1,7 @@
 """Most Likely To: vote for the player who fits the prompt."""
 
+from pydantic import Field
+
 from emcee_server.games.rules.interface import View
 from emcee_server.games.rules.party import (
     PartyRules,
@@ -12,7 +14,7 @@ from emcee_server.games.rules.state import Action, GameState, StepContext
 
 class MostLikelyState(GameState):
     prompts: list[str]
-    votes: dict[str, str] = {}
+    votes: dict[str, str] = Field(default_factory=dict)
 
 
 class MostLikelyRules(PartyRules[MostLikelyState]):

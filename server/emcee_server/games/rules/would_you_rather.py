@@ -2,6 +2,8 @@
 
 from collections import Counter
 
+from pydantic import Field
+
 from emcee_server.games.rules.interface import View
 from emcee_server.games.rules.party import PartyRules, get_choosers, require_option_index
 from emcee_server.games.rules.state import Action, GameState, Phase, StepContext
@@ -11,8 +13,8 @@ MAJORITY_POINTS = 50
 
 class WouldYouRatherState(GameState):
     prompts: list[tuple[str, str]]
-    choices: dict[str, int] = {}
-    revealed_choices: list[dict[str, int]] = []
+    choices: dict[str, int] = Field(default_factory=dict)
+    revealed_choices: list[dict[str, int]] = Field(default_factory=list)
 
 
 class WouldYouRatherRules(PartyRules[WouldYouRatherState]):
