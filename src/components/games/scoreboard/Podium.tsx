@@ -1,0 +1,140 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '../../../theme';
+import { formatNames } from '../../../utils/formatNames';
+import { Avatar } from '../../Avatar';
+import { Icon } from '../../Icon';
+import { Text } from '../../Text';
+import { Appear } from './Appear';
+import { Confetti } from './Confetti';
+import { StandingRow } from './StandingRow';
+import { rankPlayers, toAvatarPerson, type Ranked, type ScoredPlayer } from './standings';
+
+const STEP_HEIGHTS = [168, 124, 92];
+
+interface PodiumProps {
+  players: ScoredPlayer[];
+  /** Defaults to naming the winners. */
+  headline?: string;
+  subtitle?: string;
+  /** Defaults to "120 pts". */
+  formatScore?: (score: number) => string;
+}
+
+/** The headline, the top three on steps, and a row for every other player. */
+export function Podium({ players, headline, subtitle, formatScore }: PodiumProps) {
+  const { t } = useTranslation(['games', 'common']);
+  const styles = useStyles();
+  const standings = rankPlayers(players);
+  const winners = standings.filter(({ rank, score }) => rank === 1 && score > 0);
+  const [first, second, third, ...others] = standings;
+  const getScoreText = formatScore ?? ((score: number) => t('points', { count: score }));
+
+  const getDefaultHeadline = () => {
+    const [winner] = winners;
+    if (!winner) return t('podium.noWinner');
+    if (winners.length > 1) return t('podium.tie');
+    return winner.isViewer ? t('podium.youWin') : t('podium.wins', { name: winner.name });
+  };
+  const winnerNames = winners.map(({ name, isViewer }) => (isViewer ? t('common:you') : name));
+  const tieSubtitle =
+    winners.length > 1 ? t('podium.shared', { names: formatNames(winnerNames) }) : undefined;
+
+  return (
+    <View style={styles.podium}>
+      {winners.length > 0 && <Confetti />}
+      <Appear effect="pop" style={styles.titles}>
+        <Text role="heading" variant="display" align="center" numberOfLines={3}>
+          {headline ?? getDefaultHeadline()}
+        </Text>
+        <Text variant="message" color="textMuted" align="center">
+          {subtitle ?? tieSubtitle}
+        </Text>
+      </Appear>
+      <View role="list" aria-label={t('podium.label')} style={styles.steps}>
+        {[second, first, third].map(
+          (player) =>
+            player && (
+              <PodiumStep
+                key={player.id}
+                player={player}
+                isWinner={winners.includes(player)}
+                scoreText={getScoreText(player.score)}
+              />
+            ),
+        )}
+      </View>
+      {others.map((player) => (
+        <StandingRow key={player.id} player={player} scoreText={getScoreText(player.score)} />
+      ))}
+    </View>
+  );
+}
+
+interface PodiumStepProps {
+  player: Ranked<ScoredPlayer>;
+  isWinner: boolean;
+  scoreText: string;
+}
+
+function PodiumStep({ player, isWinner, scoreText }: PodiumStepProps) {
+  const { t } = useTranslation(['games', 'common']);
+  const styles = useStyles();
+  const name = player.isViewer ? t('common:you') : player.name;
+  const color = isWinner ? 'onTint' : 'text';
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={t('podium.step', { rank: player.rank, name, score: scoreText })}
+      style={styles.column}
+    >
+      <Appear effect="pop" delayMs={1000 - player.rank * 250} style={styles.person}>
+        {isWinner && <Icon name="trophy" size={28} color="accent" />}
+        <Avatar person={toAvatarPerson(player)} size={isWinner ? 68 : 54} />
+        <Text weight="semibold" numberOfLines={1}>
+          {name}
+        </Text>
+      </Appear>
+      <Appear
+        delayMs={800 - player.rank * 250}
+        style={[
+          styles.step,
+          isWinner && styles.winnerStep,
+          { minHeight: STEP_HEIGHTS[player.rank - 1] },
+        ]}
+      >
+        <Text variant="title" weight="bold" color={color}>
+          {player.rank}
+        </Text>
+        <Text variant="caption" color={color} align="center">
+          {scoreText}
+        </Text>
+      </Appear>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  podium: { gap: spacing.sm },
+  titles: { gap: spacing.xs, paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+  },
+  column: { flex: 1, maxWidth: 160, gap: spacing.xs },
+  person: { alignItems: 'center', gap: spacing.xs },
+  step: {
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+    borderRadius: spacing.xs,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.inset,
+  },
+  winnerStep: { backgroundColor: colors.accent },
+}));
