@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+
+import { useTheme } from '../theme';
+import { buildNavigationTheme } from '../theme/libraryThemes';
+import { AppDrawer } from './AppDrawer';
+import { buildInitialState, buildLinking } from './linking';
+import { navigationRef } from './navigationRef';
+import { clearPendingLink, getPendingLinkPath, savePendingLink } from './pendingLink';
+import { listPhaseRoutes, type SessionPhase } from './phases';
+
+/** Downloads every screen of the web app in turn, so that each one opens offline. */
+async function preloadScreens(): Promise<void> {
+  for (const [, { load }] of listPhaseRoutes('signedIn')) {
+    await Promise.allSettled([load()]);
+  }
+}
+
+/** The navigation tree of one `phase`. It starts at the pending link if `phase` can show it. */
+export function AppNavigation({ phase, children }: PropsWithChildren<{ phase: SessionPhase }>) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const linking = useMemo(() => buildLinking(phase), [phase]);
+  const [initialState] = useState(() => buildInitialState(getPendingLinkPath(), phase));
+
+  useEffect(() => {
+    if (phase === 'signedIn') {
+      clearPendingLink();
+      if (Platform.OS === 'web') void preloadScreens();
+      return;
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => savePendingLink(url));
+    return () => subscription.remove();
+  }, [phase]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <AppDrawer phase={phase} />
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Route } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { createStyles } from '../theme';
+import { registeredRoutes } from './phases';
+
+interface SplitLayoutProps extends PropsWithChildren {
+  /** The stack's focused route. */
+  route: Route<string, { chatId?: string } | undefined> | undefined;
+}
+
+/** In the wide layout, shows the chats list beside the routes that ask for it. */
+export function SplitLayout({ route, children }: SplitLayoutProps) {
+  const styles = useStyles();
+  const showsChatList = useIsWideLayout() && route && registeredRoutes[route.name]?.besideChatList;
+  return (
+    <View style={styles.row}>
+      {showsChatList && <View style={styles.chatList} />}
+      <View style={styles.stack}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, layout }) => ({
+  row: { flex: 1, flexDirection: 'row' },
+  chatList: { width: layout.chatListWidth, borderEndWidth: 1, borderColor: colors.border },
+  stack: { flex: 1, minWidth: 0 },
+}));

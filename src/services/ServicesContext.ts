@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { createSocketIoTransport } from '../api/socketTransport';
+
+/** The implementations that an entry point passes to `App`. */
+export interface Services {
+  createSocketTransport: typeof createSocketIoTransport;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (services === null) throw new Error('useServices() was called outside ServicesContext');
+  return services;
+}
