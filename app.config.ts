@@ -53,12 +53,22 @@ const config: ExpoConfig = {
       'android.permission.WRITE_CONTACTS',
     ],
     intentFilters: LINK_HOST
-      ? [{ action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: 'https', host: LINK_HOST }] }]
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: LINK_HOST }],
+          },
+        ]
       : [],
   },
   web: { bundler: 'metro', output: 'single', favicon: getAssetPath('favicon.png') },
   plugins: [
-    ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
+    [
+      'expo-audio',
+      { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false },
+    ],
     ['expo-contacts', { contactsPermission: PERMISSION_TEXTS.contacts }],
     'expo-font',
     'expo-image',
@@ -84,7 +94,10 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-speech-recognition',
-      { microphonePermission: PERMISSION_TEXTS.microphone, speechRecognitionPermission: PERMISSION_TEXTS.speechRecognition },
+      {
+        microphonePermission: PERMISSION_TEXTS.microphone,
+        speechRecognitionPermission: PERMISSION_TEXTS.speechRecognition,
+      },
     ],
     [
       'expo-splash-screen',

@@ -11,4 +11,6 @@ function getApiUrl(): string {
   throw new Error('EXPO_PUBLIC_API_URL must be set when the iOS or Android bundle is built');
 }
 
-registerRootComponent(() => createElement(App, { apiUrl: getApiUrl(), services: productionServices }));
+registerRootComponent(() =>
+  createElement(App, { apiUrl: getApiUrl(), services: productionServices }),
+);

@@ -9,7 +9,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AccountQueryProvider } from './api/AccountQueryProvider';
 import { startConnectivityMonitoring } from './api/connectivity';
-import { SignInExtrasContext, type SignInExtrasRenderer } from './components/account/SignInExtrasContext';
+import {
+  SignInExtrasContext,
+  type SignInExtrasRenderer,
+} from './components/account/SignInExtrasContext';
 import { ConfirmationDialog } from './components/ConfirmationDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
@@ -76,7 +79,9 @@ function useStartup(apiUrl: string): boolean {
   useEffect(() => {
     setAppConfig({ apiUrl });
     startConnectivityMonitoring();
-    void Promise.allSettled([restoreSession(), restorePendingLink()]).then(() => setIsRestored(true));
+    void Promise.allSettled([restoreSession(), restorePendingLink()]).then(() =>
+      setIsRestored(true),
+    );
   }, [apiUrl]);
 
   useEffect(() => {

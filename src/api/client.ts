@@ -57,7 +57,13 @@ function createRequester<Method extends HttpMethod>(method: Method) {
     const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
       encodeURIComponent(String(path?.[name])),
     );
-    const response = await httpClient.request({ ...axiosOptions, method, url, params: query, data: body });
+    const response = await httpClient.request({
+      ...axiosOptions,
+      method,
+      url,
+      params: query,
+      data: body,
+    });
     return response.data as ResponseBody<Path, Method>;
   };
 }

@@ -6,7 +6,9 @@ export type PathWithMethod<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path] extends Record<Method, object> ? Path : never;
 }[keyof paths];
 
-type JsonContent<Body> = Body extends { content: { 'application/json': infer Json } } ? Json : undefined;
+type JsonContent<Body> = Body extends { content: { 'application/json': infer Json } }
+  ? Json
+  : undefined;
 
 type ParameterOptions<Operation> = Operation extends { parameters: infer Parameters }
   ? Omit<Parameters, 'header' | 'cookie'>
@@ -27,7 +29,9 @@ export type RequestArguments<Path extends keyof paths, Method extends HttpMethod
     ? [options?: Options<paths[Path][Method]>]
     : [options: Options<paths[Path][Method]>];
 
-export type ResponseBody<Path extends keyof paths, Method extends HttpMethod> =
-  paths[Path][Method] extends { responses: infer Responses }
-    ? JsonContent<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
-    : never;
+export type ResponseBody<
+  Path extends keyof paths,
+  Method extends HttpMethod,
+> = paths[Path][Method] extends { responses: infer Responses }
+  ? JsonContent<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
+  : never;

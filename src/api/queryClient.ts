@@ -22,7 +22,9 @@ export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   // A timeout has already taken 15 s, so the user gets a Retry button instead.
-  return failureCount < 1 && error instanceof ApiError && error.isTransient && error.code !== 'timeout';
+  return (
+    failureCount < 1 && error instanceof ApiError && error.isTransient && error.code !== 'timeout'
+  );
 }
 
 export const queryClient = new QueryClient({

@@ -10,7 +10,9 @@ const CACHE_FORMAT_VERSION = '1';
 const getStorageKey = (userId: string) => `emcee.queries.${userId}`;
 
 /** Builds the options that store the cache of `userId`. Nothing is stored for null. */
-export function buildPersistOptions(userId: string | null): PersistQueryClientProviderProps['persistOptions'] {
+export function buildPersistOptions(
+  userId: string | null,
+): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
       storage: userId === null ? null : AsyncStorage,
@@ -20,7 +22,8 @@ export function buildPersistOptions(userId: string | null): PersistQueryClientPr
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
       // The default omits a query whose last refetch failed, which is when its data is needed.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.persist !== false,
       shouldDehydrateMutation: () => false,
     },
   };

@@ -27,7 +27,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashNotice onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />;
+    return (
+      <CrashNotice onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />
+    );
   }
 }
 
@@ -42,7 +44,9 @@ function CrashNotice({ onRetry, onBack }: { onRetry: () => void; onBack?: () => 
         message={i18n.t('crash.message')}
         action={{ label: i18n.t('actions.retry'), onPress: onRetry }}
       >
-        {onBack && <Button variant="ghost" label={i18n.t('actions.back')} onPress={() => onBack()} />}
+        {onBack && (
+          <Button variant="ghost" label={i18n.t('actions.back')} onPress={() => onBack()} />
+        )}
       </EmptyState>
     </View>
   );

@@ -27,7 +27,11 @@ export function AppDrawer({ phase }: { phase: SessionPhase }) {
           // On any other screen, a swipe from the edge goes back.
           swipeEnabled: isDrawerRoute(routeName),
           overlayColor: colors.scrim,
-          drawerStyle: { width: layout.drawerWidth, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+          drawerStyle: {
+            width: layout.drawerWidth,
+            borderTopRightRadius: 0,
+            borderBottomRightRadius: 0,
+          },
         };
       }}
     >

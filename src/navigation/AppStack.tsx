@@ -1,4 +1,8 @@
-import { createStackNavigator, TransitionPresets, type StackNavigationOptions } from '@react-navigation/stack';
+import {
+  createStackNavigator,
+  TransitionPresets,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -35,9 +39,13 @@ export function AppStack({ phase }: { phase: SessionPhase }) {
     <Stack.Navigator
       initialRouteName={HOME_ROUTE_NAMES[phase]}
       screenOptions={({ route }) => getScreenOptions(route.name, isAnimated)}
-      layout={({ state, children }) => <SplitLayout route={state.routes[state.index]}>{children}</SplitLayout>}
+      layout={({ state, children }) => (
+        <SplitLayout route={state.routes[state.index]}>{children}</SplitLayout>
+      )}
       screenLayout={({ navigation, children }) => (
-        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</ErrorBoundary>
+        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          {children}
+        </ErrorBoundary>
       )}
     >
       {listPhaseRoutes(phase).map(([name]) => (

@@ -28,12 +28,18 @@ export function DrawerContent({ state, navigation, descriptors }: DrawerContentC
   const openEntry = (name: DrawerRouteName) => {
     // The home screen stays underneath, so that Android back returns to it.
     const names = name === HOME_ROUTE_NAME ? [name] : [HOME_ROUTE_NAME, name];
-    navigationRef.dispatch(CommonActions.reset({ routes: names.map((routeName) => ({ name: routeName })) }));
+    navigationRef.dispatch(
+      CommonActions.reset({ routes: names.map((routeName) => ({ name: routeName })) }),
+    );
     navigation.closeDrawer();
   };
 
   return (
-    <View role="navigation" aria-hidden={!isVisible} style={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      aria-hidden={!isVisible}
+      style={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
       <View style={styles.header}>
         <Logo />
       </View>
@@ -67,8 +73,19 @@ export function DrawerContent({ state, navigation, descriptors }: DrawerContentC
 
 const useStyles = createStyles(({ colors, layout, spacing }) => ({
   drawer: { flex: 1, backgroundColor: colors.panel },
-  header: { height: layout.headerHeight, justifyContent: 'center', marginBottom: spacing.xs, paddingHorizontal: 20 },
-  entry: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: 20 },
+  header: {
+    height: layout.headerHeight,
+    justifyContent: 'center',
+    marginBottom: spacing.xs,
+    paddingHorizontal: 20,
+  },
+  entry: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: 20,
+  },
   activeEntry: { backgroundColor: colors.inset },
   label: { flex: 1 },
 }));

@@ -17,7 +17,10 @@ export function createLazyScreen({ load }: RegisteredRoute): ComponentType {
   }
 
   return function LazyScreen(props) {
-    const [{ LoadedScreen, error }, setResult] = useState<{ LoadedScreen?: ComponentType; error?: unknown }>({
+    const [{ LoadedScreen, error }, setResult] = useState<{
+      LoadedScreen?: ComponentType;
+      error?: unknown;
+    }>({
       LoadedScreen: cachedScreen,
     });
     useEffect(() => {

@@ -1,4 +1,9 @@
-import { getStateFromPath, type InitialState, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 
 import { HOME_ROUTE_NAMES, listPhaseRoutes, type SessionPhase } from './phases';
 
