@@ -20,6 +20,15 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/setup.ts'],
     // The Node build of axios lets a test call a server on the loopback interface.
     moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          plugins: [require.resolve('./jest/dynamicImportPlugin')],
+        },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
