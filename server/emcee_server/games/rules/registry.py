@@ -8,6 +8,7 @@ from emcee_server.games.rules.escalated import EscalatedRules
 from emcee_server.games.rules.fill_in import FillInRules
 from emcee_server.games.rules.interface import GameRules
 from emcee_server.games.rules.most_likely import MostLikelyRules
+from emcee_server.games.rules.spades import SpadesRules
 from emcee_server.games.rules.state import GameType
 from emcee_server.games.rules.trivia import TriviaRules
 from emcee_server.games.rules.two_truths import TwoTruthsRules
@@ -24,4 +25,5 @@ RULES_BY_TYPE: dict[GameType, GameRules[Any]] = {
     GameType.COURT: CourtRules(),
     GameType.WHO_SAID: WhoSaidRules(),
     GameType.ESCALATED: EscalatedRules(),
+    GameType.SPADES: SpadesRules(),
 }

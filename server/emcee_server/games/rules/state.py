@@ -18,6 +18,7 @@ class GameType(StrEnum):
     COURT = "court"
     WHO_SAID = "whosaid"
     ESCALATED = "escalated"
+    SPADES = "spades"
 
 
 class Phase(StrEnum):
