@@ -3,7 +3,7 @@ import { create, isAxiosError, isCancel } from 'axios';
 import { getAppConfig, REQUEST_TIMEOUT_MS } from '../config';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 import { ApiError, type ApiErrorBody } from './ApiError';
-import type { HttpMethod, PathWithMethod, RequestArguments, ResponseBody } from './operationTypes';
+import { createApi } from './createApi';
 import type { components } from './schema';
 
 export type Schemas = components['schemas'];
@@ -40,39 +40,5 @@ httpClient.interceptors.response.use(undefined, (error: unknown) => {
   throw new ApiError({ code: 'unknown', message, ...body }, response.status);
 });
 
-interface RequestOptions {
-  path?: Record<string, string | number>;
-  query?: unknown;
-  body?: unknown;
-  signal?: AbortSignal;
-  timeout?: number;
-}
-
-function createRequester<Method extends HttpMethod>(method: Method) {
-  return async <Path extends PathWithMethod<Method>>(
-    pathTemplate: Path,
-    ...[options]: RequestArguments<Path, Method>
-  ): Promise<ResponseBody<Path, Method>> => {
-    const { path, query, body, ...axiosOptions } = (options ?? {}) as RequestOptions;
-    const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
-      encodeURIComponent(String(path?.[name])),
-    );
-    const response = await httpClient.request({
-      ...axiosOptions,
-      method,
-      url,
-      params: query,
-      data: body,
-    });
-    return response.data as ResponseBody<Path, Method>;
-  };
-}
-
 /** Calls the server with types from its OpenAPI file. Rejects with `ApiError`. */
-export const api = {
-  get: createRequester('get'),
-  post: createRequester('post'),
-  put: createRequester('put'),
-  patch: createRequester('patch'),
-  delete: createRequester('delete'),
-};
+export const api = createApi(httpClient);

@@ -18,7 +18,7 @@ export function buildLinking(phase: SessionPhase): LinkingOptions<ParamListBase>
     screens: { [STACK_ROUTE_NAME]: { initialRouteName: HOME_ROUTE_NAMES[phase], screens } },
   };
   // The system opens the app only for the scheme and the host in app.config.ts.
-  return { prefixes: ['*'], config: config as LinkingOptions<ParamListBase>['config'] };
+  return { prefixes: ['emcee://', 'https://*'], config: config as LinkingOptions<ParamListBase>['config'] };
 }
 
 /** Returns `join/ABC` for both `emcee://join/ABC` and `https://host/join/ABC`. */
