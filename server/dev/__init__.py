@@ -1,0 +1,1 @@
+"""Development entries, stand-in services and demo data. Production never imports this package."""

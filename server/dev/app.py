@@ -1,0 +1,22 @@
+from flask import Flask
+
+from dev import logins
+from dev.console_services import ConsoleMailer, ConsolePushSender
+from dev.fake_model import FakeModelClient
+from dev.settings import load_development_settings
+from emcee_server.app import create_app as create_emcee_app
+from emcee_server.model_client.settings import ModelSettings, create_model_client
+from emcee_server.services import Services
+from emcee_server.socket_server import AsyncMode
+
+
+def create_app(async_mode: AsyncMode = "threading") -> Flask:
+    """Build the application with stand-ins. `flask -A dev.app` finds this factory."""
+    services = Services(
+        mailer=ConsoleMailer(),
+        model_client=create_model_client(ModelSettings()) or FakeModelClient(),
+        push_sender=ConsolePushSender(),
+    )
+    app = create_emcee_app(load_development_settings(), services, async_mode=async_mode)
+    app.register_blueprint(logins.blueprint)
+    return app

@@ -1,0 +1,3 @@
+from dev.app import create_app
+
+app = create_app("gevent")

@@ -1,0 +1,69 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, Optional
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from emcee_server.database import CreationTime, Model, UuidPrimaryKey
+
+
+class MessageKind(StrEnum):
+    TEXT = "text"
+    IMAGE = "image"
+    VIDEO = "video"
+    FILE = "file"
+    VOICE = "voice"
+    SYSTEM = "system"
+    GAME = "game"
+
+
+class MessageStatus(StrEnum):
+    """Only the AI host's messages are ever pending or failed."""
+
+    PENDING = "pending"
+    COMPLETE = "complete"
+    FAILED = "failed"
+
+
+class Message(Model):
+    __tablename__ = "messages"
+
+    id: Mapped[UuidPrimaryKey]
+    chat_id: Mapped[UUID] = mapped_column(ForeignKey("chats.id", ondelete="CASCADE"))
+    # The fixed position in the thread, and the thread's version at the message's last change.
+    sequence_number: Mapped[int]
+    thread_version: Mapped[int]
+    # None for the AI host, the system and erased accounts.
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    client_id: Mapped[UUID | None]
+    kind: Mapped[MessageKind] = mapped_column(default=MessageKind.TEXT)
+    status: Mapped[MessageStatus] = mapped_column(default=MessageStatus.COMPLETE)
+    text: Mapped[str] = mapped_column(default="")
+    is_from_assistant: Mapped[bool] = mapped_column(default=False)
+    requested_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL")
+    )
+    reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="SET NULL"))
+    # {"code", "params"}, which the app translates. Users appear in params by id, never by name.
+    system_event: Mapped[dict[str, Any] | None]
+    # {"type", "id"}, a reference to a game, a poll or another feature's own object.
+    card: Mapped[dict[str, Any] | None]
+    created_at: Mapped[CreationTime]
+    edited_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+
+    reply_to: Mapped[Optional["Message"]] = relationship(remote_side="Message.id")
+
+    __table_args__ = (
+        UniqueConstraint("chat_id", "sequence_number"),
+        UniqueConstraint("chat_id", "thread_version"),
+        UniqueConstraint("author_id", "chat_id", "client_id"),
+        Index(None, "reply_to_id", postgresql_where="reply_to_id IS NOT NULL"),
+        Index(None, "requested_by_id", postgresql_where="requested_by_id IS NOT NULL"),
+    )
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.deleted_at is not None

@@ -1,0 +1,84 @@
+from marshmallow import fields, validate
+
+from emcee_server.chats.schemas import ChatSchema
+from emcee_server.messages.models import MessageKind, MessageStatus
+from emcee_server.schemas import Counter, RequestSchema, ResponseSchema, UserText
+
+MAX_MESSAGE_LENGTH = 8000
+EXCERPT_LENGTH = 200
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
+
+
+class NewMessageSchema(RequestSchema):
+    chat_id = fields.UUID(required=True)
+    client_id = fields.UUID(required=True)
+    text = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True, required=True)
+    reply_to_id = fields.UUID(allow_none=True)
+    asks_assistant = fields.Boolean()
+
+
+class SystemEventSchema(ResponseSchema):
+    code = fields.String()
+    params = fields.Dict(keys=fields.String(), values=fields.String())
+
+
+class CardReferenceSchema(ResponseSchema):
+    type = fields.String()
+    id = fields.String()
+
+
+class MessageBaseSchema(ResponseSchema):
+    id = fields.UUID()
+    sequence_number = fields.Integer()
+    author_id = fields.UUID(allow_none=True)
+    is_from_assistant = fields.Boolean()
+    kind = fields.Enum(MessageKind, by_value=True)
+    status = fields.Enum(MessageStatus, by_value=True)
+    is_deleted = fields.Boolean()
+    system_event = fields.Nested(SystemEventSchema, allow_none=True)
+    card = fields.Nested(CardReferenceSchema, allow_none=True)
+    created_at = fields.AwareDateTime()
+
+
+class MessageExcerptSchema(MessageBaseSchema):
+    """A message with the start of its text, for quotes and previews."""
+
+    text = fields.Function(
+        lambda message: message.text[:EXCERPT_LENGTH], metadata={"type": "string"}
+    )
+
+
+class MessageSchema(MessageBaseSchema):
+    chat_id = fields.UUID()
+    client_id = fields.UUID(allow_none=True)
+    thread_version = fields.Integer()
+    text = fields.String()
+    requested_by_id = fields.UUID(allow_none=True)
+    reply_to = fields.Nested(MessageExcerptSchema, allow_none=True)
+    edited_at = fields.AwareDateTime(allow_none=True)
+
+
+class HistoryQuerySchema(RequestSchema):
+    """`before` and `after` are sequence numbers. Without either, the page is the latest."""
+
+    before = Counter()
+    after = Counter()
+    limit = fields.Integer(validate=validate.Range(min=1, max=MAX_PAGE_SIZE))
+
+
+class ChangesQuerySchema(RequestSchema):
+    after = Counter(required=True)
+
+
+class MessagePageSchema(ResponseSchema):
+    """`messages` is in ascending order and at least as recent as `threadVersion`."""
+
+    messages = fields.List(fields.Nested(MessageSchema))
+    has_more = fields.Boolean()
+    thread_version = fields.Integer()
+    sync_epoch = fields.String()
+
+
+class ThreadChangesSchema(MessagePageSchema):
+    chat = fields.Nested(ChatSchema)

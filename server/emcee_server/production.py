@@ -1,0 +1,43 @@
+"""Builds the application with the real services, from the environment."""
+
+from flask import Flask
+from pydantic import ValidationError
+from pydantic_settings import BaseSettings
+
+from emcee_server.accounts.mailer import MailSettings, SmtpMailer
+from emcee_server.app import create_app
+from emcee_server.development_marker import is_development_database
+from emcee_server.model_client.settings import ModelSettings, create_model_client
+from emcee_server.services import Services
+from emcee_server.settings import Settings
+from emcee_server.socket_server import AsyncMode
+
+
+def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
+    _require_valid_settings([Settings, MailSettings])
+    app = create_app(Settings(), create_production_services(), async_mode=async_mode)
+    with app.app_context():
+        if is_development_database():
+            raise SystemExit("DATABASE_URL names a development database, which has test logins.")
+    return app
+
+
+def create_production_services() -> Services:
+    return Services(
+        mailer=SmtpMailer(MailSettings()),
+        model_client=create_model_client(ModelSettings()),
+    )
+
+
+def _require_valid_settings(settings_types: list[type[BaseSettings]]) -> None:
+    problems: list[str] = []
+    for settings_type in settings_types:
+        try:
+            settings_type()
+        except ValidationError as error:
+            problems += [
+                f"{'.'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+                for detail in error.errors()
+            ]
+    if problems:
+        raise SystemExit("\n  ".join(["Missing or invalid settings:", *problems]))

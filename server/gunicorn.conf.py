@@ -1,0 +1,8 @@
+# The gevent worker patches the standard library before it imports the application. With
+# `preload_app`, psycopg would be imported first and each query would block the whole process.
+worker_class = "gevent"
+# Counts open WebSockets too.
+worker_connections = 10_000
+# Open WebSockets never finish by themselves, and clients reconnect.
+graceful_timeout = 5
+control_socket_disable = True

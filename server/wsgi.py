@@ -1,0 +1,5 @@
+"""Production web entry: `gunicorn wsgi:app`."""
+
+from emcee_server.production import create_production_app
+
+app = create_production_app("gevent")
