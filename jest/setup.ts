@@ -22,6 +22,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
 jest.mock('expo-audio', () => require('./mocks/expoAudio'));
 jest.mock('expo-contacts', () => require('./mocks/expoContacts'));
 jest.mock('expo-crypto', () => require('./mocks/expoCrypto'));
+// An icon whose font is not loaded sets state asynchronously, outside `act`.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
 jest.mock('expo-notifications', () => require('./mocks/expoNotifications'));
 jest.mock('expo-secure-store', () => require('./mocks/expoSecureStore'));
 jest.mock('expo-speech-recognition', () => require('./mocks/expoSpeechRecognition'));
