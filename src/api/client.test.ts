@@ -28,7 +28,11 @@ it('encodes a path parameter as one segment', async () => {
 it('rejects with the code, status and details of the response', async () => {
   apiMock.onGet().reply(429, { code: 'rate_limited', message: 'Slow down', details: { limit: 5 } });
 
-  expect(await requestProfile()).toMatchObject({ code: 'rate_limited', status: 429, details: { limit: 5 } });
+  expect(await requestProfile()).toMatchObject({
+    code: 'rate_limited',
+    status: 429,
+    details: { limit: 5 },
+  });
 });
 
 it('reports a timeout in the user’s words', async () => {

@@ -8,8 +8,16 @@ import { Text } from './Text';
 const NETWORK_ERROR = new ApiError({ code: 'network', message: 'Network Error' });
 
 function renderQueryState(overrides: object) {
-  const query = { data: undefined, error: null, fetchStatus: 'idle' as const, refetch: jest.fn(), ...overrides };
-  renderWithProviders(<QueryState<string> query={query}>{(data) => <Text>{data}</Text>}</QueryState>);
+  const query = {
+    data: undefined,
+    error: null,
+    fetchStatus: 'idle' as const,
+    refetch: jest.fn(),
+    ...overrides,
+  };
+  renderWithProviders(
+    <QueryState<string> query={query}>{(data) => <Text>{data}</Text>}</QueryState>,
+  );
   return query;
 }
 

@@ -66,7 +66,7 @@ export function DrawerContent({ state, navigation, descriptors }: DrawerContentC
           );
         })}
       </ScrollView>
-      <AccountSummaryRow focusable={isVisible} onPress={() => openEntry('Account')} />
+      <AccountSummaryRow isVisible={isVisible} onPress={() => openEntry('Account')} />
     </View>
   );
 }

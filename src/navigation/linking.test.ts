@@ -9,12 +9,13 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it.each(['emcee://join/AB12CD34', 'https://emcee.example/join/AB12CD34', 'http://localhost:8081/join/AB12CD34#top'])(
-  'extracts the path of %s',
-  (url) => {
-    expect(getLinkPath(url)).toBe('join/AB12CD34');
-  },
-);
+it.each([
+  'emcee://join/AB12CD34',
+  'https://emcee.example/join/AB12CD34',
+  'http://localhost:8081/join/AB12CD34#top',
+])('extracts the path of %s', (url) => {
+  expect(getLinkPath(url)).toBe('join/AB12CD34');
+});
 
 it('gives every route its own path', () => {
   const patterns = Object.values(registeredRoutes).map(({ path }) => path.replace(/:\w+/g, ':'));

@@ -1,6 +1,12 @@
 import { readToken, writeToken } from '../services/tokenStorage';
 import { buildToken } from '../testing/users';
-import { endSession, isRenewalDue, restoreSession, startSession, useSessionStore } from './sessionStore';
+import {
+  endSession,
+  isRenewalDue,
+  restoreSession,
+  startSession,
+  useSessionStore,
+} from './sessionStore';
 
 const ISSUED_AT = new Date('2020-01-01');
 

@@ -5,7 +5,9 @@ const MIN_CONTRAST_RATIO = 4.5;
 function computeLuminance(hexColor: string): number {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(hexColor.slice(1 + index * 2, 3 + index * 2), 16) / 255;
-    return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
   }, 0);
 }
 
@@ -23,8 +25,21 @@ describe.each(['light', 'dark'] as const)('the %s palette', (scheme) => {
   const colors = buildPalette(scheme);
 
   it('keeps every text colour readable on every surface', () => {
-    const textColors = [colors.text, colors.textMuted, colors.accentText, colors.success, colors.danger];
-    const surfaces = [colors.canvas, colors.panel, colors.inset, colors.accentSoft, colors.successSoft, colors.dangerSoft];
+    const textColors = [
+      colors.text,
+      colors.textMuted,
+      colors.accentText,
+      colors.success,
+      colors.danger,
+    ];
+    const surfaces = [
+      colors.canvas,
+      colors.panel,
+      colors.inset,
+      colors.accentSoft,
+      colors.successSoft,
+      colors.dangerSoft,
+    ];
 
     expect(computeMinContrast(textColors, surfaces)).toBeGreaterThan(MIN_CONTRAST_RATIO);
   });

@@ -22,7 +22,10 @@ export function BrandHero() {
     <View style={styles.hero}>
       <View style={styles.tiles}>
         {TILES.map(({ icon, tint, rotate }) => (
-          <View key={icon} style={[styles.tile, { backgroundColor: tints[tint], transform: [{ rotate }] }]}>
+          <View
+            key={icon}
+            style={[styles.tile, { backgroundColor: tints[tint], transform: [{ rotate }] }]}
+          >
             <Icon name={icon} size={30} color="onTint" />
           </View>
         ))}
@@ -36,8 +39,20 @@ export function BrandHero() {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.lg },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.lg,
+  },
   tiles: { flexDirection: 'row', marginBottom: spacing.lg },
-  tile: { width: 68, height: 68, alignItems: 'center', justifyContent: 'center', marginHorizontal: -4, borderRadius: radii.xl },
+  tile: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -4,
+    borderRadius: radii.xl,
+  },
   tagline: { fontSize: 18, lineHeight: 27 },
 }));

@@ -39,16 +39,32 @@ export function CityEditor({ value, onChange }: CityEditorProps) {
               {t('city.current')}
             </Text>
           </View>
-          <IconButton icon="close" iconSize={20} label={t('city.forget')} onPress={() => onChange({ homeCity: null, lat: null, lng: null })} />
+          <IconButton
+            icon="close"
+            iconSize={20}
+            label={t('city.forget')}
+            onPress={() => onChange({ homeCity: null, lat: null, lng: null })}
+          />
         </Card>
       )}
-      <Button variant="secondary" icon="navigate-outline" label={t('city.useLocation')} loading={isLocating} onPress={selectDeviceLocation} />
+      <Button
+        variant="secondary"
+        icon="navigate-outline"
+        label={t('city.useLocation')}
+        loading={isLocating}
+        onPress={selectDeviceLocation}
+      />
       {isDenied && (
         <Text role="alert" variant="caption" color="textMuted" align="center">
           {t('city.denied')}
         </Text>
       )}
-      <Button variant="secondary" icon="search-outline" label={t('city.type')} onPress={() => setIsPickerOpen(true)} />
+      <Button
+        variant="secondary"
+        icon="search-outline"
+        label={t('city.type')}
+        onPress={() => setIsPickerOpen(true)}
+      />
       <CityPickerSheet
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

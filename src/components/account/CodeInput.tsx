@@ -22,7 +22,14 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
     <View>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View key={index} style={[styles.box, isInvalid && styles.invalidBox, isFocused && index === value.length && styles.activeBox]}>
+          <View
+            key={index}
+            style={[
+              styles.box,
+              isInvalid && styles.invalidBox,
+              isFocused && index === value.length && styles.activeBox,
+            ]}
+          >
             <Text variant="title" maxFontSizeMultiplier={1.4}>
               {value[index]}
             </Text>

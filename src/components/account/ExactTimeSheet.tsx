@@ -4,7 +4,13 @@ import { View } from 'react-native';
 
 import type { FreeTime } from '../../api/account';
 import { createStyles } from '../../theme';
-import { convertToClockTime, DAYS, formatClockTime, formatWeekday, MINUTES_PER_DAY } from '../../utils/freeTimes';
+import {
+  convertToClockTime,
+  DAYS,
+  formatClockTime,
+  formatWeekday,
+  MINUTES_PER_DAY,
+} from '../../utils/freeTimes';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { SectionLabel } from '../SectionLabel';
@@ -40,7 +46,9 @@ export function ExactTimeSheet({ visible, onClose, onAdd }: ExactTimeSheetProps)
       visible={visible}
       onClose={onClose}
       title={t('freeTimes.addExact')}
-      footer={<Button label={t('common:actions.add')} disabled={days.length === 0} onPress={addTimes} />}
+      footer={
+        <Button label={t('common:actions.add')} disabled={days.length === 0} onPress={addTimes} />
+      }
     >
       <View style={styles.days}>
         {DAYS.map((day) => (
@@ -48,7 +56,9 @@ export function ExactTimeSheet({ visible, onClose, onAdd }: ExactTimeSheetProps)
             key={day}
             label={formatWeekday(day, 'short')}
             selected={days.includes(day)}
-            onPress={() => setDays(days.includes(day) ? days.filter((item) => item !== day) : [...days, day])}
+            onPress={() =>
+              setDays(days.includes(day) ? days.filter((item) => item !== day) : [...days, day])
+            }
           />
         ))}
       </View>
@@ -66,7 +76,11 @@ export function ExactTimeSheet({ visible, onClose, onAdd }: ExactTimeSheetProps)
       <Stepper
         label={t('freeTimes.endTime')}
         value={durationMinutes}
-        valueText={endsNextDay ? t('freeTimes.nextDay', { time: formatClockTime(end) }) : formatClockTime(end)}
+        valueText={
+          endsNextDay
+            ? t('freeTimes.nextDay', { time: formatClockTime(end) })
+            : formatClockTime(end)
+        }
         min={STEP_MINUTES}
         max={MINUTES_PER_DAY - STEP_MINUTES}
         step={STEP_MINUTES}

@@ -11,6 +11,12 @@ export function FormColumn({ style, ...viewProps }: ViewProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  column: { width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
+  column: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   wideColumn: { flexGrow: 0 },
 }));

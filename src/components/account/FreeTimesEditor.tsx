@@ -6,7 +6,15 @@ import type { FreeTime } from '../../api/account';
 import { playHaptic } from '../../services/haptics';
 import { createStyles } from '../../theme';
 import {
-  addFreeTime, DAYS, formatClockHour, formatClockTime, formatWeekday, isPeriod, isSameFreeTime, PERIODS, removeFreeTime,
+  addFreeTime,
+  DAYS,
+  formatClockHour,
+  formatClockTime,
+  formatWeekday,
+  isPeriod,
+  isSameFreeTime,
+  PERIODS,
+  removeFreeTime,
 } from '../../utils/freeTimes';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -33,7 +41,10 @@ export function FreeTimesEditor({ value, onChange }: FreeTimesEditorProps) {
       {exactTimes.length > 0 && <SectionLabel>{t('freeTimes.exactTimes')}</SectionLabel>}
       {exactTimes.map((freeTime) => {
         const day = formatWeekday(freeTime.day, 'long');
-        const range = t('freeTimes.range', { start: formatClockTime(freeTime.start), end: formatClockTime(freeTime.end) });
+        const range = t('freeTimes.range', {
+          start: formatClockTime(freeTime.start),
+          end: formatClockTime(freeTime.end),
+        });
         return (
           <View key={`${day} ${range}`} style={styles.exactTime}>
             <View style={styles.exactTimeTexts}>
@@ -42,12 +53,26 @@ export function FreeTimesEditor({ value, onChange }: FreeTimesEditorProps) {
                 {range}
               </Text>
             </View>
-            <IconButton icon="close" iconSize={18} label={t('freeTimes.remove', { day, range })} onPress={() => onChange(removeFreeTime(value, freeTime))} />
+            <IconButton
+              icon="close"
+              iconSize={18}
+              label={t('freeTimes.remove', { day, range })}
+              onPress={() => onChange(removeFreeTime(value, freeTime))}
+            />
           </View>
         );
       })}
-      <Button variant="ghost" icon="add" label={t('freeTimes.addExact')} onPress={() => setIsSheetOpen(true)} />
-      <ExactTimeSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} onAdd={(freeTimes) => onChange(freeTimes.reduce(addFreeTime, value))} />
+      <Button
+        variant="ghost"
+        icon="add"
+        label={t('freeTimes.addExact')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ExactTimeSheet
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onAdd={(freeTimes) => onChange(freeTimes.reduce(addFreeTime, value))}
+      />
     </View>
   );
 }
@@ -65,14 +90,23 @@ function PeriodGrid({ value, onChange }: FreeTimesEditorProps) {
               {t(`freeTimes.periods.${name}`)}
             </Text>
             <Text variant="micro" color="textMuted" align="center">
-              {t('freeTimes.hourRange', { start: formatClockHour(start), end: formatClockHour(end) })}
+              {t('freeTimes.hourRange', {
+                start: formatClockHour(start),
+                end: formatClockHour(end),
+              })}
             </Text>
           </View>
         ))}
       </View>
       {DAYS.map((day) => (
         <View key={day} style={styles.row}>
-          <Text aria-hidden variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.dayName}>
+          <Text
+            aria-hidden
+            variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.dayName}
+          >
             {formatWeekday(day, 'short')}
           </Text>
           {PERIODS.map(({ name, start, end }) => {
@@ -83,7 +117,10 @@ function PeriodGrid({ value, onChange }: FreeTimesEditorProps) {
                 key={name}
                 role="checkbox"
                 aria-checked={isFree}
-                aria-label={t('freeTimes.cell', { day: formatWeekday(day, 'long'), period: t(`freeTimes.periods.${name}`) })}
+                aria-label={t('freeTimes.cell', {
+                  day: formatWeekday(day, 'long'),
+                  period: t(`freeTimes.periods.${name}`),
+                })}
                 onPress={() => {
                   playHaptic('selection');
                   onChange((isFree ? removeFreeTime : addFreeTime)(value, freeTime));
@@ -106,8 +143,22 @@ const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dayName: { width: 40 },
   periodName: { flex: 1, alignItems: 'center', alignSelf: 'flex-start', paddingBottom: spacing.xs },
-  cell: { flex: 1, height: layout.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm, backgroundColor: colors.inset },
+  cell: {
+    flex: 1,
+    height: layout.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.inset,
+  },
   freeCell: { backgroundColor: tints.sage },
-  exactTime: { flexDirection: 'row', alignItems: 'center', paddingStart: 14, paddingVertical: spacing.xs, borderRadius: radii.md, backgroundColor: colors.inset },
+  exactTime: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.inset,
+  },
   exactTimeTexts: { flex: 1 },
 }));

@@ -35,7 +35,9 @@ export function InterestsEditor({ value, onChange }: InterestsEditorProps) {
   const styles = useStyles();
   const toggleInterest = (interest: Interest) => {
     playHaptic('selection');
-    onChange(value.includes(interest) ? value.filter((item) => item !== interest) : [...value, interest]);
+    onChange(
+      value.includes(interest) ? value.filter((item) => item !== interest) : [...value, interest],
+    );
   };
   return (
     <View style={styles.chips}>

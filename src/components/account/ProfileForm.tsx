@@ -20,7 +20,13 @@ interface ProfileFormProps extends PropsWithChildren {
 }
 
 /** The frame of a screen that edits some fields of the profile. */
-export function ProfileForm({ title, message, update, isValid = true, children }: ProfileFormProps) {
+export function ProfileForm({
+  title,
+  message,
+  update,
+  isValid = true,
+  children,
+}: ProfileFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -39,7 +45,14 @@ export function ProfileForm({ title, message, update, isValid = true, children }
   return (
     <Screen
       header={<StackHeader title={title} />}
-      footer={<Button label={t('actions.save')} disabled={!isDirty || !isValid} loading={updateProfile.isPending} onPress={saveProfile} />}
+      footer={
+        <Button
+          label={t('actions.save')}
+          disabled={!isDirty || !isValid}
+          loading={updateProfile.isPending}
+          onPress={saveProfile}
+        />
+      }
     >
       {message ? (
         <Text variant="message" color="textMuted">

@@ -17,8 +17,20 @@ export function ThemeRow() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ListRow chevron divider icon="contrast-outline" title={t('theme.title')} value={t(`theme.${themePreference}`)} onPress={() => setIsSheetOpen(true)} />
-      <Sheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} caption={t('theme.title')} padded={false}>
+      <ListRow
+        chevron
+        divider
+        icon="contrast-outline"
+        title={t('theme.title')}
+        value={t(`theme.${themePreference}`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        caption={t('theme.title')}
+        padded={false}
+      >
         {OPTIONS.map(({ preference, icon }) => (
           <ListRow
             key={preference}

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 
 import { accountKeys, type CurrentUser } from '../../api/account';
@@ -22,4 +22,10 @@ export function useCurrentUser(): CurrentUser {
 
 export function useCurrentUserId(): string {
   return useCurrentUser().id;
+}
+
+/** Returns a function that fetches the profile, the usage and the other account data again. */
+export function useRefreshAccount(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: accountKeys.all });
 }

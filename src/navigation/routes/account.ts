@@ -12,12 +12,41 @@ export type AccountParamList = {
 };
 
 export const accountRoutes: RouteTable<AccountParamList> = {
-  SignIn: { path: 'sign-in', access: 'signedOut', load: async () => (await import('../../screens/account/SignInScreen')).SignInScreen },
-  SignInCode: { path: 'sign-in/code', access: 'signedOut', load: async () => (await import('../../screens/account/SignInCodeScreen')).SignInCodeScreen },
-  Onboarding: { path: 'welcome', access: 'onboarding', load: async () => (await import('../../screens/account/OnboardingScreen')).OnboardingScreen },
-  Account: { path: 'account', load: async () => (await import('../../screens/account/AccountScreen')).AccountScreen },
-  EditProfile: { path: 'account/profile', load: async () => (await import('../../screens/account/EditProfileScreen')).EditProfileScreen },
-  EditInterests: { path: 'account/interests', load: async () => (await import('../../screens/account/EditInterestsScreen')).EditInterestsScreen },
-  EditFreeTimes: { path: 'account/free-times', load: async () => (await import('../../screens/account/EditFreeTimesScreen')).EditFreeTimesScreen },
-  EditCity: { path: 'account/city', load: async () => (await import('../../screens/account/EditCityScreen')).EditCityScreen },
+  SignIn: {
+    path: 'sign-in',
+    access: 'signedOut',
+    load: async () => (await import('../../screens/account/SignInScreen')).SignInScreen,
+  },
+  SignInCode: {
+    path: 'sign-in/code',
+    access: 'signedOut',
+    load: async () => (await import('../../screens/account/SignInCodeScreen')).SignInCodeScreen,
+  },
+  Onboarding: {
+    path: 'welcome',
+    access: 'onboarding',
+    load: async () => (await import('../../screens/account/OnboardingScreen')).OnboardingScreen,
+  },
+  Account: {
+    path: 'account',
+    load: async () => (await import('../../screens/account/AccountScreen')).AccountScreen,
+  },
+  EditProfile: {
+    path: 'account/profile',
+    load: async () => (await import('../../screens/account/EditProfileScreen')).EditProfileScreen,
+  },
+  EditInterests: {
+    path: 'account/interests',
+    load: async () =>
+      (await import('../../screens/account/EditInterestsScreen')).EditInterestsScreen,
+  },
+  EditFreeTimes: {
+    path: 'account/free-times',
+    load: async () =>
+      (await import('../../screens/account/EditFreeTimesScreen')).EditFreeTimesScreen,
+  },
+  EditCity: {
+    path: 'account/city',
+    load: async () => (await import('../../screens/account/EditCityScreen')).EditCityScreen,
+  },
 };

@@ -10,7 +10,11 @@ export function EditCityScreen() {
   const { homeCity, lat, lng } = useCurrentUser();
   const [location, setLocation] = useState<HomeLocation>({ homeCity, lat, lng });
   return (
-    <ProfileForm title={t('city.title')} message={t('onboarding.location.message')} update={location}>
+    <ProfileForm
+      title={t('city.title')}
+      message={t('onboarding.location.message')}
+      update={location}
+    >
       <CityEditor value={location} onChange={setLocation} />
     </ProfileForm>
   );

@@ -9,7 +9,11 @@ export function EditFreeTimesScreen() {
   const { t } = useTranslation('account');
   const [freeTimes, setFreeTimes] = useState(useCurrentUser().freeTimes);
   return (
-    <ProfileForm title={t('freeTimes.title')} message={t('onboarding.freeTimes.message')} update={{ freeTimes }}>
+    <ProfileForm
+      title={t('freeTimes.title')}
+      message={t('onboarding.freeTimes.message')}
+      update={{ freeTimes }}
+    >
       <FreeTimesEditor value={freeTimes} onChange={setFreeTimes} />
     </ProfileForm>
   );

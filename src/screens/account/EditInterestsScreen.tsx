@@ -9,7 +9,11 @@ export function EditInterestsScreen() {
   const { t } = useTranslation('account');
   const [interests, setInterests] = useState(useCurrentUser().interests);
   return (
-    <ProfileForm title={t('interests.title')} message={t('onboarding.interests.message')} update={{ interests }}>
+    <ProfileForm
+      title={t('interests.title')}
+      message={t('onboarding.interests.message')}
+      update={{ interests }}
+    >
       <InterestsEditor value={interests} onChange={setInterests} />
     </ProfileForm>
   );

@@ -13,7 +13,11 @@ export function EditProfileScreen() {
   const displayName = name.trim();
   return (
     <ProfileForm title={t('profile.title')} update={{ displayName }} isValid={displayName !== ''}>
-      <DisplayNameField value={name} error={displayName === '' ? t('profile.nameRequired') : null} onChangeText={setName} />
+      <DisplayNameField
+        value={name}
+        error={displayName === '' ? t('profile.nameRequired') : null}
+        onChangeText={setName}
+      />
       <Text variant="caption" color="textMuted">
         {t('profile.email', { email: user.email })}
       </Text>

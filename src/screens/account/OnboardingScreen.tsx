@@ -32,7 +32,11 @@ export function OnboardingScreen() {
   const [name, setName] = useState('');
   const [interests, setInterests] = useState(user.interests);
   const [freeTimes, setFreeTimes] = useState(user.freeTimes);
-  const [location, setLocation] = useState<HomeLocation>({ homeCity: user.homeCity, lat: user.lat, lng: user.lng });
+  const [location, setLocation] = useState<HomeLocation>({
+    homeCity: user.homeCity,
+    lat: user.lat,
+    lng: user.lng,
+  });
   const step = STEPS[stepIndex] ?? 'name';
   const isLastStep = stepIndex === STEPS.length - 1;
   const updatesByStep: Record<ProfileStep, ProfileUpdate> = {
@@ -51,11 +55,14 @@ export function OnboardingScreen() {
     return () => subscription.remove();
   }, [stepIndex]);
 
-  const finishOnboarding = (update: ProfileUpdate) => updateProfile.mutate({ ...update, isOnboarded: true });
+  const finishOnboarding = (update: ProfileUpdate) =>
+    updateProfile.mutate({ ...update, isOnboarded: true });
   const showNextStep = () => setStepIndex(stepIndex + 1);
   const skipStep = () => (isLastStep ? finishOnboarding({}) : showNextStep());
   const saveStep = () =>
-    isLastStep ? finishOnboarding(updatesByStep[step]) : updateProfile.mutate(updatesByStep[step], { onSuccess: showNextStep });
+    isLastStep
+      ? finishOnboarding(updatesByStep[step])
+      : updateProfile.mutate(updatesByStep[step], { onSuccess: showNextStep });
 
   return (
     <Screen
@@ -63,24 +70,44 @@ export function OnboardingScreen() {
       header={
         <View style={styles.header}>
           <View style={styles.headerSide}>
-            {stepIndex > 0 && <IconButton icon="chevron-back" label={t('common:actions.back')} onPress={() => setStepIndex(stepIndex - 1)} />}
+            {stepIndex > 0 && (
+              <IconButton
+                icon="chevron-back"
+                label={t('common:actions.back')}
+                onPress={() => setStepIndex(stepIndex - 1)}
+              />
+            )}
           </View>
           <ProgressBar
             label={t('onboarding.progress', { step: stepIndex + 1, stepCount: STEPS.length })}
             progress={(stepIndex + 1) / STEPS.length}
             style={styles.progress}
           />
-          <Button variant="ghost" size="small" label={t('common:actions.skip')} disabled={updateProfile.isPending} onPress={skipStep} />
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('common:actions.skip')}
+            disabled={updateProfile.isPending}
+            onPress={skipStep}
+          />
         </View>
       }
       footer={
         <FormColumn>
-          <Button label={isLastStep ? t('onboarding.finish') : t('common:actions.continue')} loading={updateProfile.isPending} onPress={saveStep} />
+          <Button
+            label={isLastStep ? t('onboarding.finish') : t('common:actions.continue')}
+            loading={updateProfile.isPending}
+            onPress={saveStep}
+          />
         </FormColumn>
       }
     >
       <FormColumn>
-        <StepIntro {...STEP_APPEARANCES[step]} title={t(`onboarding.${step}.title`)} message={t(`onboarding.${step}.message`, { name: user.displayName })} />
+        <StepIntro
+          {...STEP_APPEARANCES[step]}
+          title={t(`onboarding.${step}.title`)}
+          message={t(`onboarding.${step}.message`, { name: user.displayName })}
+        />
         {step === 'name' && (
           <>
             <DisplayNameField value={name} onChangeText={setName} onSubmitEditing={saveStep} />
@@ -101,7 +128,16 @@ export function OnboardingScreen() {
 }
 
 const useStyles = createStyles(({ layout, spacing }) => ({
-  header: { width: '100%', maxWidth: 476, minHeight: layout.headerHeight, alignSelf: 'center', flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: 6 },
+  header: {
+    width: '100%',
+    maxWidth: 476,
+    minHeight: layout.headerHeight,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: 6,
+  },
   headerSide: { width: 60, alignItems: 'flex-start' },
   progress: { flex: 1 },
   notice: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm },

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import { CODE_LENGTH, CodeInput } from '../../components/account/CodeInput';
 import { FormColumn } from '../../components/account/FormColumn';
 import { StepIntro } from '../../components/account/StepIntro';
@@ -30,7 +30,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       {
         onError: (error) => {
           playHaptic('error');
-          if (hasErrorCode(error, 'invalid_code')) setCode('');
+          if (error instanceof ApiError && !error.isTransient) setCode('');
         },
       },
     );
@@ -45,14 +45,29 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   return (
     <Screen hideOfflineBanner header={<StackHeader title={t('code.header')} />}>
       <FormColumn>
-        <StepIntro icon="mail-outline" tint="sky" title={t('code.title')} message={t('code.message', { email })} />
-        <CodeInput label={t('code.label')} value={code} isInvalid={signIn.isError} onChange={changeCode} />
+        <StepIntro
+          icon="mail-outline"
+          tint="sky"
+          title={t('code.title')}
+          message={t('code.message', { email })}
+        />
+        <CodeInput
+          label={t('code.label')}
+          value={code}
+          isInvalid={signIn.isError}
+          onChange={changeCode}
+        />
         {signIn.isError && (
           <Text role="alert" variant="caption" color="danger">
             {translateError(signIn.error)}
           </Text>
         )}
-        <Button label={t('code.submit')} disabled={code.length < CODE_LENGTH} loading={signIn.isPending} onPress={() => submitCode(code)} />
+        <Button
+          label={t('code.submit')}
+          disabled={code.length < CODE_LENGTH}
+          loading={signIn.isPending}
+          onPress={() => submitCode(code)}
+        />
         <ResendButton email={email} />
       </FormColumn>
     </Screen>
@@ -87,5 +102,12 @@ function ResendButton({ email }: { email: string }) {
       </Text>
     );
   }
-  return <Button variant="ghost" label={t('code.resend')} loading={requestCode.isPending} onPress={resendCode} />;
+  return (
+    <Button
+      variant="ghost"
+      label={t('code.resend')}
+      loading={requestCode.isPending}
+      onPress={resendCode}
+    />
+  );
 }

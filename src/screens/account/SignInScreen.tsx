@@ -52,7 +52,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         }}
         onSubmitEditing={submitEmail}
       />
-      <Button label={t('signIn.requestCode')} loading={requestCode.isPending} onPress={submitEmail} />
+      <Button
+        label={t('signIn.requestCode')}
+        loading={requestCode.isPending}
+        onPress={submitEmail}
+      />
       <Text variant="caption" color="textMuted" align="center">
         {t('common:disclaimer')}
       </Text>
