@@ -7,9 +7,13 @@ import { getLinkPath, resolveLinkPath } from './linking';
 
 const MAX_AGE_MS = 60 * 60 * 1000;
 
+interface PendingLinkState {
+  link: { path: string; savedAt: number } | null;
+}
+
 // Persisted because the system may terminate the app while the user reads the sign-in e-mail.
-const usePendingLinkStore = create<{ link: { path: string; savedAt: number } | null }>()(
-  persist((): { link: null } => ({ link: null }), {
+const usePendingLinkStore = create<PendingLinkState>()(
+  persist((): PendingLinkState => ({ link: null }), {
     name: 'emcee.pendingLink',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

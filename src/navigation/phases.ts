@@ -1,12 +1,10 @@
-import type { ComponentType } from 'react';
-
 import { routes } from './routes';
 import type { RouteOptions } from './types';
 
 export type SessionPhase = 'signedOut' | 'onboarding' | 'signedIn';
 
 export interface RegisteredRoute extends RouteOptions {
-  load: () => Promise<ComponentType<never>>;
+  load: () => Promise<unknown>;
 }
 
 export const registeredRoutes: Record<string, RegisteredRoute> = routes;
