@@ -1,0 +1,1 @@
+"""The server that the Playwright tests in e2e/ run against."""
