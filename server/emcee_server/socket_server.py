@@ -51,7 +51,7 @@ def init_socket_server(
         if has_message_queue
         else SessionManager()
     )
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]
         app,
         async_mode=async_mode,
         client_manager=manager,
