@@ -2,6 +2,7 @@ from pathlib import Path
 
 from flask import Flask, Response
 from flask_cors import CORS
+from flask_mail import Mail
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -50,6 +51,7 @@ def create_app(
     services.install(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Mail(app)
     limiter.init_app(app)
     celery_slot.install(app, create_celery_app(app, settings))
     _init_http(app, settings)
