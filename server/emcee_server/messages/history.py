@@ -1,15 +1,17 @@
 """Reading a thread: pages by position, and changes by version."""
 
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
 from emcee_server.chats.models import Membership
 from emcee_server.chats.sync import get_sync_epoch
 from emcee_server.database import db
 from emcee_server.messages.models import Message
 from emcee_server.messages.schemas import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from emcee_server.messages.service import MessageNotFoundError
 
 
 @dataclass(frozen=True)
@@ -24,11 +26,18 @@ def select_readable_messages(viewer: Membership) -> Select[Message]:
     query = (
         select(Message)
         .where(Message.chat_id == viewer.chat_id)
-        .options(joinedload(Message.reply_to))
+        .options(joinedload(Message.reply_to), selectinload(Message.reactions))
     )
     if viewer.last_readable_sequence_number is not None:
         return query.where(Message.sequence_number <= viewer.last_readable_sequence_number)
     return query
+
+
+def get_readable_message(viewer: Membership, message_id: UUID) -> Message:
+    message = db.session.scalar(select_readable_messages(viewer).where(Message.id == message_id))
+    if message is None:
+        raise MessageNotFoundError(viewer.chat_id, message_id)
+    return message
 
 
 def get_history_page(

@@ -3,10 +3,12 @@ from enum import StrEnum
 from typing import Any, Optional
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from emcee_server.database import CreationTime, Model, UuidPrimaryKey
+from emcee_server.messages.search_text import build_folding_sql
 
 
 class MessageKind(StrEnum):
@@ -27,6 +29,19 @@ class MessageStatus(StrEnum):
     FAILED = "failed"
 
 
+class Reaction(Model):
+    __tablename__ = "reactions"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    emoji: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[CreationTime]
+
+
 class Message(Model):
     __tablename__ = "messages"
 
@@ -41,6 +56,11 @@ class Message(Model):
     kind: Mapped[MessageKind] = mapped_column(default=MessageKind.TEXT)
     status: Mapped[MessageStatus] = mapped_column(default=MessageStatus.COMPLETE)
     text: Mapped[str] = mapped_column(default="")
+    # The members whom `text` names after an "@".
+    mentioned_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(f"to_tsvector('simple', {build_folding_sql('text')})"), deferred=True
+    )
     is_from_assistant: Mapped[bool] = mapped_column(default=False)
     requested_by_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL")
@@ -55,11 +75,15 @@ class Message(Model):
     deleted_at: Mapped[datetime | None]
 
     reply_to: Mapped[Optional["Message"]] = relationship(remote_side="Message.id")
+    reactions: Mapped[list[Reaction]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=Reaction.created_at
+    )
 
     __table_args__ = (
         UniqueConstraint("chat_id", "sequence_number"),
         UniqueConstraint("chat_id", "thread_version"),
         UniqueConstraint("author_id", "chat_id", "client_id"),
+        Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "reply_to_id", postgresql_where="reply_to_id IS NOT NULL"),
         Index(None, "requested_by_id", postgresql_where="requested_by_id IS NOT NULL"),
     )

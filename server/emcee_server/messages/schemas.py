@@ -1,5 +1,7 @@
-from marshmallow import fields, validate
+import regex
+from marshmallow import ValidationError, fields, validate
 
+from emcee_server.chats.models import RoomType
 from emcee_server.chats.schemas import ChatSchema
 from emcee_server.messages.models import MessageKind, MessageStatus
 from emcee_server.schemas import Counter, RequestSchema, ResponseSchema, UserText
@@ -8,6 +10,18 @@ MAX_MESSAGE_LENGTH = 8000
 EXCERPT_LENGTH = 200
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
+MAX_SEARCH_LENGTH = 100
+MAX_EMOJI_LENGTH = 16
+
+# One grapheme that starts with a pictograph or a flag letter, or is a keycap.
+_SINGLE_EMOJI = regex.compile(
+    r"(?=\p{Extended_Pictographic}|\p{Regional_Indicator}|[0-9#*]\ufe0f?\u20e3)\X"
+)
+
+
+def _validate_emoji(value: str) -> None:
+    if len(value) > MAX_EMOJI_LENGTH or not _SINGLE_EMOJI.fullmatch(value):
+        raise ValidationError("Must be exactly one emoji.")
 
 
 class NewMessageSchema(RequestSchema):
@@ -16,6 +30,19 @@ class NewMessageSchema(RequestSchema):
     text = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True, required=True)
     reply_to_id = fields.UUID(allow_none=True)
     asks_assistant = fields.Boolean()
+
+
+class MessageEditSchema(RequestSchema):
+    text = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True, required=True)
+
+
+class ReactionRequestSchema(RequestSchema):
+    emoji = fields.String(required=True, validate=_validate_emoji)
+
+
+class ReactionSchema(ResponseSchema):
+    emoji = fields.String()
+    user_id = fields.UUID()
 
 
 class SystemEventSchema(ResponseSchema):
@@ -31,6 +58,7 @@ class CardReferenceSchema(ResponseSchema):
 class MessageBaseSchema(ResponseSchema):
     id = fields.UUID()
     sequence_number = fields.Integer()
+    thread_version = fields.Integer()
     author_id = fields.UUID(allow_none=True)
     is_from_assistant = fields.Boolean()
     kind = fields.Enum(MessageKind, by_value=True)
@@ -52,8 +80,9 @@ class MessageExcerptSchema(MessageBaseSchema):
 class MessageSchema(MessageBaseSchema):
     chat_id = fields.UUID()
     client_id = fields.UUID(allow_none=True)
-    thread_version = fields.Integer()
     text = fields.String()
+    mentioned_user_ids = fields.List(fields.UUID())
+    reactions = fields.List(fields.Nested(ReactionSchema))
     requested_by_id = fields.UUID(allow_none=True)
     reply_to = fields.Nested(MessageExcerptSchema, allow_none=True)
     edited_at = fields.AwareDateTime(allow_none=True)
@@ -82,3 +111,26 @@ class MessagePageSchema(ResponseSchema):
 
 class ThreadChangesSchema(MessagePageSchema):
     chat = fields.Nested(ChatSchema)
+
+
+class SearchQuerySchema(RequestSchema):
+    text = UserText(max_length=MAX_SEARCH_LENGTH, required=True)
+    chat_id = fields.UUID()
+    cursor = fields.UUID()
+
+
+class SearchHitSchema(ResponseSchema):
+    message_id = fields.UUID()
+    chat_id = fields.UUID()
+    chat_name = fields.String()
+    room_type = fields.Enum(RoomType, by_value=True)
+    author_id = fields.UUID(allow_none=True)
+    author_name = fields.String(allow_none=True)
+    is_from_assistant = fields.Boolean()
+    text = fields.String()
+    created_at = fields.AwareDateTime()
+
+
+class SearchPageSchema(ResponseSchema):
+    hits = fields.List(fields.Nested(SearchHitSchema))
+    next_cursor = fields.UUID(allow_none=True)

@@ -9,6 +9,7 @@ from emcee_server.chats.locking import LockedChat
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError
+from emcee_server.messages.mentions import find_mentioned_user_ids
 from emcee_server.messages.models import Message, MessageKind
 from emcee_server.messages.schemas import MessageSchema
 from emcee_server.realtime import define_server_event
@@ -21,6 +22,11 @@ _SELECT_BY_CLIENT_ID = select(Message).where(
     Message.chat_id == bindparam("chat_id"),
     Message.client_id == bindparam("client_id"),
 )
+
+
+class MessageNotFoundError(NotFoundError):
+    def __init__(self, chat_id: UUID, message_id: UUID) -> None:
+        super().__init__("message_not_found", f"Chat {chat_id} has no message {message_id}.")
 
 
 @dataclass(frozen=True)
@@ -49,6 +55,10 @@ def send_message(
 def post_message(locked_chat: LockedChat, message: Message) -> Message:
     """Append `message` to the thread and deliver it to the members."""
     chat = locked_chat.chat
+    if message.author_id is not None and message.text:
+        message.mentioned_user_ids = find_mentioned_user_ids(message.text, locked_chat.member_ids)
+    # An assigned collection is serialized without a query.
+    message.reactions = []
     chat.last_sequence_number += 1
     chat.last_message_at = get_current_time()
     message.chat_id = chat.id
@@ -76,7 +86,7 @@ def publish_message_change(locked_chat: LockedChat, message: Message) -> None:
 def get_message(chat_id: UUID, message_id: UUID) -> Message:
     message = db.session.get(Message, message_id)
     if message is None or message.chat_id != chat_id:
-        raise NotFoundError("message_not_found", f"Chat {chat_id} has no message {message_id}.")
+        raise MessageNotFoundError(chat_id, message_id)
     return message
 
 

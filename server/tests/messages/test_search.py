@@ -1,0 +1,99 @@
+import pytest
+
+from emcee_server.chats.models import RoomType
+from emcee_server.messages.search import SEARCH_PAGE_SIZE
+from tests.factories import create_chat, create_message
+from tests.support.clients import ApiClient
+
+
+def search_texts(user, text, **query):
+    response = ApiClient(user).get("/messages/search", text=text, **query)
+    return [hit["text"] for hit in response.json["hits"]]
+
+
+@pytest.mark.parametrize(
+    ("message_text", "search_text"),
+    [
+        ("Meet at the Café", "cafe"),
+        ("meet at the cafe", "CAFÉ"),
+        ("Große Straße", "strasse"),
+        ("Łódź in May", "lodz"),
+        ("Привет всем", "ПРИВЕТ"),
+        ("明天一起吃饭吗", "吃饭"),
+        ("مَرْحَبًا بكم", "مرحبا"),
+        ("Saint-Étienne", "etienne"),
+        ("https://nori.example/menu", "nori"),
+        ("birthday dinner on Friday", "fri birth"),
+        ("I don't know", "don't"),
+    ],
+)
+def test_search_finds_message(sam, message_text, search_text):
+    create_message(create_chat(sam), sam, message_text)
+
+    assert search_texts(sam, search_text) == [message_text]
+
+
+def test_search_requires_every_word(sam):
+    create_message(create_chat(sam), sam, "ramen on Friday")
+
+    assert search_texts(sam, "ramen Saturday") == []
+
+
+@pytest.mark.parametrize("text", ["!ramen | (", "':*", "\\", "%", "🙌", "a & b <-> c"])
+def test_query_operators_are_searched_as_text(sam, text):
+    create_message(create_chat(sam), sam, "pizza")
+
+    assert search_texts(sam, text) == []
+
+
+def test_search_covers_own_chats_only_newest_first(sam, noor):
+    create_message(create_chat(sam), sam, "ramen one")
+    create_message(create_chat(noor), noor, "ramen private")
+    create_message(create_chat(noor, sam), noor, "ramen two")
+
+    assert search_texts(sam, "ramen") == ["ramen two", "ramen one"]
+
+
+def test_search_can_be_limited_to_one_chat(sam):
+    chat = create_chat(sam)
+    create_message(chat, sam, "ramen here")
+    create_message(create_chat(sam), sam, "ramen elsewhere")
+
+    assert search_texts(sam, "ramen", chatId=chat.id) == ["ramen here"]
+
+
+def test_removed_member_finds_nothing(sam, noor):
+    chat = create_chat(sam, noor)
+    create_message(chat, sam, "ramen")
+
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+
+    assert search_texts(noor, "ramen") == []
+
+
+def test_removed_parent_finds_only_kept_record(sam, noor):
+    chat = create_chat(sam, noor, room_type=RoomType.COPARENTING)
+    create_message(chat, sam, "pickup before")
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+    create_message(chat, sam, "pickup after")
+
+    assert search_texts(noor, "pickup") == ["pickup before"]
+
+
+def test_edited_message_is_found_by_new_text_only(sam):
+    chat = create_chat(sam)
+    message = create_message(chat, sam, "ramen")
+
+    ApiClient(sam).patch(f"/chats/{chat.id}/messages/{message.id}", {"text": "pizza"})
+
+    assert (search_texts(sam, "ramen"), search_texts(sam, "pizza")) == ([], ["pizza"])
+
+
+def test_cursor_continues_after_first_page(sam):
+    chat = create_chat(sam)
+    for index in range(SEARCH_PAGE_SIZE + 2):
+        create_message(chat, sam, f"ramen {index}")
+
+    first_page = ApiClient(sam).get("/messages/search", text="ramen").json
+
+    assert search_texts(sam, "ramen", cursor=first_page["nextCursor"]) == ["ramen 1", "ramen 0"]
