@@ -59,7 +59,9 @@ class Message(Model):
     # The members whom `text` names after an "@".
     mentioned_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     search_vector: Mapped[str] = mapped_column(
-        TSVECTOR, Computed(f"to_tsvector('simple', {build_folding_sql('text')})"), deferred=True
+        TSVECTOR,
+        Computed(f"to_tsvector('simple', {build_folding_sql('text')})", persisted=True),
+        deferred=True,
     )
     is_from_assistant: Mapped[bool] = mapped_column(default=False)
     requested_by_id: Mapped[UUID | None] = mapped_column(

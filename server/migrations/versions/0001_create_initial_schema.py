@@ -192,6 +192,16 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(regexp_replace(translate(replace(replace(replace(normalize(regexp_replace(lower(normalize(text, NFKD)), '[\\u0300-\\u036f\\u0591-\\u05c7\\u064b-\\u065f]', '', 'g'), NFC), 'ß', 'ss'), 'œ', 'oe'), 'æ', 'ae'), 'øłđıς', 'oldiσ'), '[\\W_]+', ' ', 'g'), '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff]', ' \\& ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("is_from_assistant", sa.Boolean(), nullable=False),
         sa.Column("requested_by_id", sa.Uuid(), nullable=True),
         sa.Column("reply_to_id", sa.Uuid(), nullable=True),
@@ -252,9 +262,35 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="requested_by_id IS NOT NULL",
     )
+    op.create_index(
+        op.f("ix_messages_search_vector"),
+        "messages",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_reactions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", "emoji", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("reactions")
     op.drop_table("messages")
     op.drop_table("memberships")
     op.drop_table("user_sessions")

@@ -1,5 +1,13 @@
 import type { RouteTable } from '../types';
 
-export type SearchParamList = Record<never, never>;
+export type SearchParamList = {
+  /** `chatId` limits the search to one chat. */
+  MessageSearch: { chatId?: string } | undefined;
+};
 
-export const searchRoutes: RouteTable<SearchParamList> = {};
+export const searchRoutes: RouteTable<SearchParamList> = {
+  MessageSearch: {
+    path: 'search',
+    load: async () => (await import('../../screens/search/SearchScreen')).SearchScreen,
+  },
+};

@@ -1,5 +1,14 @@
 import type { RouteTable } from '../types';
 
-export type ThreadParamList = Record<never, never>;
+export type ThreadParamList = {
+  /** `messageId` opens the thread at that message. */
+  Thread: { chatId: string; messageId?: string };
+};
 
-export const threadRoutes: RouteTable<ThreadParamList> = {};
+export const threadRoutes: RouteTable<ThreadParamList> = {
+  Thread: {
+    path: 'chats/:chatId',
+    besideChatList: true,
+    load: async () => (await import('../../screens/thread/ThreadScreen')).ThreadScreen,
+  },
+};
