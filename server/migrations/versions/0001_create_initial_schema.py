@@ -270,6 +270,86 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_notes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_notes_chat_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+        sa.UniqueConstraint("chat_id", "client_id", name=op.f("uq_notes_chat_id_client_id")),
+    )
+    op.create_index(op.f("ix_notes_author_id"), "notes", ["author_id"], unique=False)
+    op.create_table(
+        "cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("question_message_id", sa.Uuid(), nullable=False),
+        sa.Column("ruling_message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_cases_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_message_id"],
+            ["messages.id"],
+            name=op.f("fk_cases_question_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ruling_message_id"],
+            ["messages.id"],
+            name=op.f("fk_cases_ruling_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cases")),
+    )
+    op.create_index(
+        op.f("ix_cases_question_message_id"), "cases", ["question_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cases_ruling_message_id"), "cases", ["ruling_message_id"], unique=False
+    )
+    op.create_index(
+        "uq_cases_open_chat_id", "cases", ["chat_id"], unique=True, postgresql_where="is_open"
+    )
+    op.create_table(
+        "message_rewrites",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("rewritten_from", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_message_rewrites_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_message_rewrites_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_message_rewrites_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_message_rewrites")),
+    )
+    op.create_index(
+        op.f("ix_message_rewrites_author_id_chat_id"),
+        "message_rewrites",
+        ["author_id", "chat_id"],
+        unique=False,
+    )
+    op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -287,10 +367,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("message_id", "user_id", "emoji", name=op.f("pk_reactions")),
     )
     op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
+    op.create_table(
+        "case_sides",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["cases.id"], name=op.f("fk_case_sides_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_case_sides_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("case_id", "user_id", name=op.f("pk_case_sides")),
+    )
+    op.create_index(op.f("ix_case_sides_user_id"), "case_sides", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("case_sides")
     op.drop_table("reactions")
+    op.drop_table("message_rewrites")
+    op.drop_table("cases")
+    op.drop_table("notes")
     op.drop_table("messages")
     op.drop_table("memberships")
     op.drop_table("user_sessions")

@@ -1,0 +1,1 @@
+"""Scenarios that let an operator vet a model."""

@@ -1,0 +1,87 @@
+"""The job that turns a pending reply into a complete or a failed one."""
+
+import logging
+from datetime import date
+from uuid import UUID
+
+from emcee_server.accounts.models import User
+from emcee_server.assistant.context import load_reply_context
+from emcee_server.assistant.prompts import build_reply_prompt
+from emcee_server.assistant.replies import REPLY_JOB, REPLY_TIMEOUT_SECONDS, find_request
+from emcee_server.assistant.streaming import ModelOutput, relay_output
+from emcee_server.cases.service import close_case, find_case_awaiting_ruling, publish_case_change
+from emcee_server.chats.locking import LockedChat, lock_chat
+from emcee_server.database import db
+from emcee_server.jobs.definitions import JobPayload, handle_job
+from emcee_server.messages.models import Message, MessageStatus
+from emcee_server.messages.service import publish_message_change
+from emcee_server.model_client.interface import ModelError, ModelRefusalError, ModelTimeoutError
+from emcee_server.model_client.slot import model_client_slot
+from emcee_server.quotas.limits import Quota
+from emcee_server.quotas.service import refund_quota
+from emcee_server.text import normalize_text
+
+logger = logging.getLogger(__name__)
+
+_FAILURE_CODES = {ModelTimeoutError: "assistant_timed_out", ModelRefusalError: "assistant_refused"}
+_DEFAULT_FAILURE_CODE = "assistant_failed"
+
+
+def fail_reply(payload: JobPayload, code: str = _DEFAULT_FAILURE_CODE) -> None:
+    """Mark the reply as failed with the system event `code`, and refund its quota."""
+    if locked_reply := _lock_reply(payload):
+        locked_chat, reply = locked_reply
+        reply.status = MessageStatus.FAILED
+        reply.system_event = {"code": code, "params": {}}
+        publish_message_change(locked_chat, reply)
+        if find_case_awaiting_ruling(reply):
+            publish_case_change(locked_chat)
+    period_start = date.fromisoformat(payload["period_start"])
+    refund_quota(UUID(payload["user_id"]), Quota.AI_REPLIES, period_start)
+
+
+@handle_job(REPLY_JOB, on_failure=fail_reply)
+def generate_reply(payload: JobPayload) -> None:
+    model = model_client_slot.get()
+    if model is None:
+        return fail_reply(payload, "assistant_not_configured")
+    reply = db.session.get(Message, UUID(payload["message_id"]))
+    requester = db.session.get(User, UUID(payload["user_id"]))
+    if reply is None or requester is None or (request := find_request(reply)) is None:
+        return fail_reply(payload)
+    context = load_reply_context(reply, request, requester)
+    prompt = build_reply_prompt(context, has_tools=False)
+    db.session.commit()
+    try:
+        fragments = model.stream_reply(prompt, timeout_seconds=REPLY_TIMEOUT_SECONDS)
+        output = relay_output(reply, fragments)
+    except ModelError as error:
+        logger.warning("Reply %s failed: %s", reply.id, error)
+        return fail_reply(payload, _FAILURE_CODES.get(type(error), _DEFAULT_FAILURE_CODE))
+    return _complete_reply(payload, output)
+
+
+def _complete_reply(payload: JobPayload, output: ModelOutput) -> None:
+    locked_reply = _lock_reply(payload)
+    if locked_reply is None:
+        return fail_reply(payload)
+    locked_chat, reply = locked_reply
+    reply.text = normalize_text(output.text)
+    if not reply.text:
+        return fail_reply(payload)
+    reply.status = MessageStatus.COMPLETE
+    reply.system_event = None
+    if case := find_case_awaiting_ruling(reply):
+        close_case(locked_chat, case, ruling=reply)
+    return publish_message_change(locked_chat, reply)
+
+
+def _lock_reply(payload: JobPayload) -> tuple[LockedChat, Message] | None:
+    """Lock the chat and reload the reply. Return None if either was deleted meanwhile."""
+    db.session.expire_all()
+    reply = db.session.get(Message, UUID(payload["message_id"]))
+    if reply is None:
+        return None
+    locked_chat = lock_chat(reply.chat_id)
+    db.session.refresh(reply)
+    return None if reply.is_deleted else (locked_chat, reply)

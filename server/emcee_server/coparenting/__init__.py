@@ -1,0 +1,1 @@
+"""The heat check and the exportable record of Co-Parenting chats."""

@@ -1,0 +1,1 @@
+"""Shared notes: facts that reach every reply prompt of one chat."""
