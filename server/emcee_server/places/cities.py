@@ -14,6 +14,7 @@ from emcee_server.places.search_text import normalize_search_text
 
 MAX_SEARCH_RESULTS = 10
 METROPOLITAN_RADIUS_METERS = 25_000
+CITY_CENTER_RADIUS_METERS = 2_000
 
 # GeoNames lists numbered districts, such as "Lyon 03", as cities.
 _NUMBERED_DISTRICT = re.compile(r"\S+ \d")
@@ -78,17 +79,26 @@ def find_nearest_city(origin: Coordinates) -> City:
     return min(candidates, key=lambda city: compute_distance_meters(origin, city.coordinates))
 
 
+def list_cities_within(origin: Coordinates, radius_meters: float) -> dict[City, float]:
+    """Return the distance in metres of each city within a radius of less than one degree."""
+    distances = {
+        city: compute_distance_meters(origin, city.coordinates)
+        for city in _list_surrounding_cities(origin)
+    }
+    return {city: distance for city, distance in distances.items() if distance <= radius_meters}
+
+
 def find_metropolitan_city(origin: Coordinates) -> City | None:
     """Return the city that residents at `origin` would name, or None far from any city.
 
     The nearest entry is often a suburb, so population is weighed against distance.
     """
-    weights = {}
-    for city in _list_surrounding_cities(origin):
-        distance_meters = compute_distance_meters(origin, city.coordinates)
-        if distance_meters <= METROPOLITAN_RADIUS_METERS:
-            weights[city] = city.population / max(distance_meters, 2_000)
-    return max(weights, key=weights.__getitem__, default=None)
+    distances = list_cities_within(origin, METROPOLITAN_RADIUS_METERS)
+    return max(
+        distances,
+        key=lambda city: city.population / max(distances[city], CITY_CENTER_RADIUS_METERS),
+        default=None,
+    )
 
 
 def _normalize_city_name(name: str) -> str:

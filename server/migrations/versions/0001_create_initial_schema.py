@@ -29,6 +29,182 @@ def upgrade() -> None:
     op.create_index(op.f("ix_jobs_ordering_key"), "jobs", ["ordering_key"], unique=False)
     op.create_index(op.f("ix_jobs_trigger_at"), "jobs", ["trigger_at"], unique=False)
     op.create_table(
+        "places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "restaurant",
+                "cafe",
+                "bar",
+                "dessert",
+                "park",
+                "sports",
+                "music",
+                "cinema",
+                "theatre",
+                "museum",
+                "books",
+                "games",
+                "nightclub",
+                "shopping",
+                name="placecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("specialty", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("mercator_y", sa.Double(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("opening_hours", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+        sa.UniqueConstraint("source_id", name=op.f("uq_places_source_id")),
+    )
+    op.create_index(
+        "ix_places_bar_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'bar'",
+    )
+    op.create_index(
+        "ix_places_books_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'books'",
+    )
+    op.create_index(
+        "ix_places_cafe_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'cafe'",
+    )
+    op.create_index(
+        "ix_places_cinema_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'cinema'",
+    )
+    op.create_index(
+        "ix_places_dessert_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'dessert'",
+    )
+    op.create_index(
+        "ix_places_games_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'games'",
+    )
+    op.create_index(
+        "ix_places_museum_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'museum'",
+    )
+    op.create_index(
+        "ix_places_music_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'music'",
+    )
+    op.create_index(
+        "ix_places_nightclub_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'nightclub'",
+    )
+    op.create_index(
+        "ix_places_park_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'park'",
+    )
+    op.create_index(
+        "ix_places_restaurant_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'restaurant'",
+    )
+    op.create_index(
+        "ix_places_shopping_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'shopping'",
+    )
+    op.create_index(
+        "ix_places_sports_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'sports'",
+    )
+    op.create_index(
+        "ix_places_theatre_location",
+        "places",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="category = 'theatre'",
+    )
+    op.create_table(
+        "shows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("uid", sa.Text(), nullable=False),
+        sa.Column("recurrence_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_all_day", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shows")),
+        sa.UniqueConstraint(
+            "city_id", "uid", "recurrence_id", name=op.f("uq_shows_city_id_uid_recurrence_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_shows_city_id_starts_at"), "shows", ["city_id", "starts_at"], unique=False
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -398,4 +574,6 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sync_epochs")
     op.drop_table("sign_in_codes")
+    op.drop_table("shows")
+    op.drop_table("places")
     op.drop_table("jobs")

@@ -174,7 +174,7 @@ def _build_record(
         raise SkippedRecordError("no title")
     if str(occurrence.get("CLASS")).upper() in ("PRIVATE", "CONFIDENTIAL"):
         raise SkippedRecordError("private")
-    start = occurrence["DTSTART"].dt
+    start = occurrence.get("DTSTART").dt
     starts_at = _convert_to_instant(start, floating_zone, options.time_zone)
     if starts_at < options.window_start:
         raise SkippedRecordError("in the past")

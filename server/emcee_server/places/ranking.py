@@ -1,0 +1,46 @@
+"""The order of suggestions: interests, then availability, then distance, with some variety."""
+
+import math
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from emcee_server.places.models import Place
+from emcee_server.places.reasons import Reason
+
+INTEREST_SCORE = 3.0
+FREE_TIME_SCORE = 1.0
+CONFIRMED_OPEN_SCORE = 0.7
+CONTACT_DETAIL_SCORE = 0.15
+# Subtracted once for each better place of the same category.
+REPETITION_PENALTY = 1.0
+
+
+@dataclass(frozen=True)
+class Suggestion:
+    place: Place
+    distance_meters: int
+    reason: Reason
+
+
+def rank_suggestions(suggestions: Iterable[Suggestion]) -> list[Suggestion]:
+    category_counts: Counter[str] = Counter()
+    scored_suggestions = []
+    for suggestion in sorted(suggestions, key=_compute_score, reverse=True):
+        penalty = REPETITION_PENALTY * category_counts[suggestion.place.category]
+        scored_suggestions.append((_compute_score(suggestion) - penalty, suggestion))
+        category_counts[suggestion.place.category] += 1
+    scored_suggestions.sort(key=lambda scored: scored[0], reverse=True)
+    return [suggestion for _, suggestion in scored_suggestions]
+
+
+def _compute_score(suggestion: Suggestion) -> float:
+    place, reason = suggestion.place, suggestion.reason
+    contact_detail_count = sum(map(bool, (place.address, place.website, place.phone)))
+    return (
+        INTEREST_SCORE * (reason.interest is not None)
+        + FREE_TIME_SCORE * (reason.free_at is not None)
+        + CONFIRMED_OPEN_SCORE * reason.is_open
+        + CONTACT_DETAIL_SCORE * contact_detail_count
+        - math.log2(1 + suggestion.distance_meters / 1_000)
+    )

@@ -1,0 +1,1 @@
+"""Plans with their invitations, answers, checklists and reminders."""
