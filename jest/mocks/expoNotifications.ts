@@ -12,3 +12,5 @@ export const clearLastNotificationResponse = jest.fn();
 export const addPushTokenListener = createListenerMock();
 export const addNotificationReceivedListener = createListenerMock();
 export const addNotificationResponseReceivedListener = createListenerMock();
+export const dismissAllNotificationsAsync = jest.fn(async () => {});
+export const unregisterForNotificationsAsync = jest.fn(async () => {});
