@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from emcee_server.database import CreationTime, Model, UuidPrimaryKey
@@ -73,4 +73,31 @@ class SignInCode(Model):
     email: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     failed_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class Passkey(Model):
+    __tablename__ = "passkeys"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    credential_id: Mapped[bytes] = mapped_column(unique=True)
+    public_key: Mapped[bytes]
+    sign_count: Mapped[int] = mapped_column(BigInteger)
+    device_name: Mapped[str | None]
+    created_at: Mapped[CreationTime]
+    last_used_at: Mapped[datetime | None]
+
+
+class PasskeyChallenge(Model):
+    """A WebAuthn challenge that has not been answered."""
+
+    __tablename__ = "passkey_challenges"
+
+    id: Mapped[UuidPrimaryKey]
+    # The user who is adding a passkey, or None for a sign-in.
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    challenge: Mapped[bytes]
     expires_at: Mapped[datetime]

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from emcee_server.accounts import service, sessions, sign_in
 from emcee_server.accounts.authentication import get_caller, get_current_user
@@ -8,6 +9,7 @@ from emcee_server.accounts.schemas import (
     AccountSchema,
     CodeRequestSchema,
     CodeVerificationSchema,
+    DeviceListSchema,
     SignInSchema,
     TokenSchema,
 )
@@ -65,3 +67,21 @@ def get_account() -> User:
 def update_account(changes: dict[str, Any]) -> User:
     """Change the given fields of the caller's account."""
     return service.update_account(get_current_user(), changes)
+
+
+@blueprint.get("/me/devices")
+@blueprint.response(200, DeviceListSchema)
+def list_devices() -> dict[str, Any]:
+    """Return the caller's signed-in devices."""
+    caller = get_caller()
+    return {
+        "devices": sessions.list_sessions(caller.user_id),
+        "current_device_id": caller.session_id,
+    }
+
+
+@blueprint.delete("/me/devices/<uuid:device_id>")
+@blueprint.response(204)
+def sign_out_device(device_id: UUID) -> None:
+    """End one of the caller's sessions."""
+    sessions.end_own_session(get_caller().user_id, device_id)

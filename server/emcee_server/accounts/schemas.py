@@ -9,6 +9,7 @@ from emcee_server.accounts.models import Interest, Tier
 from emcee_server.schemas import RequestSchema, ResponseSchema, UserText
 
 MAX_DISPLAY_NAME_LENGTH = 40
+MAX_DEVICE_NAME_LENGTH = 100
 MAX_FREE_TIME_COUNT = 50
 
 _TIME_ZONES = available_timezones()
@@ -87,7 +88,7 @@ class CodeRequestSchema(RequestSchema):
 
 class CodeVerificationSchema(CodeRequestSchema):
     code = Digits(required=True)
-    device_name = UserText(max_length=100)
+    device_name = UserText(max_length=MAX_DEVICE_NAME_LENGTH)
 
 
 class TokenSchema(ResponseSchema):
@@ -100,3 +101,42 @@ class SignInSchema(TokenSchema):
 
 class EndedSessionSchema(ResponseSchema):
     session_id = fields.UUID()
+
+
+class DeviceSchema(ResponseSchema):
+    """A session of the caller's."""
+
+    id = fields.UUID()
+    device_name = fields.String(allow_none=True)
+    created_at = fields.AwareDateTime()
+
+
+class DeviceListSchema(ResponseSchema):
+    devices = fields.List(fields.Nested(DeviceSchema))
+    current_device_id = fields.UUID()
+
+
+class PasskeyChallengeSchema(ResponseSchema):
+    """`options` is the JSON form of the WebAuthn creation or request options."""
+
+    challenge_id = fields.UUID()
+    options = fields.Dict()
+
+
+class PasskeyAnswerSchema(RequestSchema):
+    """`credential` is the JSON form of the authenticator's `PublicKeyCredential`."""
+
+    challenge_id = fields.UUID(required=True)
+    credential = fields.Dict(required=True)
+    device_name = UserText(max_length=MAX_DEVICE_NAME_LENGTH)
+
+
+class PasskeySchema(ResponseSchema):
+    id = fields.UUID()
+    device_name = fields.String(allow_none=True)
+    created_at = fields.AwareDateTime()
+    last_used_at = fields.AwareDateTime(allow_none=True)
+
+
+class PasskeyListSchema(ResponseSchema):
+    passkeys = fields.List(fields.Nested(PasskeySchema))

@@ -5,11 +5,13 @@ from uuid import UUID
 
 import jwt
 from jwt.types import Options
+from sqlalchemy import select
 
 from emcee_server.accounts.models import UserSession
 from emcee_server.accounts.schemas import EndedSessionSchema
 from emcee_server.clock import get_current_time
 from emcee_server.database import db, run_after_commit
+from emcee_server.errors import NotFoundError
 from emcee_server.realtime import define_server_event, emit_to_rooms, get_session_room
 from emcee_server.settings import get_settings
 
@@ -44,6 +46,24 @@ def end_session(session_id: UUID) -> None:
     run_after_commit(
         lambda: emit_to_rooms(SESSION_ENDED.name, data, [get_session_room(session_id)])
     )
+
+
+def list_sessions(user_id: UUID) -> list[UserSession]:
+    """Return the user's unexpired sessions, newest first."""
+    return list(
+        db.session.scalars(
+            select(UserSession)
+            .where(UserSession.user_id == user_id, UserSession.expires_at > get_current_time())
+            .order_by(UserSession.created_at.desc())
+        )
+    )
+
+
+def end_own_session(user_id: UUID, session_id: UUID) -> None:
+    session = db.session.get(UserSession, session_id, with_for_update=True)
+    if session is None or session.user_id != user_id:
+        raise NotFoundError("not_found", f"The caller has no session {session_id}.")
+    end_session(session_id)
 
 
 def decode_session_id(token: str) -> UUID | None:

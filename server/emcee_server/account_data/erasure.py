@@ -1,0 +1,58 @@
+"""The delayed half of account deletion. Foreign keys' ON DELETE rules cover the related tables."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from emcee_server.accounts.models import User
+from emcee_server.accounts.signals import account_erasing
+from emcee_server.chats.locking import lock_chat, publish_chat_change
+from emcee_server.clock import get_current_time
+from emcee_server.database import db
+from emcee_server.jobs.definitions import JobType
+from emcee_server.jobs.service import enqueue_job
+from emcee_server.messages.models import Message, MessageKind
+
+# Gives a co-parent time to export the record, and leaves 16 of the promised 30 days for retries.
+ERASURE_DELAY = timedelta(days=14)
+MESSAGE_BATCH_SIZE = 500
+
+ERASE_ACCOUNT_JOB = JobType("account_data.erase", lease_duration=timedelta(minutes=30))
+
+
+def enqueue_due_erasures() -> None:
+    is_due = User.deletion_requested_at <= get_current_time() - ERASURE_DELAY
+    for user_id in db.session.scalars(select(User.id).where(is_due)).all():
+        key = f"{ERASE_ACCOUNT_JOB.name}:{user_id}"
+        enqueue_job(ERASE_ACCOUNT_JOB, {"user_id": str(user_id)}, unique_key=key, ordering_key=key)
+
+
+def erase_account(user_id: UUID) -> None:
+    """Erase a closed account. An interrupted run continues from its last committed batch."""
+    user = db.session.get(User, user_id)
+    if user is None:
+        return
+    next_chat_id = select(Message.chat_id).filter_by(author_id=user_id).limit(1)
+    while (chat_id := db.session.scalar(next_chat_id)) is not None:
+        _erase_message_batch(chat_id, user_id)
+        # Releases the chat's lock, which every send in that chat waits for.
+        db.session.commit()
+    account_erasing.send(user)
+    db.session.execute(delete(User).filter_by(id=user_id))
+
+
+def _erase_message_batch(chat_id: UUID, author_id: UUID) -> None:
+    locked_chat = lock_chat(chat_id)
+    batch = (
+        select(Message).filter_by(chat_id=chat_id, author_id=author_id).limit(MESSAGE_BATCH_SIZE)
+    )
+    for message in db.session.scalars(batch).all():
+        message.kind = MessageKind.TEXT
+        message.text = ""
+        message.card = None
+        message.deleted_at = message.deleted_at or get_current_time()
+        message.author_id = None
+        message.thread_version = locked_chat.increment_version()
+    # One event for the batch: clients see a gap in the versions and fetch the changes.
+    publish_chat_change(locked_chat)
