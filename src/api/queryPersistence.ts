@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
+import { limitPersistedThreads } from '../messaging/limitPersistedThreads';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
 /** Increment when a cached response changes shape: the stored cache is then discarded. */
@@ -17,6 +18,7 @@ export function buildPersistOptions(
     persister: createAsyncStoragePersister({
       storage: userId === null ? null : AsyncStorage,
       key: getStorageKey(userId ?? ''),
+      serialize: (client) => JSON.stringify(limitPersistedThreads(client)),
     }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: CACHE_MAX_AGE_MS,

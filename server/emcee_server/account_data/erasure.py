@@ -7,16 +7,17 @@ from sqlalchemy import delete, select
 
 from emcee_server.accounts.models import User
 from emcee_server.accounts.signals import account_erasing
-from emcee_server.chats.locking import lock_chat, publish_chat_change
+from emcee_server.chats.locking import lock_chat
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.jobs.definitions import JobType
 from emcee_server.jobs.service import enqueue_job
-from emcee_server.messages.models import Message, MessageKind
+from emcee_server.messages.editing import erase_message
+from emcee_server.messages.models import Message
 
 # Gives a co-parent time to export the record, and leaves 16 of the promised 30 days for retries.
 ERASURE_DELAY = timedelta(days=14)
-MESSAGE_BATCH_SIZE = 500
+MESSAGE_BATCH_SIZE = 100
 
 ERASE_ACCOUNT_JOB = JobType("account_data.erase", lease_duration=timedelta(minutes=30))
 
@@ -48,11 +49,5 @@ def _erase_message_batch(chat_id: UUID, author_id: UUID) -> None:
         select(Message).filter_by(chat_id=chat_id, author_id=author_id).limit(MESSAGE_BATCH_SIZE)
     )
     for message in db.session.scalars(batch).all():
-        message.kind = MessageKind.TEXT
-        message.text = ""
-        message.card = None
-        message.deleted_at = message.deleted_at or get_current_time()
         message.author_id = None
-        message.thread_version = locked_chat.increment_version()
-    # One event for the batch: clients see a gap in the versions and fetch the changes.
-    publish_chat_change(locked_chat)
+        erase_message(locked_chat, message)

@@ -2,6 +2,7 @@ import smtplib
 import ssl
 from typing import Literal, Protocol
 
+from flask import current_app
 from flask_mail import Connection, Mail, Message
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -37,7 +38,7 @@ class _VerifiedConnection(Connection):
     """Flask-Mail's connection with a timeout and certificate verification, which it omits."""
 
     def __init__(self, settings: MailSettings) -> None:
-        super().__init__(Mail().init_mail({}))  # type: ignore[arg-type]
+        super().__init__(Mail().init_app(current_app))  # type: ignore[arg-type]
         self._settings = settings
 
     def configure_host(self) -> smtplib.SMTP:

@@ -9,6 +9,9 @@ export type AccountParamList = {
   EditInterests: undefined;
   EditFreeTimes: undefined;
   EditCity: undefined;
+  Passkeys: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
 };
 
 export const accountRoutes: RouteTable<AccountParamList> = {
@@ -48,5 +51,18 @@ export const accountRoutes: RouteTable<AccountParamList> = {
   EditCity: {
     path: 'account/city',
     load: async () => (await import('../../screens/account/EditCityScreen')).EditCityScreen,
+  },
+  Passkeys: {
+    path: 'account/passkeys',
+    load: async () => (await import('../../screens/account/PasskeysScreen')).PasskeysScreen,
+  },
+  Devices: {
+    path: 'account/devices',
+    load: async () => (await import('../../screens/account/DevicesScreen')).DevicesScreen,
+  },
+  DeleteAccount: {
+    path: 'account/delete',
+    load: async () =>
+      (await import('../../screens/account/DeleteAccountScreen')).DeleteAccountScreen,
   },
 };

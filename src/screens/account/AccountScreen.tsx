@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExportRow } from '../../components/account/ExportRow';
 import { ThemeRow } from '../../components/account/ThemeRow';
 import { UsageCard } from '../../components/account/UsageCard';
 import { Avatar } from '../../components/Avatar';
@@ -95,11 +96,33 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
 
       <SectionLabel inset>{t('account.privacy')}</SectionLabel>
       <ListRow
+        chevron
+        divider
+        icon="finger-print"
+        title={t('passkeys.title')}
+        onPress={() => navigation.navigate('Passkeys')}
+      />
+      <ListRow
+        chevron
+        divider
+        icon="phone-portrait-outline"
+        title={t('devices.title')}
+        onPress={() => navigation.navigate('Devices')}
+      />
+      <ExportRow />
+      <ListRow
         divider
         icon="log-out-outline"
         title={t('signOut.action')}
         disabled={signOut.isPending}
         onPress={confirmSignOut}
+      />
+      <ListRow
+        destructive
+        divider
+        icon="trash-outline"
+        title={t('deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
 
       <View style={styles.footer}>

@@ -8,10 +8,12 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useSignInWithPasskey } from '../../hooks/account/usePasskeys';
 import { useRequestCode } from '../../hooks/account/useSignIn';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { translateError } from '../../i18n/translateError';
 import type { ScreenProps } from '../../navigation/types';
+import { arePasskeysSupported } from '../../services/passkeys';
 import { createStyles } from '../../theme';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -22,6 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const isWide = useIsWideLayout();
   const renderExtras = useContext(SignInExtrasContext);
   const requestCode = useRequestCode();
+  const signInWithPasskey = useSignInWithPasskey();
   const [emailText, setEmailText] = useState('');
   const [errorText, setErrorText] = useState<string | null>(null);
 
@@ -57,6 +60,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         loading={requestCode.isPending}
         onPress={submitEmail}
       />
+      {arePasskeysSupported() && (
+        <Button
+          variant="secondary"
+          icon="finger-print"
+          label={t('signIn.usePasskey')}
+          loading={signInWithPasskey.isPending}
+          onPress={() => signInWithPasskey.mutate()}
+        />
+      )}
       <Text variant="caption" color="textMuted" align="center">
         {t('common:disclaimer')}
       </Text>
