@@ -63,7 +63,7 @@ export function sendMessage(
   author: TestUser,
   chatId: string,
   text: string,
-  fields: Partial<Schemas['NewMessage']> = {},
+  fields: Partial<ClientEvents['message:send']> = {},
 ): Promise<Schemas['Message']> {
   return emitEvent(author, 'message:send', { chatId, clientId: randomUUID(), text, ...fields });
 }

@@ -10,7 +10,8 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 const SETTLE_TIME_MS = 250;
 
 function getRequestedViewports() {
-  return (process.env.SCREENSHOT_WIDTHS ?? '390').split(',').map((width) => {
+  const widths: string = process.env.SCREENSHOT_WIDTHS ?? '390';
+  return widths.split(',').map((width) => {
     const viewport = VIEWPORTS.find((candidate) => candidate.width === Number(width));
     if (!viewport) throw new Error(`SCREENSHOT_WIDTHS takes 320, 390 and 1280, not "${width}"`);
     return viewport;
