@@ -39,9 +39,9 @@ def load_reply_context(reply: Message, request: Message, requester: User) -> Rep
         members=[labels[user_id] for user_id in list_member_ids(chat.id) if user_id in labels],
         messages=[quote_message(message, labels) for message in history],
         request=quote_message(request, labels),
-        request_replies_to=quoted_message and quote_message(quoted_message, labels),
+        request_replies_to=quote_message(quoted_message, labels) if quoted_message else None,
         notes=[note.text for note in list_notes(chat.id)],
-        case=case and _quote_case(case, labels),
+        case=_quote_case(case, labels) if case else None,
     )
 
 

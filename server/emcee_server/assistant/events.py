@@ -1,18 +1,17 @@
 from typing import Any
 
 from emcee_server.accounts.authentication import get_current_user_id
-from emcee_server.assistant.schemas import OutgoingMessageSchema
 from emcee_server.assistant.triggers import respond_to_message
 from emcee_server.chats.locking import lock_chat_for_member
 from emcee_server.chats.models import RoomType
 from emcee_server.coparenting.rewrites import store_rewrite
 from emcee_server.messages.models import Message
-from emcee_server.messages.schemas import MessageSchema
+from emcee_server.messages.schemas import MessageSchema, NewMessageSchema
 from emcee_server.messages.service import send_message
 from emcee_server.realtime import handle_client_event
 
 
-@handle_client_event("message:send", OutgoingMessageSchema, MessageSchema)
+@handle_client_event("message:send", NewMessageSchema, MessageSchema)
 def receive_message(payload: dict[str, Any]) -> Message:
     user_id = get_current_user_id()
     locked_chat = lock_chat_for_member(payload["chat_id"], user_id)

@@ -1,20 +1,14 @@
 from marshmallow import fields
 
-from emcee_server.messages.schemas import MAX_MESSAGE_LENGTH, NewMessageSchema
 from emcee_server.quotas.limits import Quota
-from emcee_server.schemas import Counter, RequestSchema, ResponseSchema, UserText
-
-
-class OutgoingMessageSchema(NewMessageSchema):
-    rewritten_from = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True)
+from emcee_server.schemas import Counter, RequestSchema, ResponseSchema
 
 
 class MessageDeltaSchema(ResponseSchema):
-    """The whole text so far of the message that is pending at `threadVersion`."""
+    """The whole text so far of a pending message, so a lost delta leaves no gap."""
 
     chat_id = fields.UUID()
     message_id = fields.UUID()
-    thread_version = fields.Integer()
     text = fields.String()
 
 

@@ -44,12 +44,5 @@ def _emit_delta(reply: Message, text: str) -> None:
     # The members are read for each delta, so a removed member stops receiving at once.
     member_ids = list_member_ids(reply.chat_id)
     db.session.commit()
-    MESSAGE_DELTA.emit_now(
-        member_ids,
-        {
-            "chat_id": reply.chat_id,
-            "message_id": reply.id,
-            "thread_version": reply.thread_version,
-            "text": text,
-        },
-    )
+    delta = {"chat_id": reply.chat_id, "message_id": reply.id, "text": text}
+    MESSAGE_DELTA.emit_now(member_ids, delta)

@@ -30,6 +30,8 @@ class NewMessageSchema(RequestSchema):
     text = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True, required=True)
     reply_to_id = fields.UUID(allow_none=True)
     asks_assistant = fields.Boolean()
+    # The heated Co-Parenting draft that `text` replaces. Only its author can read it back.
+    rewritten_from = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True)
 
 
 class MessageEditSchema(RequestSchema):

@@ -3,7 +3,7 @@ import pytest
 from emcee_server.chats.models import RoomType
 from tests.factories import create_chat, create_user
 from tests.model_server import get_prompt_data
-from tests.support.assistant import ask_host, get_used_reply_count
+from tests.support.assistant import ask_host, fetch_thread, get_used_reply_count
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.jobs import run_due_jobs
 
@@ -166,3 +166,13 @@ def test_case_is_not_readable_through_another_chat(chat, sam):
     foreign_path = open_case(chat, sam).replace(str(chat.id), str(create_chat(outsider).id))
 
     assert fetch_case(foreign_path, outsider)["code"] == "case_not_found"
+
+
+def test_deleting_the_question_withdraws_the_case(chat, sam):
+    case_path = open_case(chat, sam)
+    question = fetch_thread(chat, sam)[0]
+
+    ApiClient(sam).delete(f"/chats/{chat.id}/messages/{question['id']}")
+
+    case = fetch_case(case_path, sam)
+    assert (case["status"], case["question"]) == ("withdrawn", "")
