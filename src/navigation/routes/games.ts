@@ -1,5 +1,24 @@
 import type { RouteTable } from '../types';
 
-export type GamesParamList = Record<never, never>;
+export type GamesParamList = {
+  GamePicker: { chatId: string };
+  Game: { chatId: string; gameId: string };
+  Leaderboard: { chatId: string };
+};
 
-export const gamesRoutes: RouteTable<GamesParamList> = {};
+export const gamesRoutes: RouteTable<GamesParamList> = {
+  GamePicker: {
+    path: 'chats/:chatId/games',
+    presentation: 'modal',
+    load: async () => (await import('../../screens/games/GamePickerScreen')).GamePickerScreen,
+  },
+  Game: {
+    path: 'chats/:chatId/games/:gameId',
+    presentation: 'fullScreen',
+    load: async () => (await import('../../screens/games/GameScreen')).GameScreen,
+  },
+  Leaderboard: {
+    path: 'chats/:chatId/leaderboard',
+    load: async () => (await import('../../screens/games/LeaderboardScreen')).LeaderboardScreen,
+  },
+};

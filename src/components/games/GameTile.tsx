@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { createStyles, tints, type IconName, type Tint } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface GameTileProps {
+  name: string;
+  detail: string;
+  icon: IconName;
+  tint: Tint;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** Fills half the width of a wrapping row. */
+export function GameTile({ name, detail, icon, tint, selected, onPress }: GameTileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${name}, ${detail}`}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: tints[tint] }, selected && styles.selected]}
+    >
+      <View style={styles.icons}>
+        <Icon name={icon} size={24} color="onTint" />
+        {selected && <Icon name="checkmark-circle" size={22} color="onTint" />}
+      </View>
+      <View>
+        <Text weight="semibold" color="onTint">
+          {name}
+        </Text>
+        <Text variant="caption" color="onTint">
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: 108,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: 10,
+    borderWidth: 3,
+    borderColor: colors.transparent,
+    borderRadius: radii.lg,
+  },
+  selected: { borderColor: colors.text },
+  icons: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGameSession } from '../../../hooks/games/useGameSession';
+import { FaceRow } from '../FaceRow';
+import { Appear } from '../scoreboard/Appear';
+import { getOptionStatus, OptionButton } from './OptionButton';
+
+interface ChoiceListProps {
+  options: { text: string; playerIds: string[] }[];
+  selectedIndex: number | null;
+  correctIndex: number | null;
+}
+
+/** Lettered options of which one is correct. The reveal adds who picked each. */
+export function ChoiceList({ options, selectedIndex, correctIndex }: ChoiceListProps) {
+  const { t } = useTranslation('games');
+  const { game, canAct, pendingAction, submitAction, getNames, getPlayer } = useGameSession();
+  const canChoose = canAct && game.state !== 'reveal';
+  return options.map(({ text, playerIds }, index) => (
+    <Appear key={index} delayMs={index * 60}>
+      <OptionButton
+        index={index}
+        text={text}
+        status={getOptionStatus(index, selectedIndex ?? pendingAction?.optionIndex, correctIndex)}
+        description={
+          playerIds.length > 0 ? t('round.pickedBy', { names: getNames(playerIds) }) : undefined
+        }
+        onPress={canChoose ? () => submitAction({ optionIndex: index }) : undefined}
+      >
+        {playerIds.length > 0 && <FaceRow people={playerIds.map(getPlayer)} size={24} />}
+      </OptionButton>
+    </Appear>
+  ));
+}

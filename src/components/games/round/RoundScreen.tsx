@@ -1,0 +1,92 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useGameSession } from '../../../hooks/games/useGameSession';
+import { createStyles } from '../../../theme';
+import { Button } from '../../Button';
+import { Screen } from '../../Screen';
+import { GameHeader } from '../GameHeader';
+import { CountdownRing } from '../scoreboard/CountdownRing';
+import { ScoreStrip } from '../scoreboard/ScoreStrip';
+import { toScoredPlayer } from '../scoredPlayers';
+import { RoundNotice } from './RoundNotice';
+
+const MIN_HEIGHT_FOR_LARGE_RING = 720;
+
+interface RoundScreenProps extends PropsWithChildren {
+  /** Leads the content with a large ring if the screen has room. The default is in the header. */
+  largeRing?: boolean;
+  /** A form's input and button. It takes the score strip's position, above the keyboard. */
+  controls?: ReactNode;
+  /** Set to false when the content scrolls by itself. */
+  scroll?: boolean;
+}
+
+/** The frame of a party game's round: header, countdown, scores and the button to move on. */
+export function RoundScreen({ largeRing, controls, scroll, children }: RoundScreenProps) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const { game, me, countdown } = useGameSession();
+  const isReveal = game.state === 'reveal';
+  const hasLargeRing = largeRing && !isReveal && height >= MIN_HEIGHT_FOR_LARGE_RING;
+  const hasHeaderRing = !hasLargeRing && game.state !== 'prompt';
+  const stripPlayers = game.players.map((player) => ({
+    ...toScoredPlayer(player, me?.id),
+    hasAnswered: player.hasActed,
+    scoreChange: isReveal ? player.roundPoints : 0,
+    isAway: player.status === 'left',
+  }));
+
+  return (
+    <Screen
+      header={
+        <GameHeader
+          actions={
+            countdown &&
+            hasHeaderRing && (
+              <CountdownRing key={game.step} {...countdown} size={38} muted={isReveal} />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          <RoundNotice />
+          {controls || <ScoreStrip players={stripPlayers} />}
+          {isReveal && <ReadyButton />}
+        </>
+      }
+      scroll={scroll}
+      padded
+      contentStyle={styles.content}
+    >
+      {countdown && hasLargeRing && (
+        <View style={styles.ring}>
+          <CountdownRing key={game.step} {...countdown} />
+        </View>
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+function ReadyButton() {
+  const { t } = useTranslation('games');
+  const { game, me, canAct, getNames, submitAction } = useGameSession();
+  if (!me?.isPending && !me?.hasActed) return null;
+  const pendingIds = game.players.filter(({ isPending }) => isPending).map(({ id }) => id);
+  return (
+    <Button
+      label={me.hasActed ? t('round.waitingFor', { names: getNames(pendingIds) }) : t('round.next')}
+      variant={me.hasActed ? 'secondary' : 'inverse'}
+      disabled={!canAct}
+      onPress={() => submitAction({ isReady: true })}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingBottom: spacing.xs },
+  ring: { flexGrow: 1, justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,146 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { GameViews } from '../../../api/games';
+import { useGameSession } from '../../../hooks/games/useGameSession';
+import { createStyles } from '../../../theme';
+import { Avatar } from '../../Avatar';
+import { Icon } from '../../Icon';
+import { Text } from '../../Text';
+import { Touchable } from '../../Touchable';
+import { FaceRow } from '../FaceRow';
+import { RevealComment } from '../round/HostLine';
+import { PromptHeading } from '../round/PromptHeading';
+import { RoundIntro } from '../round/RoundIntro';
+import { RoundScreen } from '../round/RoundScreen';
+import { getTopItems } from '../round/topItems';
+import { Appear } from '../scoreboard/Appear';
+
+interface MostLikelyProps {
+  view: GameViews['mostlikely'];
+}
+
+export function MostLikelyPlay({ view }: MostLikelyProps) {
+  const { t } = useTranslation('games');
+  const { game } = useGameSession();
+  const question = t('mostLikely.question', { prompt: view.prompt });
+  if (game.state === 'prompt') {
+    return <RoundIntro caption={t('mostLikely.intro')} text={question} />;
+  }
+  return (
+    <RoundScreen largeRing>
+      <PromptHeading caption={t('mostLikely.intro')}>{question}</PromptHeading>
+      {game.state === 'reveal' ? <Spotlight view={view} /> : <Lineup view={view} />}
+    </RoundScreen>
+  );
+}
+
+function Lineup({ view }: MostLikelyProps) {
+  const styles = useStyles();
+  const { canAct, pendingAction, submitAction, getLabel, getPlayer } = useGameSession();
+  const votedId = view.myVoteId ?? pendingAction?.playerId;
+  return (
+    <View style={styles.lineup}>
+      {view.candidates.map(({ playerId }, index) => {
+        const isSelected = playerId === votedId;
+        return (
+          <Appear key={playerId} delayMs={index * 60} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-label={getLabel(playerId)}
+              aria-checked={isSelected}
+              disabled={!canAct}
+              onPress={() => submitAction({ playerId })}
+              style={[styles.candidate, !canAct && styles.readOnly, isSelected && styles.selected]}
+            >
+              <Avatar person={getPlayer(playerId)} size={64} />
+              <Text weight="medium" color={isSelected ? 'onInverse' : 'text'} numberOfLines={1}>
+                {getLabel(playerId)}
+              </Text>
+              {isSelected && (
+                <Icon name="lock-closed" size={18} color="onInverse" style={styles.lock} />
+              )}
+            </Touchable>
+          </Appear>
+        );
+      })}
+    </View>
+  );
+}
+
+function Spotlight({ view }: MostLikelyProps) {
+  const { t } = useTranslation('games');
+  const styles = useStyles();
+  const { getLabel, getNames, getPlayer } = useGameSession();
+  const winners = getTopItems(view.candidates, ({ voterIds }) => voterIds.length);
+  const runnersUp = view.candidates
+    .filter((candidate) => candidate.voterIds.length > 0 && !winners.includes(candidate))
+    .sort((a, b) => b.voterIds.length - a.voterIds.length);
+  const names = getNames(winners.map(({ playerId }) => playerId));
+  const comment = t(winners.length === 1 ? 'mostLikely.winner' : 'mostLikely.tie', { names });
+  return (
+    <>
+      {winners.length > 0 && (
+        <View style={styles.spotlight}>
+          {winners.map(({ playerId, voterIds }) => (
+            <Appear key={playerId} effect="pop" delayMs={400} style={styles.winner}>
+              <Avatar
+                person={getPlayer(playerId)}
+                size={winners.length === 1 ? 112 : 64}
+                style={styles.winnerAvatar}
+              />
+              <Text variant="title" color="onTint" numberOfLines={1}>
+                {getLabel(playerId)}
+              </Text>
+              <FaceRow people={voterIds.map(getPlayer)} delayMs={700} />
+              <Text variant="label" color="onTint">
+                {t('votes', { count: voterIds.length })}
+              </Text>
+            </Appear>
+          ))}
+        </View>
+      )}
+      {runnersUp.map(({ playerId, voterIds }) => (
+        <Appear key={playerId} style={styles.runnerUp}>
+          <Avatar person={getPlayer(playerId)} size={32} />
+          <Text numberOfLines={1} style={styles.fill}>
+            {getLabel(playerId)}
+          </Text>
+          <FaceRow people={voterIds.map(getPlayer)} size={22} />
+          <Text variant="label">{t('votes', { count: voterIds.length })}</Text>
+        </Appear>
+      ))}
+      <RevealComment fallback={winners.length === 0 ? t('round.noVotes') : comment} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing, tints }) => ({
+  lineup: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -5 },
+  cell: { width: '50%', maxWidth: 220, padding: 5 },
+  candidate: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.panel,
+  },
+  readOnly: { opacity: 1 },
+  selected: { borderColor: colors.inverse, backgroundColor: colors.inverse },
+  lock: { position: 'absolute', top: spacing.md, end: spacing.md },
+  spotlight: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radii.xxl,
+    backgroundColor: tints.rose,
+  },
+  winner: { maxWidth: '100%', alignItems: 'center', gap: spacing.xs },
+  winnerAvatar: { borderWidth: 4, borderColor: colors.white },
+  runnerUp: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+}));

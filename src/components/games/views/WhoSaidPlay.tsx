@@ -1,0 +1,203 @@
+import { useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { GameViews } from '../../../api/games';
+import { useGameSession } from '../../../hooks/games/useGameSession';
+import { useSubmitBeforeDeadline } from '../../../hooks/games/useSubmitBeforeDeadline';
+import { playHaptic } from '../../../services/haptics';
+import { createStyles } from '../../../theme';
+import { Avatar } from '../../Avatar';
+import { Badge } from '../../Badge';
+import { Button } from '../../Button';
+import { Text } from '../../Text';
+import { Touchable } from '../../Touchable';
+import { RevealComment } from '../round/HostLine';
+import { PromptHeading } from '../round/PromptHeading';
+import { RoundIntro } from '../round/RoundIntro';
+import { RoundScreen } from '../round/RoundScreen';
+import { TextAnswerForm } from '../round/TextAnswerForm';
+import { getTopItems } from '../round/topItems';
+import { WaitingLine } from '../round/WaitingLine';
+import { Appear } from '../scoreboard/Appear';
+
+interface WhoSaidProps {
+  view: GameViews['whosaid'];
+}
+
+export function WhoSaidPlay({ view }: WhoSaidProps) {
+  const { t } = useTranslation('games');
+  const { game, me } = useGameSession();
+  const [draft, setDraft] = useState('');
+
+  if (game.state === 'prompt') {
+    return <RoundIntro caption={t('whoSaid.intro')} text={view.question} />;
+  }
+  if (game.state === 'voting') return <Guessing view={view} />;
+  if (game.state === 'reveal') return <Unmasking view={view} />;
+  return (
+    <RoundScreen
+      largeRing={!me?.isPending}
+      controls={
+        me?.isPending && (
+          <TextAnswerForm
+            label={t('whoSaid.answer')}
+            submitLabel={t('round.lockIn')}
+            maxLength={view.maxLength}
+            value={draft}
+            onChange={setDraft}
+          />
+        )
+      }
+    >
+      <PromptHeading caption={t('whoSaid.intro')}>{view.question}</PromptHeading>
+      {view.myAnswer && <QuoteBubble text={view.myAnswer} />}
+      <WaitingLine />
+    </RoundScreen>
+  );
+}
+
+function Guessing({ view }: WhoSaidProps) {
+  const { t } = useTranslation('games');
+  const styles = useStyles();
+  const { me, canAct, pendingAction, submitAction, getName, getPlayer } = useGameSession();
+  const [guesses, setGuesses] = useState(view.quotes.map(({ myGuessId }) => myGuessId));
+  const candidateIds = view.candidateIds.filter((candidateId) => candidateId !== me?.id);
+  const isComplete = view.quotes.every(({ isMine }, index) => isMine || guesses[index]);
+  useSubmitBeforeDeadline(guesses.some(Boolean) ? { authorGuesses: guesses } : null);
+
+  const selectAuthor = (quoteIndex: number, authorId: string) => {
+    playHaptic('selection');
+    setGuesses(guesses.map((guess, index) => (index === quoteIndex ? authorId : guess)));
+  };
+
+  return (
+    <RoundScreen
+      controls={
+        me?.isPending && (
+          <Button
+            label={t('whoSaid.submit')}
+            disabled={!canAct || !isComplete}
+            loading={!!pendingAction}
+            onPress={() => submitAction({ authorGuesses: guesses })}
+          />
+        )
+      }
+    >
+      <PromptHeading caption={t('whoSaid.guess')}>{view.question}</PromptHeading>
+      {view.quotes.map(({ text, isMine }, quoteIndex) => (
+        <QuoteBubble key={quoteIndex} text={text} delayMs={quoteIndex * 90}>
+          {isMine ? (
+            <Badge label={t('whoSaid.yourQuote')} />
+          ) : (
+            candidateIds.map((candidateId) => {
+              const isSelected = guesses[quoteIndex] === candidateId;
+              const name = getName(candidateId);
+              return (
+                <Touchable
+                  key={candidateId}
+                  role="radio"
+                  aria-label={t('whoSaid.guessOption', { name, quote: text })}
+                  aria-checked={isSelected}
+                  disabled={!canAct}
+                  onPress={() => selectAuthor(quoteIndex, candidateId)}
+                  style={[styles.suspect, isSelected && styles.selectedSuspect]}
+                >
+                  <Avatar person={getPlayer(candidateId)} size={32} />
+                  <Text
+                    variant="label"
+                    color={isSelected ? 'onInverse' : 'text'}
+                    numberOfLines={1}
+                    style={styles.suspectName}
+                  >
+                    {name}
+                  </Text>
+                </Touchable>
+              );
+            })
+          )}
+        </QuoteBubble>
+      ))}
+    </RoundScreen>
+  );
+}
+
+function Unmasking({ view }: WhoSaidProps) {
+  const { t } = useTranslation('games');
+  const styles = useStyles();
+  const { game, getLabel, getNames, getPlayer } = useGameSession();
+  const bestIds = getTopItems(game.players, ({ roundPoints }) => roundPoints).map(({ id }) => id);
+  const emptyComment = t(view.quotes.length === 0 ? 'round.noAnswers' : 'whoSaid.nobody');
+  return (
+    <RoundScreen>
+      <PromptHeading>{view.question}</PromptHeading>
+      <RevealComment
+        fallback={
+          bestIds.length > 0 ? t('whoSaid.best', { names: getNames(bestIds) }) : emptyComment
+        }
+      />
+      {view.quotes.map(({ text, authorId, correctGuesserIds }, index) => (
+        <QuoteBubble key={index} text={text}>
+          <Appear effect="pop" delayMs={300 + index * 350} style={styles.author}>
+            <Avatar person={getPlayer(authorId ?? '')} size={36} />
+            <View style={styles.suspectName}>
+              <Text weight="semibold" numberOfLines={1}>
+                {getLabel(authorId ?? '')}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {correctGuesserIds.length > 0
+                  ? t('whoSaid.guessedBy', { names: getNames(correctGuesserIds) })
+                  : t('whoSaid.unguessed')}
+              </Text>
+            </View>
+          </Appear>
+        </QuoteBubble>
+      ))}
+    </RoundScreen>
+  );
+}
+
+interface QuoteBubbleProps extends PropsWithChildren {
+  text: string;
+  delayMs?: number;
+}
+
+function QuoteBubble({ text, delayMs, children }: QuoteBubbleProps) {
+  const { t } = useTranslation('games');
+  const styles = useStyles();
+  return (
+    <Appear delayMs={delayMs} style={styles.quote}>
+      <View style={styles.bubble}>
+        <Text weight="medium" color="onTint">
+          {t('quote', { text })}
+        </Text>
+      </View>
+      <View style={styles.speakers}>{children}</View>
+    </Appear>
+  );
+}
+
+const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
+  quote: { gap: 6 },
+  bubble: {
+    padding: 14,
+    borderRadius: radii.xl,
+    borderBottomStartRadius: spacing.xs,
+    backgroundColor: tints.lilac,
+  },
+  speakers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  suspect: {
+    maxWidth: 160,
+    minHeight: layout.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingStart: 6,
+    paddingEnd: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inset,
+  },
+  selectedSuspect: { backgroundColor: colors.inverse, opacity: 1 },
+  suspectName: { flexShrink: 1 },
+  author: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));
