@@ -4,7 +4,7 @@ from enum import StrEnum
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import ERASED_TEXT, View
 from emcee_server.games.rules.party import (
     PartyRules,
     get_choosers,
@@ -112,6 +112,11 @@ class CourtRules(PartyRules[CourtState]):
         current.ruling = ruling
         if current.is_deliberating:
             self._reveal_verdict(state, context)
+
+    def erase_player_texts(self, state: CourtState, player_id: str) -> None:
+        if player_id in state.current.arguments:
+            state.current.arguments[player_id] = ERASED_TEXT
+            state.current.ruling = None
 
     def build_round_view(self, state: CourtState, viewer_id: str | None) -> View:
         current = state.current

@@ -16,6 +16,15 @@ ABANDONMENT_TIMEOUT = timedelta(minutes=10)
 RECENT_CLIENT_ID_COUNT = 60
 
 
+def can_join_game(rules: GameRules[StateT], state: StateT, player_id: str) -> bool:
+    if state.is_over:
+        return False
+    if player := state.find_player(player_id):
+        return player.has_left
+    is_open = state.phase is Phase.LOBBY or rules.allows_late_join
+    return is_open and len(state.players) < rules.max_players
+
+
 def join_game(
     rules: GameRules[StateT], state: StateT, player_id: str, context: StepContext
 ) -> None:

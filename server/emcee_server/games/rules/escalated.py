@@ -4,7 +4,7 @@ from math import ceil
 
 from pydantic import BaseModel, Field
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import ERASED_TEXT, View
 from emcee_server.games.rules.party import (
     PartyRules,
     get_choosers,
@@ -98,6 +98,12 @@ class EscalatedRules(PartyRules[EscalatedState]):
             state.enter_phase(Phase.VOTING, context.now, state.timer_seconds, voter_ids)
         else:
             self.reveal_round(state, score_votes(state.votes.values()), context)
+
+    def erase_player_texts(self, state: EscalatedState, player_id: str) -> None:
+        for story in state.stories:
+            for line in story:
+                if line.author_id == player_id:
+                    line.text = ERASED_TEXT
 
     def build_round_view(self, state: EscalatedState, viewer_id: str | None) -> View:
         my_vote = state.votes.get(viewer_id) if viewer_id else None

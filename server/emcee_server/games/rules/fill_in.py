@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import ERASED_TEXT, View
 from emcee_server.games.rules.party import (
     PartyRules,
     get_choosers,
@@ -54,6 +54,10 @@ class FillInRules(PartyRules[FillInState]):
             state.enter_phase(Phase.VOTING, context.now, state.timer_seconds, voter_ids)
         else:
             self.reveal_round(state, score_votes(current.votes.values()), context)
+
+    def erase_player_texts(self, state: FillInState, player_id: str) -> None:
+        if player_id in state.current.answers:
+            state.current.answers[player_id] = ERASED_TEXT
 
     def build_round_view(self, state: FillInState, viewer_id: str | None) -> View:
         current = state.current

@@ -10,6 +10,8 @@ from emcee_server.games.rules.state import Action, GameState, StepContext
 StateT = TypeVar("StateT", bound=GameState)
 View = dict[str, Any]
 
+ERASED_TEXT = "…"
+
 
 class GameRules(ABC, Generic[StateT]):
     """The methods change `state` in place, and raise `RuleViolationError` before any change."""
@@ -38,6 +40,9 @@ class GameRules(ABC, Generic[StateT]):
 
     def apply_roster_change(self, state: StateT, context: StepContext) -> None:
         """React to a player joining, leaving or returning. The default does nothing."""
+
+    def erase_player_texts(self, state: StateT, player_id: str) -> None:
+        """Replace what `player_id` wrote with `ERASED_TEXT`. By default, players write nothing."""
 
     @abstractmethod
     def start_game(self, state: StateT, context: StepContext) -> None:

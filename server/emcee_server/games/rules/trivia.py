@@ -11,6 +11,7 @@ from emcee_server.games.rules.questions import Question, shuffle_options
 from emcee_server.games.rules.state import (
     Action,
     GameState,
+    HostRequest,
     Phase,
     RuleViolationError,
     StepContext,
@@ -51,7 +52,7 @@ class TriviaState(GameState):
 class TriviaRules(PartyRules[TriviaState]):
     state_class = TriviaState
     min_players = 1
-    max_players = 50
+    max_players = 20
     reveal_seconds = 9
 
     def prepare_round(self, state: TriviaState, context: StepContext) -> None:
@@ -107,6 +108,11 @@ class TriviaRules(PartyRules[TriviaState]):
             "void_votes_needed": _get_void_majority(state),
             "is_voided": current.is_voided,
         }
+
+
+def request_written_questions(state: TriviaState, context: StepContext) -> None:
+    state.source = QuestionSource.WRITING
+    context.host_requests.append(HostRequest.QUESTIONS)
 
 
 def apply_written_questions(state: TriviaState, questions: list[Question] | None) -> None:

@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import ERASED_TEXT, View
 from emcee_server.games.rules.party import (
     PartyRules,
     create_invalid_action_error,
@@ -73,6 +73,10 @@ class TwoTruthsRules(PartyRules[TwoTruthsState]):
         else:
             super().close_reveal(state, context)
 
+    def erase_player_texts(self, state: TwoTruthsState, player_id: str) -> None:
+        if statement_set := state.current.statement_sets.get(player_id):
+            statement_set.shuffled_statements = [ERASED_TEXT] * STATEMENT_COUNT
+
     def build_round_view(self, state: TwoTruthsState, viewer_id: str | None) -> View:
         current = state.current
         statement_set = current.statement_sets[current.author_id] if current.author_id else None
@@ -82,7 +86,6 @@ class TwoTruthsRules(PartyRules[TwoTruthsState]):
             "theme": state.prompts[state.round - 1],
             "max_length": MAX_STATEMENT_LENGTH,
             "author_id": current.author_id,
-            "remaining_author_count": len(current.remaining_author_ids),
             "statements": [
                 {"text": text, "player_ids": get_choosers(state, current.votes, index)}
                 for index, text in enumerate(statements)

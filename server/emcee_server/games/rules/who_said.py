@@ -4,7 +4,7 @@ from math import ceil
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import ERASED_TEXT, View
 from emcee_server.games.rules.party import PartyRules, create_invalid_action_error, require_text
 from emcee_server.games.rules.state import Action, GameState, Phase, StepContext
 
@@ -61,6 +61,10 @@ class WhoSaidRules(PartyRules[WhoSaidState]):
             for player_id in _get_correct_guesser_ids(state, quote_index):
                 points[player_id] = points.get(player_id, 0) + CORRECT_GUESS_POINTS
         self.reveal_round(state, points, context)
+
+    def erase_player_texts(self, state: WhoSaidState, player_id: str) -> None:
+        if player_id in state.current.quotes:
+            state.current.quotes[player_id] = ERASED_TEXT
 
     def build_round_view(self, state: WhoSaidState, viewer_id: str | None) -> View:
         current = state.current

@@ -20,7 +20,7 @@ class WouldYouRatherState(GameState):
 class WouldYouRatherRules(PartyRules[WouldYouRatherState]):
     state_class = WouldYouRatherState
     min_players = 2
-    max_players = 50
+    max_players = 20
     reveal_seconds = 10
 
     def prepare_round(self, state: WouldYouRatherState, context: StepContext) -> None:
