@@ -15,7 +15,9 @@ class Game(Model):
     __tablename__ = "games"
     __table_args__ = (
         UniqueConstraint("chat_id", "client_id"),
-        Index("uq_games_active_chat_id", "chat_id", unique=True, postgresql_where="ended_at IS NULL"),
+        Index(
+            "uq_games_active_chat_id", "chat_id", unique=True, postgresql_where="ended_at IS NULL"
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -39,7 +39,7 @@ def find_pack_topic(topic: str | None) -> str | None:
 def draw_prompts(
     game_type: GameType, topic: str | None, count: int, shown_ids: Sequence[str], random: Random
 ) -> dict[str, Any]:
-    """Return `count` prompts by id: unseen ones, then the earliest of `shown_ids` (oldest first)."""
+    """Return `count` prompts by id: unseen ones first, then in the order of `shown_ids`."""
     prompts = _load_prompts(game_type, find_pack_topic(topic))
     last_shown_indexes = {prompt_id: index for index, prompt_id in enumerate(shown_ids)}
     prompt_ids = random.sample(list(prompts), len(prompts))

@@ -1,0 +1,149 @@
+"""Creating and ending games, their messages, the packs and the leaderboard."""
+
+from random import Random
+from uuid import uuid4
+
+import pytest
+
+from emcee_server.chats.models import RoomType
+from emcee_server.games.pack_loader import draw_prompts, load_pack
+from emcee_server.games.rules.registry import RULES_BY_TYPE
+from emcee_server.games.rules.state import GameType
+from emcee_server.games.schemas import MAX_ROUNDS, GameViewsSchema
+from tests.games.random_play import play_random_game
+from tests.games.simulation import PARTY_GAME_TYPES, START_TIME
+from tests.games.table import Table
+
+
+def list_card_types(table):
+    messages = table.sockets[table.members[1]].get_events("message:new")
+    return [message["card"]["type"] for message in messages]
+
+
+def test_game_posts_live_card_and_then_results(table):
+    table.start_answering()
+
+    table.finish_game()
+
+    assert list_card_types(table) == ["game", "gameResult"]
+
+
+def test_create_with_same_client_id_returns_same_game(table):
+    client_id = str(uuid4())
+
+    game_ids = {table.create_game(clientId=client_id).json["id"] for _ in range(2)}
+
+    assert (len(game_ids), list_card_types(table)) == (1, ["game"])
+
+
+def test_chat_has_one_active_game(table, noor):
+    table.create_game()
+
+    response = table.create_game("wyr", user=noor)
+
+    assert (response.status_code, response.json["code"]) == (409, "game_in_progress")
+
+
+def test_new_game_replaces_game_that_every_player_left(table, sam, noor):
+    table.start_answering(players=[sam])
+    table.send_command("leave")
+
+    table.create_game("wyr", user=noor)
+
+    assert table.apis[sam].get(f"{table.chat_path}/active-game").json["game"]["type"] == "wyr"
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [{"rounds": 0}, {"rounds": 21}, {"timerSeconds": 45}, {"type": "chess"}, {"topic": "x" * 61}],
+)
+def test_invalid_settings_are_refused(table, fields):
+    assert table.create_game(**fields).status_code == 422
+
+
+def test_court_is_not_offered_in_relationships_chat(clock, sam, noor):
+    table = Table(clock, sam, noor, room_type=RoomType.RELATIONSHIPS)
+
+    assert table.create_game("court").json["code"] == "game_not_offered"
+
+
+def test_later_player_cannot_end_game(table, noor):
+    table.start_answering()
+
+    assert table.send_command("end", noor).json["code"] == "game_end_forbidden"
+
+
+def test_abandoned_game_shows_no_view_and_posts_no_results(table):
+    table.start_answering()
+
+    game = table.send_command("end").json
+
+    assert (game["state"], game["views"], list_card_types(table)) == ("abandoned", {}, ["game"])
+
+
+def play_would_you_rather(table, sides):
+    table.start_answering("wyr")
+    for member, side in zip(table.members, sides, strict=True):
+        table.submit(member, optionIndex=side)
+    table.finish_game()
+
+
+def get_leaderboard(table):
+    entries = table.apis[table.members[0]].get(f"{table.chat_path}/leaderboard").json["entries"]
+    return [(entry["displayName"], entry["winCount"], entry["gameCount"]) for entry in entries]
+
+
+def test_leaderboard_counts_shared_wins(table):
+    play_would_you_rather(table, (0, 0, 1))
+    play_would_you_rather(table, (0, 1, 1))
+
+    assert get_leaderboard(table) == [("Noor", 2, 2), ("Sam", 1, 2), ("Theo", 1, 2)]
+
+
+def test_game_played_alone_is_not_on_leaderboard(table, sam):
+    table.start_answering(players=[sam])
+
+    table.finish_game()
+
+    assert get_leaderboard(table) == []
+
+
+def test_chat_sees_no_repeat_until_pack_runs_out(table, sam):
+    pack_size = len(load_pack("trivia/animals"))
+    questions = []
+
+    for _ in range(pack_size):
+        table.create_game(topic="animals", rounds=3)
+        questions.append(table.send_command("start").json["views"]["trivia"]["round"]["question"])
+        table.send_command("end")
+        table.clock.shift(1)
+
+    assert len(set(questions)) == pack_size
+
+
+def test_exhausted_pack_repeats_earliest_prompts_first():
+    shown_ids = list(draw_prompts(GameType.COURT, None, 10_000, [], Random(1)))
+
+    drawn_ids = list(draw_prompts(GameType.COURT, None, 3, shown_ids, Random(2)))
+
+    assert drawn_ids == shown_ids[:3]
+
+
+@pytest.mark.parametrize("game_type", PARTY_GAME_TYPES)
+def test_pack_fills_longest_game(game_type):
+    rules = RULES_BY_TYPE[game_type]
+    count = rules.get_prompt_count(MAX_ROUNDS)
+    prompts = draw_prompts(game_type, None, count, [], Random(0))
+
+    state = rules.create_state(MAX_ROUNDS, 30, list(prompts.values()), START_TIME)
+
+    assert len(state.prompts) == count
+
+
+@pytest.mark.parametrize("game_type", PARTY_GAME_TYPES)
+def test_schema_describes_every_field_of_view(game_type):
+    schema = GameViewsSchema()
+    for game in play_random_game(game_type, seed=3):
+        views = {game_type.value: game.get_view("ann")}
+
+        assert schema.load(schema.dump(views)) == views
