@@ -22,6 +22,13 @@ export const GAME_CATALOG: Record<GameType, CatalogEntry> = {
   court: { icon: 'hammer-outline', tint: 'amber', minPlayers: 3, defaultRounds: 3 },
   whosaid: { icon: 'chatbox-ellipses-outline', tint: 'lilac', minPlayers: 3, defaultRounds: 4 },
   escalated: { icon: 'trending-up-outline', tint: 'rose', minPlayers: 2, defaultRounds: 4 },
+  spades: {
+    icon: 'albums-outline',
+    tint: 'sage',
+    minPlayers: 4,
+    hasExactPlayerCount: true,
+    defaultRounds: null,
+  },
 };
 
 export const GAME_TYPES = Object.keys(GAME_CATALOG) as GameType[];

@@ -32,4 +32,5 @@ export const GAME_COMPONENTS: { [Type in GameType]: GameComponents<Type> } = {
   court: { Play: CourtPlay },
   whosaid: { Play: WhoSaidPlay },
   escalated: { Play: EscalatedPlay, Results: EscalatedResults },
+  spades: { Play: () => null },
 };
