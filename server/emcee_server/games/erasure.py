@@ -12,7 +12,6 @@ from emcee_server.games.steps import begin_step, save_step
 
 
 def erase_game_texts(user_id: UUID) -> None:
-    """Call this while the user's memberships still exist."""
     games = db.session.execute(
         select(Game.chat_id, Game.id)
         .join(Membership, Membership.chat_id == Game.chat_id)

@@ -86,7 +86,7 @@ class GameSchema(ResponseSchema):
     round = fields.Integer()
     rounds = fields.Integer()
     step = fields.Integer()
-    timer_seconds = fields.Integer()
+    timer_seconds = fields.Integer(validate=validate.OneOf(TIMER_SECONDS))
     server_time = fields.AwareDateTime()
     phase_started_at = fields.AwareDateTime(allow_none=True)
     deadline_at = fields.AwareDateTime(allow_none=True)

@@ -347,6 +347,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "games",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "trivia",
+                "fillin",
+                "betonme",
+                "mostlikely",
+                "wyr",
+                "twotruths",
+                "court",
+                "whosaid",
+                "escalated",
+                "spades",
+                name="gametype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("topic", sa.Text(), nullable=True),
+        sa.Column(
+            "state", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "prompt_ids", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_games_chat_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_games")),
+        sa.UniqueConstraint("chat_id", "client_id", name=op.f("uq_games_chat_id_client_id")),
+    )
+    op.create_index(
+        "uq_games_active_chat_id",
+        "games",
+        ["chat_id"],
+        unique=True,
+        postgresql_where="ended_at IS NULL",
+    )
+    op.create_table(
         "memberships",
         sa.Column("chat_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -531,6 +579,20 @@ def upgrade() -> None:
         "uq_cases_open_chat_id", "cases", ["chat_id"], unique=True, postgresql_where="is_open"
     )
     op.create_table(
+        "game_results",
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_winner", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["game_id"], ["games.id"], name=op.f("fk_game_results_game_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_game_results_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("game_id", "user_id", name=op.f("pk_game_results")),
+    )
+    op.create_index(op.f("ix_game_results_user_id"), "game_results", ["user_id"], unique=False)
+    op.create_table(
         "message_rewrites",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("chat_id", sa.Uuid(), nullable=False),
@@ -598,10 +660,12 @@ def downgrade() -> None:
     op.drop_table("case_sides")
     op.drop_table("reactions")
     op.drop_table("message_rewrites")
+    op.drop_table("game_results")
     op.drop_table("cases")
     op.drop_table("notes")
     op.drop_table("messages")
     op.drop_table("memberships")
+    op.drop_table("games")
     op.drop_table("user_sessions")
     op.drop_table("usages")
     op.drop_table("passkeys")

@@ -15,7 +15,7 @@ import { formatTopic, GAME_CATALOG, getGameName } from './catalog';
 import { TopicSheet } from './TopicSheet';
 
 const MAX_ROUNDS = 20;
-const TIMER_SECONDS = { min: 30, max: 90, step: 30 };
+const TIMER_SECONDS = [30, 60, 90] as const;
 
 interface GameSettingsFormProps {
   chatId: string;
@@ -39,11 +39,12 @@ export function GameSettingsForm({
   const isOnline = useIsOnline();
   const createGame = useCreateGame(chatId);
   const [chosenRounds, setChosenRounds] = useState<number | null>(null);
-  const [timerSeconds, setTimerSeconds] = useState(TIMER_SECONDS.min);
+  const [timerIndex, setTimerIndex] = useState(0);
   const [topic, setTopic] = useState<string | null>(null);
   const [isTopicSheetVisible, setIsTopicSheetVisible] = useState(false);
   const { defaultRounds, minPlayers } = GAME_CATALOG[type];
   const rounds = chosenRounds ?? defaultRounds ?? 1;
+  const timerSeconds = TIMER_SECONDS[timerIndex];
   const hasTopic = type === 'trivia';
   const lacksMembers = memberCount !== undefined && memberCount < minPlayers;
   const gameName = getGameName(type);
@@ -89,10 +90,11 @@ export function GameSettingsForm({
         )}
         <Stepper
           label={t('picker.timer')}
-          value={timerSeconds}
+          value={timerIndex}
           valueText={t('seconds', { count: timerSeconds })}
-          {...TIMER_SECONDS}
-          onChange={setTimerSeconds}
+          min={0}
+          max={TIMER_SECONDS.length - 1}
+          onChange={setTimerIndex}
           style={styles.stepper}
         />
       </View>
