@@ -47,6 +47,10 @@ def add_member(locked_chat: LockedChat, user_id: UUID) -> None:
     signals.member_joined.send(locked_chat, user_id=user_id)
 
 
+def set_muted(chat_id: UUID, user_id: UUID, *, is_muted: bool) -> None:
+    get_readable_membership(chat_id, user_id).is_muted = is_muted
+
+
 def remove_member(chat_id: UUID, owner_id: UUID, user_id: UUID) -> None:
     locked_chat = lock_chat_for_owner(chat_id, owner_id)
     if user_id == owner_id or user_id not in locked_chat.member_ids:

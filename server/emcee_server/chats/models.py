@@ -70,6 +70,7 @@ class Membership(Model):
     last_read_sequence_number: Mapped[int] = mapped_column(default=0)
     # Set for a former member of a Co-Parenting chat, who can still read up to this message.
     last_readable_sequence_number: Mapped[int | None]
+    is_muted: Mapped[bool] = mapped_column(default=False)
 
     chat: Mapped[Chat] = relationship()
     user: Mapped[User] = relationship()

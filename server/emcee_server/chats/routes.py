@@ -9,6 +9,7 @@ from emcee_server.chats.schemas import (
     ChatChangesSchema,
     ChatSchema,
     ChatVersionListSchema,
+    MembershipChangesSchema,
     NewChatSchema,
     ReadRequestSchema,
 )
@@ -62,6 +63,14 @@ def update_chat(changes: dict[str, Any], chat_id: UUID) -> ChatView:
 def delete_chat(chat_id: UUID) -> None:
     """Delete a chat for everyone. Owner only."""
     service.delete_chat(chat_id, get_current_user_id())
+
+
+@blueprint.patch("/chats/<uuid:chat_id>/membership")
+@blueprint.arguments(MembershipChangesSchema)
+@blueprint.response(204)
+def update_membership(changes: dict[str, Any], chat_id: UUID) -> None:
+    """Mute or unmute a chat for the caller."""
+    members.set_muted(chat_id, get_current_user_id(), is_muted=changes["is_muted"])
 
 
 @blueprint.delete("/chats/<uuid:chat_id>/membership")

@@ -20,6 +20,10 @@ class ChatChangesSchema(RequestSchema):
     visibility = fields.Enum(Visibility, by_value=True)
 
 
+class MembershipChangesSchema(RequestSchema):
+    is_muted = fields.Boolean(required=True)
+
+
 class MemberSchema(ProfileSchema):
     role = fields.Enum(MemberRole, by_value=True)
     joined_at = fields.AwareDateTime()
@@ -37,6 +41,7 @@ class ChatBaseSchema(ResponseSchema):
     created_at = fields.AwareDateTime(attribute="membership.chat.created_at")
     thread_version = fields.Integer(attribute="membership.chat.thread_version")
     last_read_sequence_number = fields.Integer(attribute="membership.last_read_sequence_number")
+    is_muted = fields.Boolean(attribute="membership.is_muted")
     is_read_only = fields.Function(
         lambda view: not view.membership.is_active, metadata={"type": "boolean"}
     )

@@ -1,5 +1,26 @@
+import { UnreadBadge } from '../../components/chats/UnreadBadge';
 import type { RouteTable } from '../types';
 
-export type ChatsParamList = Record<never, never>;
+export type ChatsParamList = {
+  Chats: undefined;
+  NewChat: undefined;
+  ChatSettings: { chatId: string };
+};
 
-export const chatsRoutes: RouteTable<ChatsParamList> = {};
+export const chatsRoutes: RouteTable<ChatsParamList> = {
+  Chats: {
+    path: '',
+    besideChatList: true,
+    DrawerBadge: UnreadBadge,
+    load: async () => (await import('../../screens/chats/ChatsScreen')).ChatsScreen,
+  },
+  NewChat: {
+    path: 'new-chat',
+    load: async () => (await import('../../screens/chats/NewChatScreen')).NewChatScreen,
+  },
+  ChatSettings: {
+    path: 'chats/:chatId/settings',
+    besideChatList: true,
+    load: async () => (await import('../../screens/chats/ChatSettingsScreen')).ChatSettingsScreen,
+  },
+};

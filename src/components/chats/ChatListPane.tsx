@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useChatListQuery } from '../../hooks/chats/useChatListQuery';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { createStyles } from '../../theme';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { QueryState } from '../QueryState';
+import { RootHeader } from '../RootHeader';
+import { Screen } from '../Screen';
+import { SectionLabel } from '../SectionLabel';
+import { ChatList } from './ChatList';
+
+/** The chats list with its header: the home screen on a phone, a side pane in the wide layout. */
+export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
+  const { t } = useTranslation('chats');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isWide = useIsWideLayout();
+  const query = useChatListQuery();
+  const openNewChat = () => navigation.navigate('NewChat');
+
+  return (
+    <Screen
+      scroll={false}
+      hideOfflineBanner={isWide}
+      header={
+        <RootHeader
+          title={t('list.title')}
+          actions={
+            <IconButton icon="create-outline" label={t('list.newChat')} onPress={openNewChat} />
+          }
+        />
+      }
+    >
+      <QueryState query={query}>
+        {({ chats }) =>
+          chats.length === 0 ? (
+            <ScrollView contentContainerStyle={styles.emptyContent}>
+              <EmptyState
+                icon="chatbubbles-outline"
+                title={t('list.emptyTitle')}
+                message={t('list.emptyMessage')}
+                action={{ label: t('list.emptyTitle'), onPress: openNewChat }}
+              />
+            </ScrollView>
+          ) : (
+            <ChatList
+              chats={chats}
+              selectedChatId={selectedChatId}
+              onRefresh={query.refetch}
+              header={
+                <View>
+                  <SectionLabel inset>{t('list.title')}</SectionLabel>
+                </View>
+              }
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  emptyContent: { flexGrow: 1 },
+}));
