@@ -10,6 +10,7 @@ class ChatSummarySchema(ChatBaseSchema):
     last_author_name = fields.String(allow_none=True)
     last_activity_at = fields.AwareDateTime()
     unread_count = fields.Integer()
+    join_request_count = fields.Integer()
 
 
 class ChatListSchema(ResponseSchema):

@@ -2,13 +2,15 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import Uuid, func, select, true
 from sqlalchemy.orm import aliased, contains_eager
 
 from emcee_server.accounts.models import User
 from emcee_server.chats.access import CAN_READ
 from emcee_server.chats.models import Chat, Membership
 from emcee_server.database import db
+from emcee_server.invites.join_requests import build_awaiting_owner_condition
+from emcee_server.invites.models import JoinRequest
 from emcee_server.messages.models import Message
 
 # Counting stops here, so that the query's cost does not grow with a neglected chat.
@@ -19,8 +21,10 @@ MAX_UNREAD_COUNT = 100
 class ChatSummary:
     membership: Membership
     last_message: Message | None
+    # For a system message, the name of the user in its `userId` parameter.
     last_author_name: str | None
     unread_count: int
+    join_request_count: int
 
     @property
     def last_activity_at(self) -> datetime:
@@ -55,11 +59,25 @@ def list_chat_summaries(user_id: UUID) -> list[ChatSummary]:
         .subquery()
     )
     unread_count = select(func.count()).select_from(unread_messages).scalar_subquery()
+    join_request_count = (
+        select(func.count())
+        .select_from(JoinRequest)
+        .where(
+            JoinRequest.chat_id == Chat.id,
+            Chat.owner_id == user_id,
+            build_awaiting_owner_condition(user_id),
+        )
+        .correlate(Chat)
+        .scalar_subquery()
+    )
+    last_author_id = func.coalesce(
+        last_message.author_id, last_message.system_event["params"]["userId"].astext.cast(Uuid)
+    )
     rows = db.session.execute(
-        select(Membership, last_message, User.display_name, unread_count)
+        select(Membership, last_message, User.display_name, unread_count, join_request_count)
         .join(Membership.chat)
         .outerjoin(last_message, true())
-        .outerjoin(User, (User.id == last_message.author_id) & User.deletion_requested_at.is_(None))
+        .outerjoin(User, (User.id == last_author_id) & User.deletion_requested_at.is_(None))
         .where(Membership.user_id == user_id, CAN_READ)
         .options(contains_eager(Membership.chat))
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from emcee_server.chats import signals
-from emcee_server.chats.access import CAN_READ, get_readable_membership
+from emcee_server.chats.access import CAN_READ, get_chat_for_member, get_readable_membership, list_member_ids
 from emcee_server.chats.locking import (
     CHAT_UPDATE,
     LockedChat,
@@ -18,6 +18,7 @@ from emcee_server.chats.schemas import ChatReferenceSchema
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import ConflictError, NotFoundError
+from emcee_server.friends.service import send_friend_request
 from emcee_server.realtime import define_server_event
 
 MAX_MEMBER_COUNT = 200
@@ -49,6 +50,13 @@ def add_member(locked_chat: LockedChat, user_id: UUID) -> None:
 
 def set_muted(chat_id: UUID, user_id: UUID, *, is_muted: bool) -> None:
     get_readable_membership(chat_id, user_id).is_muted = is_muted
+
+
+def request_friendship(chat_id: UUID, sender_id: UUID, recipient_id: UUID) -> None:
+    get_chat_for_member(chat_id, sender_id)
+    if recipient_id not in list_member_ids(chat_id):
+        raise NotFoundError("member_not_found", f"User {recipient_id} is not a member.")
+    send_friend_request(sender_id, recipient_id)
 
 
 def remove_member(chat_id: UUID, owner_id: UUID, user_id: UUID) -> None:

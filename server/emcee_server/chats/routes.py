@@ -87,6 +87,13 @@ def remove_member(chat_id: UUID, user_id: UUID) -> None:
     members.remove_member(chat_id, get_current_user_id(), user_id)
 
 
+@blueprint.post("/chats/<uuid:chat_id>/members/<uuid:user_id>/friend-request")
+@blueprint.response(204)
+def request_member_friendship(chat_id: UUID, user_id: UUID) -> None:
+    """Send a friend request to another member."""
+    members.request_friendship(chat_id, get_current_user_id(), user_id)
+
+
 @blueprint.post("/chats/<uuid:chat_id>/read")
 @blueprint.arguments(ReadRequestSchema)
 @blueprint.response(204)
