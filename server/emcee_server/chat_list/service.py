@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, func, select, true
+from sqlalchemy import func, select, true
 from sqlalchemy.orm import aliased, contains_eager
 
 from emcee_server.accounts.models import User
@@ -21,7 +21,6 @@ MAX_UNREAD_COUNT = 100
 class ChatSummary:
     membership: Membership
     last_message: Message | None
-    # For a system message, the name of the user in its `userId` parameter.
     last_author_name: str | None
     unread_count: int
     join_request_count: int
@@ -70,14 +69,11 @@ def list_chat_summaries(user_id: UUID) -> list[ChatSummary]:
         .correlate(Chat)
         .scalar_subquery()
     )
-    last_author_id = func.coalesce(
-        last_message.author_id, last_message.system_event["params"]["userId"].astext.cast(Uuid)
-    )
     rows = db.session.execute(
         select(Membership, last_message, User.display_name, unread_count, join_request_count)
         .join(Membership.chat)
         .outerjoin(last_message, true())
-        .outerjoin(User, (User.id == last_author_id) & User.deletion_requested_at.is_(None))
+        .outerjoin(User, (User.id == last_message.author_id) & User.deletion_requested_at.is_(None))
         .where(Membership.user_id == user_id, CAN_READ)
         .options(contains_eager(Membership.chat))
     )

@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from emcee_server.chats import signals
-from emcee_server.chats.access import CAN_READ, get_chat_for_member, get_readable_membership, list_member_ids
+from emcee_server.chats.access import (
+    CAN_READ,
+    get_chat_for_member,
+    get_readable_membership,
+    list_member_ids,
+)
 from emcee_server.chats.locking import (
     CHAT_UPDATE,
     LockedChat,

@@ -94,7 +94,7 @@ def remove_friend(user_id: UUID, other_user_id: UUID) -> None:
     pairs.publish_friend_change(other_user_id, user_id)
 
 
-def _list_users(select_ids: Select[tuple[UUID]]) -> list[User]:
+def _list_users(select_ids: Select[UUID]) -> list[User]:
     return list(
         db.session.scalars(
             select(User)

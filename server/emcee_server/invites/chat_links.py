@@ -26,7 +26,9 @@ MIN_REMAINING_LIFETIME = timedelta(days=1)
 
 def list_live_links(chat_id: UUID, user_id: UUID) -> list[Invite]:
     chat = get_chat_for_member(chat_id, user_id)
-    return list(db.session.scalars(_select_managed_links(chat, user_id).where(build_live_condition())))
+    return list(
+        db.session.scalars(_select_managed_links(chat, user_id).where(build_live_condition()))
+    )
 
 
 def get_or_create_current_link(chat_id: UUID, user_id: UUID) -> Invite:
@@ -58,7 +60,7 @@ def revoke_link(chat_id: UUID, user_id: UUID, invite_id: UUID) -> None:
     revoke_invites(Invite.id == invite_id)
 
 
-def _select_managed_links(chat: Chat, user_id: UUID) -> Select[tuple[Invite]]:
+def _select_managed_links(chat: Chat, user_id: UUID) -> Select[Invite]:
     query = select(Invite).filter_by(chat_id=chat.id).order_by(Invite.created_at.desc())
     return query if chat.owner_id == user_id else query.filter_by(created_by_id=user_id)
 

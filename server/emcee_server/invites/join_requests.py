@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import contains_eager
 
 from emcee_server.accounts.models import User
-from emcee_server.chats.access import get_chat_for_member, require_owner
+from emcee_server.chats.access import ChatNotFoundError, get_chat_for_member, require_owner
 from emcee_server.chats.locking import LockedChat, lock_chat, lock_chat_for_owner
 from emcee_server.chats.members import add_member
 from emcee_server.chats.models import Chat
@@ -16,11 +16,6 @@ from emcee_server.errors import NotFoundError
 from emcee_server.friends.blocks import build_block_condition, has_blocked
 from emcee_server.invites import notifications
 from emcee_server.invites.models import JoinRequest
-
-
-class JoinRequestNotFoundError(NotFoundError):
-    def __init__(self, user_id: UUID) -> None:
-        super().__init__("join_request_not_found", f"User {user_id} has no pending join request.")
 
 
 def add_join_request(
@@ -95,7 +90,10 @@ def decide_request(chat_id: UUID, owner_id: UUID, user_id: UUID, *, is_approved:
 
 def withdraw_request(chat_id: UUID, user_id: UUID) -> None:
     lock_chat(chat_id)
-    delete_request(_get_pending_request(chat_id, user_id))
+    request = _find_pending_request(chat_id, user_id)
+    if request is None:
+        raise ChatNotFoundError(chat_id)
+    delete_request(request)
 
 
 def delete_request(request: JoinRequest) -> None:
@@ -111,5 +109,5 @@ def _find_pending_request(chat_id: UUID, user_id: UUID) -> JoinRequest | None:
 def _get_pending_request(chat_id: UUID, user_id: UUID) -> JoinRequest:
     request = _find_pending_request(chat_id, user_id)
     if request is None or request.user.deletion_requested_at is not None:
-        raise JoinRequestNotFoundError(user_id)
+        raise NotFoundError("join_request_not_found", f"User {user_id} has no pending request.")
     return request

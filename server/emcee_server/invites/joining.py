@@ -77,7 +77,7 @@ def join_by_code(typed_code: str, user_id: UUID) -> JoinState:
 
 
 def invite_friends(chat_id: UUID, inviter_id: UUID, friend_ids: list[UUID]) -> FriendInviteResult:
-    """Add the inviter's friends. Where a link needs approval, so does any invite but the owner's."""
+    """Add the inviter's friends. Only the owner's invite skips approval."""
     locked_chat = lock_chat_for_member(chat_id, inviter_id)
     chat = locked_chat.chat
     if not set(friend_ids) <= set(list_friend_ids(inviter_id)):

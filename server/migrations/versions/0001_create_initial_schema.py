@@ -246,6 +246,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "chats",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
@@ -282,6 +296,52 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chats")),
         sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_chats_owner_id_client_id")),
     )
+    op.create_table(
+        "friend_links",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_friend_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_friend_links")),
+        sa.UniqueConstraint("code", name=op.f("uq_friend_links_code")),
+    )
+    op.create_table(
+        "friend_requests",
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_friend_requests_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["users.id"],
+            name=op.f("fk_friend_requests_sender_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("sender_id", "recipient_id", name=op.f("pk_friend_requests")),
+    )
+    op.create_index(
+        op.f("ix_friend_requests_recipient_id"), "friend_requests", ["recipient_id"], unique=False
+    )
+    op.create_table(
+        "friendships",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("friend_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["friend_id"], ["users.id"], name=op.f("fk_friendships_friend_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_friendships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "friend_id", name=op.f("pk_friendships")),
+    )
+    op.create_index(op.f("ix_friendships_friend_id"), "friendships", ["friend_id"], unique=False)
     op.create_table(
         "passkey_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -395,6 +455,64 @@ def upgrade() -> None:
         postgresql_where="ended_at IS NULL",
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("chat_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("max_uses", sa.Integer(), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(chat_id, plan_id) = 1", name=op.f("ck_invites_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_invites_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"],
+            ["users.id"],
+            name=op.f("fk_invites_created_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+        sa.UniqueConstraint(
+            "created_by_id", "client_id", name=op.f("uq_invites_created_by_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_invites_chat_id"), "invites", ["chat_id"], unique=False)
+    op.create_index(op.f("ix_invites_plan_id"), "invites", ["plan_id"], unique=False)
+    op.create_table(
+        "join_requests",
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("invited_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("declined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_join_requests_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["invited_by_id"],
+            ["users.id"],
+            name=op.f("fk_join_requests_invited_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_join_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("chat_id", "user_id", name=op.f("pk_join_requests")),
+    )
+    op.create_index(
+        op.f("ix_join_requests_invited_by_id"), "join_requests", ["invited_by_id"], unique=False
+    )
+    op.create_index(op.f("ix_join_requests_user_id"), "join_requests", ["user_id"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("chat_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -409,6 +527,7 @@ def upgrade() -> None:
         sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
         sa.Column("last_readable_sequence_number", sa.Integer(), nullable=True),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["chat_id"], ["chats.id"], name=op.f("fk_memberships_chat_id"), ondelete="CASCADE"
         ),
@@ -665,12 +784,18 @@ def downgrade() -> None:
     op.drop_table("notes")
     op.drop_table("messages")
     op.drop_table("memberships")
+    op.drop_table("join_requests")
+    op.drop_table("invites")
     op.drop_table("games")
     op.drop_table("user_sessions")
     op.drop_table("usages")
     op.drop_table("passkeys")
     op.drop_table("passkey_challenges")
+    op.drop_table("friendships")
+    op.drop_table("friend_requests")
+    op.drop_table("friend_links")
     op.drop_table("chats")
+    op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("sync_epochs")
     op.drop_table("sign_in_codes")

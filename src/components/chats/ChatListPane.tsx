@@ -12,6 +12,7 @@ import { RootHeader } from '../RootHeader';
 import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
 import { ChatList } from './ChatList';
+import { SearchButton } from './SearchButton';
 
 /** The chats list with its header: the home screen on a phone, a side pane in the wide layout. */
 export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
@@ -53,6 +54,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
               onRefresh={query.refetch}
               header={
                 <View>
+                  <SearchButton />
                   <SectionLabel inset>{t('list.title')}</SectionLabel>
                 </View>
               }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { ChatSummary } from '../../api/messages';
 import { useChatPreview } from '../../hooks/chats/useChatPreview';
-import { useDraftText } from '../../hooks/thread/useDraft';
 import { createStyles, roomAppearances } from '../../theme';
 import { formatListTimestamp } from '../../utils/dates';
 import { Badge } from '../Badge';
@@ -31,16 +30,15 @@ export const ChatRow = memo(function ChatRow({
 }: ChatRowProps) {
   const { t } = useTranslation(['chats', 'common']);
   const styles = useStyles();
-  const preview = useChatPreview(chat);
-  const draftText = useDraftText(chat.id).trim();
-  const showsDraft = draftText !== '' && !isSelected && chat.unreadCount === 0;
+  const preview = useChatPreview(chat, isSelected);
   const timestamp = formatListTimestamp(chat.lastActivityAt, now);
   const label = [
     chat.name,
     t(`common:roomTypes.${chat.roomType}`),
     chat.unreadCount > 0 && t('list.unread', { count: chat.unreadCount }),
     chat.isMuted && t('list.muted'),
-    showsDraft ? `${t('list.draft')} ${draftText}` : preview,
+    preview.highlight,
+    preview.text,
     timestamp,
   ];
   return (
@@ -66,10 +64,10 @@ export const ChatRow = memo(function ChatRow({
         </View>
         <View style={styles.line}>
           <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.preview}>
-            {showsDraft && (
-              <Text variant="secondary" color="accentText">{`${t('list.draft')} `}</Text>
+            {preview.highlight && (
+              <Text variant="secondary" color="accentText">{`${preview.highlight} `}</Text>
             )}
-            {showsDraft ? draftText : preview}
+            {preview.text}
           </Text>
           <Badge count={chat.unreadCount} tone={chat.isMuted ? 'neutral' : 'accent'} />
         </View>
