@@ -1,5 +1,13 @@
 import type { RouteTable } from '../types';
 
-export type AssistantParamList = Record<never, never>;
+export type AssistantParamList = {
+  SharedNotes: { chatId: string };
+};
 
-export const assistantRoutes: RouteTable<AssistantParamList> = {};
+export const assistantRoutes: RouteTable<AssistantParamList> = {
+  SharedNotes: {
+    path: 'chats/:chatId/notes',
+    besideChatList: true,
+    load: async () => (await import('../../screens/assistant/SharedNotesScreen')).SharedNotesScreen,
+  },
+};

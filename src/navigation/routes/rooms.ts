@@ -1,5 +1,19 @@
 import type { RouteTable } from '../types';
 
-export type RoomsParamList = Record<never, never>;
+export type RoomsParamList = {
+  CaseSide: { chatId: string; caseId: string };
+  ChatRecord: { chatId: string };
+};
 
-export const roomsRoutes: RouteTable<RoomsParamList> = {};
+export const roomsRoutes: RouteTable<RoomsParamList> = {
+  CaseSide: {
+    path: 'chats/:chatId/cases/:caseId',
+    presentation: 'modal',
+    load: async () => (await import('../../screens/rooms/CaseSideScreen')).CaseSideScreen,
+  },
+  ChatRecord: {
+    path: 'chats/:chatId/record',
+    besideChatList: true,
+    load: async () => (await import('../../screens/rooms/ChatRecordScreen')).ChatRecordScreen,
+  },
+};

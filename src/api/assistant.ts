@@ -1,0 +1,12 @@
+import type { Schemas } from './client';
+
+export type CatchUp = Schemas['CatchUp'];
+export type Note = Schemas['Note'];
+
+export const MIN_CATCH_UP_MESSAGE_COUNT = 20;
+export const MAX_NOTE_LENGTH = 200;
+
+export const assistantKeys = {
+  notes: (chatId: string) => ['notes', chatId] as const,
+  actionCard: (cardId: string) => ['actionCards', cardId] as const,
+};

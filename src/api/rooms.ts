@@ -1,0 +1,13 @@
+import type { Schemas } from './client';
+
+export type Case = Schemas['Case'];
+
+export const MAX_STATEMENT_LENGTH = 1000;
+
+export const roomKeys = {
+  cases: (chatId: string) => ['cases', chatId] as const,
+  case: (chatId: string, caseId: string) => ['cases', chatId, caseId] as const,
+  openCase: (chatId: string) => ['cases', chatId, 'open'] as const,
+  rewrites: (chatId: string) => ['rewrites', chatId] as const,
+  heatCheck: (clientId: string, draft: string) => ['heatChecks', clientId, draft] as const,
+};

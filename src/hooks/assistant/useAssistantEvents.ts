@@ -1,0 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { assistantKeys } from '../../api/assistant';
+import { openUpgradeSheet } from '../../stores/upgradeSheetStore';
+import { useServerEvent } from '../realtime/useServerEvent';
+
+export function useAssistantEvents(): void {
+  const queryClient = useQueryClient();
+  useServerEvent('quota:exceeded', openUpgradeSheet);
+  useServerEvent('notes:update', ({ chatId }) => {
+    void queryClient.invalidateQueries({ queryKey: assistantKeys.notes(chatId) });
+  });
+}

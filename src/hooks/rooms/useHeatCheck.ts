@@ -1,0 +1,58 @@
+import { onlineManager, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { api } from '../../api/client';
+import { roomKeys } from '../../api/rooms';
+import type { OutboxEntry } from '../../messaging/outbox';
+import { useIsConnected } from '../realtime/useIsConnected';
+import { useOutbox, useOutboxEntries } from '../thread/useOutbox';
+import { useIsOnline } from '../useIsOnline';
+
+const HEAT_CHECK_TIMEOUT_MS = 4000;
+
+/** The result is a persisted query, so a held draft keeps its rewrite across a restart. */
+function buildHeatCheckOptions({ chatId, clientId, content }: OutboxEntry) {
+  const draft = content.text ?? '';
+  return queryOptions({
+    queryKey: roomKeys.heatCheck(clientId, draft),
+    queryFn: () =>
+      api.post('/api/v1/chats/{chat_id}/heat-checks', {
+        path: { chat_id: chatId },
+        body: { draft },
+        timeout: HEAT_CHECK_TIMEOUT_MS,
+      }),
+    staleTime: Infinity,
+    retry: false,
+  });
+}
+
+export function useSuggestedRewrite(entry: OutboxEntry): string | null {
+  return useQuery(buildHeatCheckOptions(entry)).data?.rewrite ?? null;
+}
+
+/** Checks the outbox's `checking` entries in order while connected, and queues or holds each. */
+export function useHeatChecks(): void {
+  const queryClient = useQueryClient();
+  const outbox = useOutbox();
+  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
+  const entry = useOutboxEntries().find(({ status }) => status === 'checking');
+
+  useEffect(() => {
+    if (!entry || !isOnline || !isConnected) return;
+    let isCurrent = true;
+    const updateStatus = (status: 'held' | 'queued') => {
+      if (isCurrent) outbox.update(entry.clientId, { status });
+    };
+    queryClient.fetchQuery(buildHeatCheckOptions(entry)).then(
+      ({ isFlagged }) => updateStatus(isFlagged ? 'held' : 'queued'),
+      () => {
+        // A failed check sends the draft unchanged. Offline, it is checked after reconnecting.
+        if (onlineManager.isOnline()) updateStatus('queued');
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [entry, isOnline, isConnected, outbox, queryClient]);
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { Text } from '../../components/Text';
+import { useExportRecord } from '../../hooks/rooms/useChatRecord';
+import { useChatQuery } from '../../hooks/thread/useChatQuery';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ScreenProps } from '../../navigation/types';
+import { roomAppearances } from '../../theme';
+
+const FACTS = [
+  { key: 'unalterable', icon: 'lock-closed-outline' },
+  { key: 'drafts', icon: 'eye-off-outline' },
+  { key: 'access', icon: 'key-outline' },
+  { key: 'erasure', icon: 'alert-circle-outline' },
+] as const;
+
+export function ChatRecordScreen({ route }: ScreenProps<'ChatRecord'>) {
+  const { chatId } = route.params;
+  const { t } = useTranslation('rooms');
+  const isOnline = useIsOnline();
+  const { data: chat } = useChatQuery(chatId);
+  const exportRecord = useExportRecord(chatId);
+  return (
+    <Screen
+      padded={false}
+      header={<StackHeader title={t('record.title')} subtitle={chat?.name} />}
+      footer={
+        <>
+          <Button
+            label={t('record.export')}
+            icon="download-outline"
+            disabled={!isOnline}
+            loading={exportRecord.isPending}
+            onPress={() => exportRecord.mutate()}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            {t('record.legal')}
+          </Text>
+        </>
+      }
+    >
+      <EmptyState
+        icon="document-text-outline"
+        tint={roomAppearances.coparenting.tint}
+        title={t('record.heading')}
+        message={t('record.message')}
+      />
+      {FACTS.map(({ key, icon }) => (
+        <ListRow key={key} icon={icon} {...t(`record.facts.${key}`, { returnObjects: true })} />
+      ))}
+    </Screen>
+  );
+}
