@@ -18,7 +18,11 @@ export function ConfirmationDialog() {
   return (
     <Overlay label={title} onClose={cancelConfirmation}>
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+        <ScrollView
+          testID="confirmation-dialog"
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
