@@ -2,6 +2,7 @@ import type { Route } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { ChatListPane } from '../components/chats/ChatListPane';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createStyles } from '../theme';
 import { registeredRoutes } from './phases';
@@ -17,7 +18,11 @@ export function SplitLayout({ route, children }: SplitLayoutProps) {
   const showsChatList = useIsWideLayout() && route && registeredRoutes[route.name]?.besideChatList;
   return (
     <View style={styles.row}>
-      {showsChatList && <View style={styles.chatList} />}
+      {showsChatList && (
+        <View style={styles.chatList}>
+          <ChatListPane selectedChatId={route.params?.chatId} />
+        </View>
+      )}
       <View style={styles.stack}>{children}</View>
     </View>
   );

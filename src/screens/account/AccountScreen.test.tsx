@@ -12,14 +12,12 @@ const buildStatus = (usedCount: number, limit: number | null) => ({
 });
 
 beforeEach(async () => {
-  apiMock
-    .onGet('/api/v1/me/usage')
-    .reply(200, {
-      tier: 'plus',
-      aiReplies: buildStatus(41, null),
-      images: buildStatus(5, 20),
-      weeklyIdeas: buildStatus(0, 3),
-    });
+  apiMock.onGet('/api/v1/me/usage').reply(200, {
+    tier: 'plus',
+    aiReplies: buildStatus(41, null),
+    images: buildStatus(5, 20),
+    weeklyIdeas: buildStatus(0, 3),
+  });
   renderScreen(AccountScreen);
   await screen.findByText('Images this month');
 });
