@@ -14,5 +14,5 @@ class ConsolePushSender:
     def register(self, token: DeviceToken) -> None:
         print(f"Push token registered for user {token.user_id} on {token.platform}", flush=True)
 
-    def send(self, user_id: UUID, title: str, body: str, payload: PushPayload | None) -> None:
+    def send(self, user_id: UUID, title: str, body: str, payload: PushPayload) -> None:
         print(f"Push to user {user_id}: {title}: {body}", flush=True)

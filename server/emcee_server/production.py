@@ -8,13 +8,14 @@ from emcee_server.accounts.mailer import MailSettings, SmtpMailer
 from emcee_server.app import create_app
 from emcee_server.development_marker import is_development_database
 from emcee_server.model_client.settings import ModelSettings, create_model_client
+from emcee_server.push.settings import PushSettings, create_push_sender
 from emcee_server.services import Services
 from emcee_server.settings import Settings
 from emcee_server.socket_server import AsyncMode
 
 
 def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
-    _require_valid_settings([Settings, MailSettings])
+    _require_valid_settings([Settings, MailSettings, PushSettings])
     app = create_app(Settings(), create_production_services(), async_mode=async_mode)
     with app.app_context():
         if is_development_database():
@@ -26,6 +27,7 @@ def create_production_services() -> Services:
     return Services(
         mailer=SmtpMailer(MailSettings()),
         model_client=create_model_client(ModelSettings()),
+        push_sender=create_push_sender(PushSettings()),
     )
 
 

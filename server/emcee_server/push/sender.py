@@ -23,14 +23,15 @@ class DeviceToken:
 class PushPayload:
     # The link path that a tap opens, such as /chats/<id>.
     route: str
-    collapse_key: str | None = None
+    # A push replaces a displayed one with the same key.
+    collapse_key: str
 
 
 class PushSender(Protocol):
     def register(self, token: DeviceToken) -> None:
         """Remember `token` as an address of its user."""
 
-    def send(self, user_id: UUID, title: str, body: str, payload: PushPayload | None) -> None:
+    def send(self, user_id: UUID, title: str, body: str, payload: PushPayload) -> None:
         """Deliver to each of the user's devices. An exception makes the job retry."""
 
 

@@ -1,5 +1,11 @@
 import type { RouteTable } from '../types';
 
-export type PushParamList = Record<never, never>;
+export type PushParamList = { NotificationSettings: undefined };
 
-export const pushRoutes: RouteTable<PushParamList> = {};
+export const pushRoutes: RouteTable<PushParamList> = {
+  NotificationSettings: {
+    path: 'account/notifications',
+    load: async () =>
+      (await import('../../screens/push/NotificationSettingsScreen')).NotificationSettingsScreen,
+  },
+};

@@ -1,0 +1,1 @@
+"""Decides who gets which push: settings, mutes, blocks and unread messages."""

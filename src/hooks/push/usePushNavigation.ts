@@ -1,0 +1,34 @@
+import { getActionFromState, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { buildLinking } from '../../navigation/linking';
+import { navigationRef } from '../../navigation/navigationRef';
+import { pushNotifications } from '../../services/pushNotifications';
+
+function openRoute(route: string): void {
+  if (!navigationRef.isReady()) {
+    const unsubscribe = navigationRef.addListener('ready', () => {
+      unsubscribe();
+      openRoute(route);
+    });
+    return;
+  }
+  const { config } = buildLinking('signedIn');
+  const state = getStateFromPath(route, config);
+  const action = state && getActionFromState(state, config);
+  if (action) navigationRef.dispatch(action);
+}
+
+function isRouteOpen(route: string): boolean {
+  if (!navigationRef.isReady()) return false;
+  const openPath = getPathFromState(navigationRef.getRootState(), buildLinking('signedIn').config);
+  return openPath.split('?')[0] === route;
+}
+
+/** Opens the screen of a tapped push, and hides a push about the screen that is open. */
+export function usePushNavigation(): void {
+  useEffect(() => {
+    pushNotifications.setForegroundFilter(isRouteOpen);
+    return pushNotifications.onOpen(openRoute);
+  }, []);
+}
