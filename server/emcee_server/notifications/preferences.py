@@ -18,4 +18,6 @@ def set_category_enabled(user_id: UUID, category: NotificationCategory, is_enabl
     if is_enabled:
         db.session.execute(delete(DisabledNotificationCategory).filter_by(**key))
     else:
-        db.session.execute(insert(DisabledNotificationCategory).values(key).on_conflict_do_nothing())
+        db.session.execute(
+            insert(DisabledNotificationCategory).values(key).on_conflict_do_nothing()
+        )

@@ -1,12 +1,15 @@
 from collections.abc import Iterable
-from dataclasses import asdict, dataclass
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
+
+from pydantic import TypeAdapter
+from pydantic.dataclasses import dataclass
 
 from emcee_server.jobs.definitions import JobType
 from emcee_server.jobs.service import enqueue_job
 from emcee_server.push.sender import push_sender_slot
 
+# Its handler is in the notifications package, which knows about mutes and blocks.
 SEND_PUSH_JOB = JobType("push.send")
 
 
@@ -32,10 +35,17 @@ class Notification:
     chat_id: UUID | None = None
 
 
+NOTIFICATION_ADAPTER = TypeAdapter(Notification)
+
+
 def notify_users(user_ids: Iterable[UUID], notification: Notification) -> None:
     """Queue a push for each user. Delivery happens in a job and never blocks the caller."""
     if push_sender_slot.get() is None:
         return
-    content = {name: str(value) for name, value in asdict(notification).items() if value}
+    payload = {
+        "notification": NOTIFICATION_ADAPTER.dump_python(notification, mode="json"),
+        # Always set, so that a retry replaces the push on a device that already has it.
+        "collapse_key": notification.collapse_key or uuid4().hex,
+    }
     for user_id in user_ids:
-        enqueue_job(SEND_PUSH_JOB, {"user_id": str(user_id), **content})
+        enqueue_job(SEND_PUSH_JOB, {"user_id": str(user_id), **payload})

@@ -1,0 +1,128 @@
+import pytest
+import time_machine
+
+from emcee_server.chats.models import Membership, RoomType
+from emcee_server.clock import get_current_time
+from emcee_server.database import db
+from emcee_server.friends.blocks import block_user
+from emcee_server.notifications.delivery import DISCREET_BODY, DISCREET_TITLE
+from emcee_server.notifications.unread_messages import READ_GRACE_PERIOD
+from tests.factories import create_chat, create_message
+from tests.support.clients import ApiClient
+from tests.support.jobs import run_due_jobs, run_periodic_task
+
+
+@pytest.fixture
+def chat(sam, noor):
+    return create_chat(sam, noor, name="Friday crew")
+
+
+@pytest.fixture
+def collect_pushes(push_sender):
+    def run_sweep_after_grace_period():
+        with time_machine.travel(get_current_time() + READ_GRACE_PERIOD):
+            run_periodic_task("notifications.unread_messages")
+            run_due_jobs()
+        return push_sender.pushes
+
+    return run_sweep_after_grace_period
+
+
+def disable_category(user, category):
+    ApiClient(user).patch("/me/notification-settings", {"category": category, "isEnabled": False})
+
+
+def test_unread_message_is_pushed_to_the_other_members(collect_pushes, chat, sam, noor):
+    create_message(chat, sam, "Ramen?")
+
+    [push] = collect_pushes()
+
+    assert (push.user_id, push.title, push.body) == (noor.id, "Friday crew", "Sam: Ramen?")
+    assert push.payload.route == f"/chats/{chat.id}"
+
+
+def test_message_is_pushed_once(collect_pushes, chat, sam):
+    create_message(chat, sam)
+    collect_pushes()
+
+    assert len(collect_pushes()) == 1
+
+
+def test_burst_collapses_into_one_push(collect_pushes, chat, sam):
+    for text in ["One", "Two", "Three"]:
+        create_message(chat, sam, text)
+
+    assert [push.body for push in collect_pushes()] == ["Sam: Three"]
+
+
+def test_member_with_the_chat_open_gets_no_push(collect_pushes, chat, sam, noor):
+    message = create_message(chat, sam)
+
+    ApiClient(noor).post(f"/chats/{chat.id}/read", {"sequenceNumber": message.sequence_number})
+
+    assert collect_pushes() == []
+
+
+def test_muted_chat_sends_no_push(collect_pushes, chat, sam, noor):
+    db.session.get_one(Membership, (chat.id, noor.id)).is_muted = True
+    create_message(chat, sam)
+
+    assert collect_pushes() == []
+
+
+def test_removed_member_gets_no_push(collect_pushes, chat, sam, noor):
+    create_message(chat, sam)
+
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+
+    assert collect_pushes() == []
+
+
+def test_blocked_author_causes_no_push(collect_pushes, chat, sam, noor):
+    block_user(noor.id, sam.id)
+    create_message(chat, sam)
+
+    assert collect_pushes() == []
+
+
+def test_deleted_message_is_not_pushed(collect_pushes, chat, sam):
+    message = create_message(chat, sam)
+
+    ApiClient(sam).delete(f"/chats/{chat.id}/messages/{message.id}")
+
+    assert collect_pushes() == []
+
+
+@pytest.mark.parametrize(
+    "room_type", [RoomType.SETTLE, RoomType.RELATIONSHIPS, RoomType.COPARENTING]
+)
+def test_sensitive_room_shows_no_text(collect_pushes, sam, noor, room_type):
+    create_message(create_chat(sam, noor, room_type=room_type), sam, "Private matter")
+
+    [push] = collect_pushes()
+
+    assert (push.title, push.body) == (DISCREET_TITLE, DISCREET_BODY)
+
+
+def test_disabled_category_sends_no_push(collect_pushes, chat, sam, noor):
+    disable_category(noor, "messages")
+    create_message(chat, sam)
+
+    assert collect_pushes() == []
+
+
+def test_mention_is_pushed_when_messages_are_disabled(collect_pushes, chat, sam, noor):
+    disable_category(noor, "messages")
+    create_message(chat, sam, "@Noor are you in?")
+    create_message(chat, sam, "Anyone?")
+
+    assert [push.body for push in collect_pushes()] == ["Sam: @Noor are you in?"]
+
+
+def test_settings_list_the_disabled_categories(push_sender, noor):
+    disable_category(noor, "games")
+
+    assert ApiClient(noor).get("/me/notification-settings").json == {
+        "isAvailable": True,
+        "disabledCategories": ["games"],
+    }
