@@ -23,6 +23,10 @@ PUBLIC_OPERATIONS = {
     ("get", "/api/v1/readiness"),
     ("post", "/api/v1/auth/codes"),
     ("post", "/api/v1/auth/sessions"),
+    ("post", "/api/v1/auth/passkey-challenges"),
+    ("post", "/api/v1/auth/passkey-sessions"),
+    ("get", "/.well-known/apple-app-site-association"),
+    ("get", "/.well-known/assetlinks.json"),
 }
 PRIVATE_OPERATIONS = sorted(set(list_operations()) - PUBLIC_OPERATIONS)
 CHAT_OPERATIONS = [(method, path) for method, path in PRIVATE_OPERATIONS if "{chat_id}" in path]
