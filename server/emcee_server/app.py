@@ -17,6 +17,7 @@ from emcee_server.rate_limits import limiter
 from emcee_server.services import Services
 from emcee_server.settings import Settings
 from emcee_server.socket_server import AsyncMode, init_socket_server
+from emcee_server.structured_logs import register_request_logging
 from emcee_server.web_app import register_web_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -66,6 +67,7 @@ def _init_http(app: Flask, settings: Settings) -> None:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     CORS(app, origins=settings.browser_origins, max_age=3600)
+    register_request_logging(app)
     app.before_request(authenticate_request)
     app.after_request(_add_security_headers)
     app.after_request(_commit_successful_request)

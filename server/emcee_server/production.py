@@ -12,9 +12,11 @@ from emcee_server.push.settings import PushSettings, create_push_sender
 from emcee_server.services import Services
 from emcee_server.settings import Settings
 from emcee_server.socket_server import AsyncMode
+from emcee_server.structured_logs import configure_logging
 
 
 def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
+    configure_logging()
     _require_valid_settings([Settings, MailSettings, PushSettings])
     app = create_app(Settings(), create_production_services(), async_mode=async_mode)
     with app.app_context():
