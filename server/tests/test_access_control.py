@@ -20,6 +20,7 @@ from tests.support.openapi import (
 
 PUBLIC_OPERATIONS = {
     ("get", "/api/v1/health"),
+    ("get", "/api/v1/invites/{code}"),
     ("get", "/api/v1/readiness"),
     ("post", "/api/v1/auth/codes"),
     ("post", "/api/v1/auth/sessions"),
@@ -43,6 +44,7 @@ def chat_values(sam, noor):
         "user_id": str(noor.id),
         "message_id": message_id,
         "messageId": message_id,
+        "emoji": "👍",
     }
 
 

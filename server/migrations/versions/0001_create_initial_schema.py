@@ -296,6 +296,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chats")),
         sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_chats_owner_id_client_id")),
     )
+    op.create_index("ix_chats_last_message_at", "chats", ["last_message_at"], unique=False)
+    op.create_table(
+        "disabled_notification_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "messages",
+                "mentions",
+                "requests",
+                "games",
+                "plans",
+                "weeklyIdeas",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_notification_categories_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "category", name=op.f("pk_disabled_notification_categories")
+        ),
+    )
     op.create_table(
         "friend_links",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -665,6 +694,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notes_author_id"), "notes", ["author_id"], unique=False)
     op.create_table(
+        "notification_cursors",
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"],
+            ["chats.id"],
+            name=op.f("fk_notification_cursors_chat_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("chat_id", name=op.f("pk_notification_cursors")),
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("value", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
         "cases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("chat_id", sa.Uuid(), nullable=False),
@@ -781,6 +845,8 @@ def downgrade() -> None:
     op.drop_table("message_rewrites")
     op.drop_table("game_results")
     op.drop_table("cases")
+    op.drop_table("push_tokens")
+    op.drop_table("notification_cursors")
     op.drop_table("notes")
     op.drop_table("messages")
     op.drop_table("memberships")
@@ -794,6 +860,7 @@ def downgrade() -> None:
     op.drop_table("friendships")
     op.drop_table("friend_requests")
     op.drop_table("friend_links")
+    op.drop_table("disabled_notification_categories")
     op.drop_table("chats")
     op.drop_table("blocks")
     op.drop_table("users")
