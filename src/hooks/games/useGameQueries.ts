@@ -15,10 +15,10 @@ const MISSED_EVENT_DELAY_MS = 1500;
 const IDLE_REFETCH_INTERVAL_MS = 15_000;
 
 /** Schedules a read just after the deadline. It only happens if no event arrives first. */
-function getRefetchInterval(game: Game | undefined): number | false {
+function getRefetchInterval(game: Game | undefined, hasFailed: boolean): number | false {
   if (!game || isGameOver(game)) return false;
   const countdown = getCountdown(game);
-  if (!countdown) return IDLE_REFETCH_INTERVAL_MS;
+  if (!countdown || hasFailed) return IDLE_REFETCH_INTERVAL_MS;
   return Math.max(0, countdown.endsAt - Date.now()) + MISSED_EVENT_DELAY_MS;
 }
 
@@ -28,7 +28,7 @@ export function useGameQuery(chatId: string, gameId: string) {
     queryKey: gameKeys.detail(gameId),
     queryFn: async ({ signal }) => storeGame(queryClient, await fetchGame(chatId, gameId, signal)),
     staleTime: ({ state }) => (state.data && isGameOver(state.data) ? Infinity : 0),
-    refetchInterval: ({ state }) => getRefetchInterval(state.data),
+    refetchInterval: ({ state }) => getRefetchInterval(state.data, state.status === 'error'),
   });
 }
 

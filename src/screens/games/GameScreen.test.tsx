@@ -1,0 +1,129 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { GameSnapshot } from '../../api/games';
+import { apiMock } from '../../testing/apiMock';
+import { buildGame, buildGamePlayer } from '../../testing/games';
+import { createRealtimeSetup } from '../../testing/messaging';
+import { renderScreen } from '../../testing/render';
+import { GameScreen } from './GameScreen';
+
+const GAME_URL = '/api/v1/chats/chat-1/games/game-1';
+
+async function renderGame(game: GameSnapshot) {
+  const { server, renderOptions } = createRealtimeSetup();
+  apiMock.onGet(GAME_URL).reply(200, game);
+  server.handle('game:answer', () => game);
+  renderScreen(GameScreen, { chatId: 'chat-1', gameId: 'game-1' }, renderOptions);
+  await screen.findByLabelText('Rules and options');
+  return server;
+}
+
+const advanceTime = (milliseconds: number) =>
+  act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T20:00:10Z') }));
+afterEach(() => jest.useRealTimers());
+
+it('shows 20 seconds when the device clock is 5 minutes fast and 10 have elapsed', async () => {
+  jest.setSystemTime(new Date('2027-01-08T20:05:10Z'));
+
+  await renderGame(buildGame());
+
+  expect(screen.getByRole('timer', { name: '20 seconds left' })).toBeTruthy();
+});
+
+it('sends an answer with the step that it responds to', async () => {
+  const server = await renderGame(buildGame());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Oslo' }));
+
+  await waitFor(() =>
+    expect(server.receivedEvents).toMatchObject([
+      { name: 'game:answer', payload: { gameId: 'game-1', step: 2, action: { optionIndex: 1 } } },
+    ]),
+  );
+});
+
+it('resends an unacknowledged answer with the same client id', async () => {
+  const server = await renderGame(buildGame());
+  server.dropNextAcknowledgement();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Oslo' }));
+  await advanceTime(2000);
+
+  expect(server.receivedEvents).toHaveLength(2);
+  expect(server.receivedEvents[1]).toEqual(server.receivedEvents[0]);
+});
+
+it('ignores a snapshot that arrives after a newer one', async () => {
+  const server = await renderGame(buildGame());
+
+  act(() => {
+    server.emit('game:state', buildGame({ version: 3, round: 3 }));
+    server.emit('game:state', buildGame({ version: 2, round: 2 }));
+  });
+
+  expect(await screen.findByText('Round 3 of 5')).toBeTruthy();
+});
+
+it('reads the game when no event follows the deadline', async () => {
+  await renderGame(buildGame());
+  apiMock.onGet(GAME_URL).reply(200, buildGame({ version: 2, round: 2 }));
+
+  await advanceTime(22_000);
+
+  expect(await screen.findByText('Round 2 of 5')).toBeTruthy();
+});
+
+it('is read-only while offline', async () => {
+  await renderGame(buildGame());
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Oslo' })).toBeDisabled();
+});
+
+it('lets a watcher join for the next round', async () => {
+  const noor = buildGamePlayer('Noor');
+  const lateSam = buildGamePlayer('Sam', { status: 'waiting', isPending: false });
+  const server = await renderGame(buildGame({ canJoin: true, players: [noor] }));
+  server.handle('game:join', () => buildGame({ version: 2, players: [noor, lateSam] }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Join' }));
+
+  expect(await screen.findByText('You’re in from the next round.')).toBeTruthy();
+});
+
+it('submits a typed answer just before the deadline', async () => {
+  const view = { sentence: 'Bring ____.', maxLength: 80, myAnswer: null, entries: [] };
+  const server = await renderGame(buildGame({ type: 'fillin', views: { fillin: view } }));
+
+  fireEvent.changeText(screen.getByLabelText('Your answer'), 'a goose');
+  await advanceTime(19_500);
+
+  expect(server.receivedEvents).toMatchObject([{ payload: { action: { text: 'a goose' } } }]);
+});
+
+it('says when the questions come from the packs instead of the topic', async () => {
+  const views = { trivia: { source: 'fallback', round: null } } as const;
+
+  await renderGame(buildGame({ state: 'lobby', views }));
+
+  expect(screen.getByText(/couldn’t write questions on that topic/)).toBeTruthy();
+});
+
+it('keeps a lobby from starting below the minimum player count', async () => {
+  await renderGame(buildGame({ type: 'fillin', state: 'lobby', minPlayers: 3, views: {} }));
+
+  expect(screen.getByRole('button', { name: 'Waiting for 1 more player' })).toBeDisabled();
+});
+
+it('offers a retry when the game does not load', async () => {
+  apiMock.onGet(GAME_URL).reply(500);
+  const { renderOptions } = createRealtimeSetup();
+
+  renderScreen(GameScreen, { chatId: 'chat-1', gameId: 'game-1' }, renderOptions);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeTruthy();
+});
