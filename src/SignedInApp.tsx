@@ -1,4 +1,5 @@
 import { UpgradeSheet } from './components/account/UpgradeSheet';
+import { PushManager } from './components/push/PushManager';
 import { RealtimeProvider } from './components/realtime/RealtimeProvider';
 import { AppNavigation } from './navigation/AppNavigation';
 
@@ -7,6 +8,7 @@ export function SignedInApp() {
   return (
     <RealtimeProvider>
       <AppNavigation phase="signedIn">
+        <PushManager />
         <UpgradeSheet />
       </AppNavigation>
     </RealtimeProvider>

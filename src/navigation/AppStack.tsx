@@ -39,8 +39,10 @@ export function AppStack({ phase }: { phase: SessionPhase }) {
     <Stack.Navigator
       initialRouteName={HOME_ROUTE_NAMES[phase]}
       screenOptions={({ route }) => getScreenOptions(route.name, isAnimated)}
-      layout={({ state, children }) => (
-        <SplitLayout route={state.routes[state.index]}>{children}</SplitLayout>
+      layout={({ state, navigation, children }) => (
+        <SplitLayout navigation={navigation} route={state.routes[state.index]}>
+          {children}
+        </SplitLayout>
       )}
       screenLayout={({ navigation, children }) => (
         <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>

@@ -1,4 +1,9 @@
-import type { Route } from '@react-navigation/native';
+import {
+  NavigationContext,
+  type NavigationProp,
+  type ParamListBase,
+  type Route,
+} from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
@@ -8,19 +13,23 @@ import { createStyles } from '../theme';
 import { registeredRoutes } from './phases';
 
 interface SplitLayoutProps extends PropsWithChildren {
+  /** The stack's navigation, which the chats list uses in place of the drawer's. */
+  navigation: object;
   /** The stack's focused route. */
   route: Route<string, { chatId?: string } | undefined> | undefined;
 }
 
 /** In the wide layout, shows the chats list beside the routes that ask for it. */
-export function SplitLayout({ route, children }: SplitLayoutProps) {
+export function SplitLayout({ navigation, route, children }: SplitLayoutProps) {
   const styles = useStyles();
   const showsChatList = useIsWideLayout() && route && registeredRoutes[route.name]?.besideChatList;
   return (
     <View style={styles.row}>
       {showsChatList && (
         <View style={styles.chatList}>
-          <ChatListPane selectedChatId={route.params?.chatId} />
+          <NavigationContext value={navigation as NavigationProp<ParamListBase>}>
+            <ChatListPane selectedChatId={route.params?.chatId} />
+          </NavigationContext>
         </View>
       )}
       <View style={styles.stack}>{children}</View>

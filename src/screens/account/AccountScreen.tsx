@@ -92,6 +92,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       />
 
       <SectionLabel inset>{t('account.app')}</SectionLabel>
+      <ListRow
+        chevron
+        divider
+        icon="notifications-outline"
+        title={t('account.notifications')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
       <ThemeRow />
 
       <SectionLabel inset>{t('account.privacy')}</SectionLabel>
