@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MessageExcerpt } from '../../api/messages';
+import { createStyles, type IconName } from '../../theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useQuoteText } from './Quote';
+
+interface ComposerSubjectProps {
+  icon: IconName;
+  title: string;
+  text?: string;
+  cancelLabel: string;
+  onCancel(): void;
+}
+
+/** The strip above the input that says what the text replies to or replaces. */
+export function ComposerSubject({ icon, title, text, cancelLabel, onCancel }: ComposerSubjectProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.strip}>
+      <Icon name={icon} size={18} color="accentText" />
+      <View style={styles.texts}>
+        <Text variant="caption" weight="medium" numberOfLines={1}>
+          {title}
+        </Text>
+        {text ? (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {text}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton icon="close" iconSize={20} color="textMuted" label={cancelLabel} onPress={onCancel} />
+    </View>
+  );
+}
+
+export function ReplySubject({ message, onCancel }: { message: MessageExcerpt; onCancel(): void }) {
+  const { t } = useTranslation('thread');
+  const { name, text } = useQuoteText(message);
+  return (
+    <ComposerSubject
+      icon="arrow-undo-outline"
+      title={t('composer.replyingTo', { name })}
+      text={text}
+      cancelLabel={t('composer.cancelReply')}
+      onCancel={onCancel}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: 6,
+    marginTop: 6,
+    paddingStart: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.inset,
+  },
+  texts: { flex: 1, paddingVertical: 6 },
+}));

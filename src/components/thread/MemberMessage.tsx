@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Message } from '../../api/messages';
+import { getProfileName } from '../../hooks/thread/useMemberName';
+import { createStyles } from '../../theme';
+import { formatTime } from '../../utils/dates';
+import { Avatar } from '../Avatar';
+import { Text } from '../Text';
+import { Bubble, DeletedBubble } from './Bubble';
+import { DeliveryStatus } from './DeliveryStatus';
+import { formatMessagePreview } from './messageText';
+import { ReactionBar } from './ReactionBar';
+import { useThreadContext } from './ThreadContext';
+import type { RowLayout } from './threadRows';
+
+const AVATAR_SIZE = 28;
+
+interface MemberMessageProps {
+  message: Message;
+  layout: RowLayout;
+  isOwn: boolean;
+  isRead: boolean;
+}
+
+export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageProps) {
+  const { t } = useTranslation(['thread', 'common']);
+  const styles = useMessageStyles();
+  const { profiles, openActions } = useThreadContext();
+  const getName = (userId: string | null) => getProfileName(profiles, userId);
+  const name = isOwn ? t('common:you') : getName(message.authorId);
+  const time = formatTime(message.createdAt);
+  const editedLabel = message.editedAt ? t('message.edited') : null;
+
+  const body = message.isDeleted ? (
+    <DeletedBubble label={formatMessagePreview(message, getName)} />
+  ) : (
+    <Bubble
+      messageKey={message.id}
+      text={message.text}
+      quote={message.replyTo}
+      mentionedNames={message.mentionedUserIds.map(getName)}
+      isOwn={isOwn}
+      startsGroup={layout.startsGroup}
+      accessible
+      accessibilityHint={`${name}, ${time}`}
+      accessibilityActions={[{ name: 'openActions', label: t('actions.open') }]}
+      onAccessibilityAction={() => openActions(message)}
+    />
+  );
+
+  if (isOwn) {
+    return (
+      <View style={styles.ownColumn}>
+        {body}
+        <ReactionBar message={message} />
+        {(layout.endsGroup || editedLabel) && (
+          <DeliveryStatus
+            text={editedLabel ? `${editedLabel} · ${time}` : time}
+            icon={isRead ? 'checkmark-done' : 'checkmark'}
+            iconLabel={t(isRead ? 'message.read' : 'message.sent')}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <>
+      {layout.startsGroup && (
+        <View style={[styles.indented, styles.author]}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="micro" weight="light" color="textMuted">
+            {time}
+          </Text>
+        </View>
+      )}
+      <View style={styles.indented}>
+        {layout.endsGroup && (
+          <Avatar
+            person={profiles[message.authorId ?? '']}
+            size={AVATAR_SIZE}
+            style={styles.avatar}
+          />
+        )}
+        <View style={styles.otherColumn}>{body}</View>
+      </View>
+      {(message.reactions.length > 0 || editedLabel) && (
+        <View style={[styles.indented, styles.otherColumn]}>
+          <ReactionBar message={message} />
+          {editedLabel && <DeliveryStatus text={editedLabel} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+export const useMessageStyles = createStyles(({ spacing }) => ({
+  ownColumn: { width: '80%', alignSelf: 'flex-end', alignItems: 'flex-end', gap: 3 },
+  otherColumn: { width: '86%', alignItems: 'flex-start', gap: 3 },
+  indented: { paddingStart: AVATAR_SIZE + spacing.sm },
+  author: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginStart: spacing.md },
+  name: { flexShrink: 1 },
+  avatar: { position: 'absolute', start: 0, bottom: 0 },
+}));

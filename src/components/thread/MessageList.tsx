@@ -1,0 +1,143 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  Platform,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+
+import { useThreadPaging, type ThreadPaging } from '../../hooks/thread/useThreadPaging';
+import type { ThreadPosition } from '../../hooks/thread/useThreadPosition';
+import type { ThreadState } from '../../messaging/threadState';
+import { createStyles, useTheme } from '../../theme';
+import { Chip } from '../Chip';
+import { MessageRow } from './MessageRow';
+import { isStoredMessage, type ThreadRow } from './threadRows';
+
+const HIGHLIGHT_DURATION_MS = 2000;
+/** Within this fraction of the list's height from its end, the list follows new messages. */
+const END_THRESHOLD = 0.25;
+
+interface MessageListProps {
+  chatId: string;
+  thread: ThreadState;
+  rows: ThreadRow[];
+  position: ThreadPosition;
+  /** The highest sequence number that another member has read. */
+  readSequenceNumber: number;
+  onIsAtEndChange(isAtEnd: boolean): void;
+}
+
+/** Returns -1 for the end of the list. */
+function findTargetIndex(rows: ThreadRow[], { target }: ThreadPosition): number {
+  if (target === 'latest') return -1;
+  if (target === 'firstUnread') return rows.findIndex((row) => row.startsUnread);
+  return rows.findIndex(({ source }) => isStoredMessage(source) && source.id === target.messageId);
+}
+
+function getRowType({ source }: ThreadRow): string {
+  if (!isStoredMessage(source)) return 'text';
+  return source.isFromAssistant ? 'assistant' : (source.card?.type ?? source.kind);
+}
+
+export function MessageList(props: MessageListProps) {
+  const { chatId, thread, rows, position, readSequenceNumber, onIsAtEndChange } = props;
+  const { t } = useTranslation('thread');
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const olderPaging = useThreadPaging(chatId, 'older', thread.hasOlder);
+  const newerPaging = useThreadPaging(chatId, 'newer', thread.hasNewer);
+  const [initialIndex] = useState(() => findTargetIndex(rows, position));
+  const [isLoaded, setIsLoaded] = useState(false);
+  const highlightedMessageId = useHighlightedMessageId(position);
+
+  const scrollToPosition = useEffectEvent(() => {
+    const index = findTargetIndex(rows, position);
+    if (position.target === 'latest') listRef.current?.scrollToEnd({ animated: false });
+    else if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
+  });
+  useEffect(() => {
+    if (isLoaded) scrollToPosition();
+  }, [isLoaded, position]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    onIsAtEndChange(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+  }
+
+  return (
+    <View role="list" aria-label={t('list.label')} style={styles.fill}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={getRowType}
+        initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: thread.hasNewer ? undefined : END_THRESHOLD,
+          animateAutoScrollToBottom: false,
+        }}
+        keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
+        keyboardShouldPersistTaps="handled"
+        onLoad={() => setIsLoaded(true)}
+        onScroll={handleScroll}
+        onStartReached={olderPaging.loadPage}
+        onStartReachedThreshold={1}
+        onEndReached={newerPaging.loadPage}
+        ListHeaderComponent={
+          thread.hasOlder ? <PagingRow paging={olderPaging} label={t('list.loadEarlier')} /> : null
+        }
+        ListFooterComponent={
+          thread.hasNewer ? <PagingRow paging={newerPaging} label={t('list.loadLater')} /> : null
+        }
+        renderItem={({ item: { key: _key, ...row } }) => {
+          const message = isStoredMessage(row.source) ? row.source : null;
+          return (
+            <MessageRow
+              {...row}
+              isRead={message !== null && message.sequenceNumber <= readSequenceNumber}
+              isHighlighted={message?.id === highlightedMessageId}
+            />
+          );
+        }}
+      />
+    </View>
+  );
+}
+
+/** The message that `position` targets, for a moment after the jump. */
+function useHighlightedMessageId(position: ThreadPosition): string | null {
+  const [expiredPosition, setExpiredPosition] = useState<ThreadPosition | null>(null);
+  const messageId = typeof position.target === 'object' ? position.target.messageId : null;
+  useEffect(() => {
+    if (messageId === null) return;
+    const timer = setTimeout(() => setExpiredPosition(position), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [messageId, position]);
+  return position === expiredPosition ? null : messageId;
+}
+
+function PagingRow({ paging, label }: { paging: ThreadPaging; label: string }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View role="listitem" style={styles.pagingRow}>
+      {paging.hasFailed ? (
+        <Chip icon="refresh" label={label} onPress={paging.retryPage} />
+      ) : (
+        <ActivityIndicator aria-label={t('loading')} color={colors.textMuted} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  fill: { flex: 1 },
+  pagingRow: { minHeight: 56, alignItems: 'center', justifyContent: 'center' },
+}));

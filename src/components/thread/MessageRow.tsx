@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { Message } from '../../api/messages';
+import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
+import { getProfileName } from '../../hooks/thread/useMemberName';
+import type { OutboxEntry } from '../../messaging/outbox';
+import { createStyles } from '../../theme';
+import { Text } from '../Text';
+import { MemberMessage } from './MemberMessage';
+import { messageCards } from './messageCards';
+import { MessageGestures } from './MessageGestures';
+import { formatMessagePreview } from './messageText';
+import { ReactionBar } from './ReactionBar';
+import { RowHeader } from './RowHeader';
+import { useThreadContext } from './ThreadContext';
+import { isStoredMessage, type RowLayout } from './threadRows';
+import { UnsentMessage } from './UnsentMessage';
+
+interface MessageRowProps extends RowLayout {
+  source: Message | OutboxEntry;
+  isRead: boolean;
+  isHighlighted: boolean;
+}
+
+/** Every prop is a primitive or keeps its identity, so only a changed row re-renders. */
+export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+  const { source, isRead, isHighlighted, ...layout } = props;
+  const styles = useStyles();
+  return (
+    <View role="listitem">
+      <RowHeader createdAt={source.createdAt} layout={layout} />
+      <View style={isHighlighted && styles.highlighted}>
+        {isStoredMessage(source) ? (
+          <StoredMessage message={source} layout={layout} isRead={isRead} />
+        ) : (
+          <UnsentMessage entry={source} layout={layout} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+interface StoredMessageProps {
+  message: Message;
+  layout: RowLayout;
+  isRead: boolean;
+}
+
+// The list recycles rows, so a feature's component has a `key` that resets its state.
+function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
+  const styles = useStyles();
+  const isOwn = message.authorId === useCurrentUserId();
+  const Card = message.card && messageCards[message.card.type];
+
+  if (message.card && Card) {
+    return (
+      <View key={message.id} style={styles.card}>
+        {message.systemEvent && <SystemLine message={message} />}
+        <Card chatId={message.chatId} cardId={message.card.id} />
+        <ReactionBar message={message} />
+      </View>
+    );
+  }
+  if (message.systemEvent || message.card) return <SystemLine message={message} />;
+  return (
+    <MessageGestures message={message} isOwn={isOwn}>
+      <MemberMessage message={message} layout={layout} isOwn={isOwn} isRead={isRead} />
+    </MessageGestures>
+  );
+}
+
+function SystemLine({ message }: { message: Message }) {
+  const styles = useStyles();
+  const { profiles } = useThreadContext();
+  return (
+    <Text variant="caption" color="textMuted" align="center" style={styles.systemLine}>
+      {formatMessagePreview(message, (userId) => getProfileName(profiles, userId))}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  highlighted: { backgroundColor: colors.accentSoft },
+  card: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 2 },
+  systemLine: { paddingHorizontal: spacing.xl, paddingVertical: 2 },
+}));

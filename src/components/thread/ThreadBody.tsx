@@ -1,0 +1,147 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View, type TextInput } from 'react-native';
+
+import type { Chat, Message } from '../../api/messages';
+import { useDraftActions } from '../../hooks/thread/useDraft';
+import { useChatProfiles } from '../../hooks/thread/useMemberName';
+import { useToggleReaction } from '../../hooks/thread/useMessageMutations';
+import { useOutbox, useOutboxEntries } from '../../hooks/thread/useOutbox';
+import { useThreadPosition } from '../../hooks/thread/useThreadPosition';
+import { useThreadQuery } from '../../hooks/thread/useThreadQuery';
+import { playHaptic } from '../../services/haptics';
+import type { Draft } from '../../stores/draftStore';
+import { createStyles, motion } from '../../theme';
+import { Icon } from '../Icon';
+import { QueryState } from '../QueryState';
+import { Text } from '../Text';
+import { Composer } from './Composer';
+import { MessageActionsSheet } from './MessageActionsSheet';
+import { ThreadBanners } from './slots';
+import { ThreadContext, type ThreadContextValue } from './ThreadContext';
+import { ThreadMessages } from './ThreadMessages';
+import { ThreadSkeleton } from './ThreadSkeleton';
+import { TypingIndicator } from './TypingIndicator';
+
+/** A closing sheet returns the focus to the control that opened it. */
+const FOCUS_DELAY_MS = motion.fastMs + 50;
+
+interface ThreadBodyProps {
+  chat: Chat;
+  /** The message to open the thread at. */
+  messageId?: string;
+}
+
+export function ThreadBody({ chat, messageId }: ThreadBodyProps) {
+  // One component reads both, so an acknowledged message moves between them in a single render.
+  const threadQuery = useThreadQuery(chat.id);
+  const entries = useOutboxEntries(chat.id);
+  const outbox = useOutbox();
+  const { position, jumpTo } = useThreadPosition(chat.id);
+  const { updateDraft } = useDraftActions(chat.id);
+  const { mutate: mutateReaction } = useToggleReaction();
+  const profiles = useChatProfiles(chat.id);
+  const inputRef = useRef<TextInput>(null);
+  const [actions, setActions] = useState<{ message: Message; isOpen: boolean } | null>(null);
+
+  const isLoaded = threadQuery.data !== undefined;
+  useEffect(() => {
+    if (isLoaded && messageId) void jumpTo({ messageId });
+  }, [isLoaded, jumpTo, messageId]);
+
+  useEffect(
+    () =>
+      outbox.store.subscribe((state, previousState) => {
+        const isAdded = state.entries.length > previousState.entries.length;
+        if (isAdded && state.entries.at(-1)?.chatId === chat.id) void jumpTo('latest');
+      }),
+    [chat.id, jumpTo, outbox],
+  );
+
+  const focusComposer = useCallback(
+    (changes: Partial<Draft>) => {
+      updateDraft(changes);
+      setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    },
+    [updateDraft],
+  );
+
+  const context = useMemo<ThreadContextValue>(
+    () => ({
+      profiles,
+      isReadOnly: chat.isReadOnly,
+      jumpToMessage: (id) => void jumpTo({ messageId: id }),
+      openActions: (message) => {
+        Keyboard.dismiss();
+        playHaptic('medium');
+        setActions({ message, isOpen: true });
+      },
+      startReply: (message) => {
+        playHaptic('selection');
+        focusComposer({ replyTo: message, edit: null });
+      },
+      toggleReaction: (message, emoji) => {
+        playHaptic('selection');
+        mutateReaction({ message, emoji });
+      },
+    }),
+    [chat.isReadOnly, focusComposer, jumpTo, mutateReaction, profiles],
+  );
+
+  return (
+    <ThreadContext value={context}>
+      <ThreadBanners chat={chat} />
+      <QueryState query={threadQuery} skeleton={<ThreadSkeleton />}>
+        {(thread) => (
+          <>
+            <ThreadMessages
+              chat={chat}
+              thread={thread}
+              entries={entries}
+              position={position}
+              onJumpToLatest={() => void jumpTo('latest')}
+            />
+            <TypingIndicator chatId={chat.id} />
+            {chat.isReadOnly ? <ReadOnlyNotice /> : <Composer chat={chat} inputRef={inputRef} />}
+          </>
+        )}
+      </QueryState>
+      {actions && (
+        <MessageActionsSheet
+          chat={chat}
+          message={actions.message}
+          visible={actions.isOpen}
+          onClose={() => setActions({ ...actions, isOpen: false })}
+          onEdit={({ id, text }) => focusComposer({ edit: { messageId: id, text } })}
+        />
+      )}
+    </ThreadContext>
+  );
+}
+
+function ReadOnlyNotice() {
+  const { t } = useTranslation('thread');
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <Icon name="lock-closed-outline" size={20} color="textMuted" />
+      <Text variant="secondary" color="textMuted" style={styles.noticeText}>
+        {t('readOnly')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.inset,
+  },
+  noticeText: { flex: 1 },
+}));

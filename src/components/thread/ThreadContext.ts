@@ -1,0 +1,22 @@
+import { createContext, use } from 'react';
+
+import type { Message } from '../../api/messages';
+import type { ProfilesById } from '../../hooks/thread/useMemberName';
+
+/** What the rows share. Every row re-renders when it changes, so it holds nothing volatile. */
+export interface ThreadContextValue {
+  profiles: ProfilesById;
+  isReadOnly: boolean;
+  jumpToMessage(messageId: string): void;
+  openActions(message: Message): void;
+  startReply(message: Message): void;
+  toggleReaction(message: Message, emoji: string): void;
+}
+
+export const ThreadContext = createContext<ThreadContextValue | null>(null);
+
+export function useThreadContext(): ThreadContextValue {
+  const value = use(ThreadContext);
+  if (!value) throw new Error('useThreadContext requires a ThreadContext provider.');
+  return value;
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { Chat } from '../../api/messages';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { IconName } from '../../theme';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+
+interface MenuEntry {
+  icon: IconName;
+  title: string;
+  isVisible: boolean;
+  onPress(): void;
+}
+
+function useMenuEntries(chat: Chat): MenuEntry[] {
+  const { t } = useTranslation('thread');
+  const navigation = useAppNavigation();
+  const params = { chatId: chat.id };
+  return [
+    {
+      icon: 'search-outline',
+      title: t('menu.search'),
+      isVisible: true,
+      onPress: () => navigation.navigate('MessageSearch', params),
+    },
+  ];
+}
+
+export function ThreadMenu({ chat }: { chat: Chat }) {
+  const { t } = useTranslation('thread');
+  const [isOpen, setIsOpen] = useState(false);
+  const entries = useMenuEntries(chat).filter((entry) => entry.isVisible);
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('menu.open')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      <Sheet visible={isOpen} onClose={() => setIsOpen(false)} caption={chat.name} padded={false}>
+        {entries.map(({ icon, title, onPress }) => (
+          <ListRow
+            key={title}
+            icon={icon}
+            title={title}
+            onPress={() => {
+              setIsOpen(false);
+              onPress();
+            }}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}

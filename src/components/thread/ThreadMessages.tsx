@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Chat } from '../../api/messages';
+import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
+import { useReadMarker, useUnreadRange } from '../../hooks/thread/useReadMarker';
+import type { ThreadPosition } from '../../hooks/thread/useThreadPosition';
+import type { OutboxEntry } from '../../messaging/outbox';
+import type { ThreadState } from '../../messaging/threadState';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { MessageList } from './MessageList';
+import { buildThreadRows, isUnreadBy } from './threadRows';
+
+interface ThreadMessagesProps {
+  chat: Chat;
+  thread: ThreadState;
+  entries: OutboxEntry[];
+  position: ThreadPosition;
+  onJumpToLatest(): void;
+}
+
+/** The list of messages with its read state, or the room's empty state. */
+export function ThreadMessages(props: ThreadMessagesProps) {
+  const { chat, thread, entries, position, onJumpToLatest } = props;
+  const userId = useCurrentUserId();
+  const unreadRange = useUnreadRange(chat, thread.messages);
+  const [isListAtEnd, setIsListAtEnd] = useState(true);
+  const rows = useMemo(
+    () => buildThreadRows(thread, entries, userId, unreadRange),
+    [thread, entries, userId, unreadRange],
+  );
+
+  // Opening a thread reads what it holds; a later message is read when the list shows it.
+  const isAtLatest = isListAtEnd && !thread.hasNewer;
+  const lastSeenSequenceNumber = isAtLatest
+    ? (thread.messages.at(-1)?.sequenceNumber ?? 0)
+    : unreadRange.until;
+  useReadMarker(chat, thread.messages, lastSeenSequenceNumber);
+
+  if (rows.length === 0) return <View style={styles.fill} />;
+
+  const otherMembers = chat.members.filter((member) => member.id !== userId);
+  const lastRead = Math.max(chat.lastReadSequenceNumber, lastSeenSequenceNumber);
+  return (
+    <View style={styles.fill}>
+      <MessageList
+        key={position.rangeKey}
+        chatId={chat.id}
+        thread={thread}
+        rows={rows}
+        position={position}
+        readSequenceNumber={Math.max(0, ...otherMembers.map((item) => item.lastReadSequenceNumber))}
+        onIsAtEndChange={setIsListAtEnd}
+      />
+      {!isAtLatest && (
+        <JumpToLatestButton
+          unreadCount={thread.messages.filter((item) => isUnreadBy(userId, item, lastRead)).length}
+          onPress={onJumpToLatest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { chatKeys } from '../../api/chatKeys';
+import { keepLatestMessages } from '../../messaging/threadState';
+import { useMessaging } from './useMessaging';
+
+/** How much of a closed thread's history stays in memory. */
+const RETAINED_MESSAGE_COUNT = 100;
+
+/** The loaded range of a chat's messages. A cached range shows at once and then catches up. */
+export function useThreadQuery(chatId: string) {
+  const { sync } = useMessaging();
+  const query = useQuery({
+    queryKey: chatKeys.thread(chatId),
+    queryFn: () => sync.fetchLatest(chatId),
+    // A thread that was closed in the middle of its history opens at its latest messages.
+    refetchOnMount: ({ state }) => (state.data?.hasNewer ? 'always' : false),
+  });
+
+  const isLoaded = query.data !== undefined && !query.isFetching;
+  useEffect(() => {
+    if (isLoaded) void sync.catchUp(chatId);
+  }, [chatId, isLoaded, sync]);
+
+  useEffect(
+    () => () =>
+      sync.updateThread(chatId, (thread) => keepLatestMessages(thread, RETAINED_MESSAGE_COUNT)),
+    [chatId, sync],
+  );
+
+  return query;
+}
