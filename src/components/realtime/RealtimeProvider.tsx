@@ -13,6 +13,7 @@ import { createMessagingClient, type MessagingClient } from '../../messaging/mes
 import { useServices } from '../../services/ServicesContext';
 import { endSession, useSessionStore } from '../../stores/sessionStore';
 import { openUpgradeSheet } from '../../stores/upgradeSheetStore';
+import { FeatureListeners } from './FeatureListeners';
 
 /** Owns the signed-in account's socket, outbox and sync. Remount it for each account. */
 export function RealtimeProvider({ children }: PropsWithChildren) {
@@ -44,7 +45,7 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
 
   return (
     <SocketContext value={socket}>
-      <MessagingContext value={messaging}>{children}</MessagingContext>
+      <MessagingContext value={messaging}><FeatureListeners />{children}</MessagingContext>
     </SocketContext>
   );
 }

@@ -22,6 +22,12 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
   const params = { chatId: chat.id };
   return [
     {
+      icon: 'game-controller-outline',
+      title: t('menu.games'),
+      isVisible: !chat.isReadOnly,
+      onPress: () => navigation.navigate('GamePicker', params),
+    },
+    {
       icon: 'search-outline',
       title: t('menu.search'),
       isVisible: true,

@@ -1,0 +1,92 @@
+import { createChat, createUser, expect, sendMessage, test } from './support';
+import { addHistory, findRow, getComposer, openMessageActions, sendText } from './support/thread';
+
+async function createSharedChat() {
+  const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
+  const { id } = await createChat(sam, [noor]);
+  return { sam, noor, chatId: id, path: `/chats/${id}` };
+}
+
+test('acceptance 12: a message sent in airplane mode goes through on reconnection', async ({
+  openApp,
+}) => {
+  const { sam, noor, path } = await createSharedChat();
+  const [samPage, noorPage] = await Promise.all([openApp(sam, path), openApp(noor, path)]);
+  await expect(getComposer(samPage)).toBeVisible();
+  await samPage.context().setOffline(true);
+
+  await sendText(samPage, 'On my way');
+
+  await expect(findRow(samPage, 'On my way')).toContainText('Sending');
+  await expect(findRow(noorPage, 'On my way')).toHaveCount(0);
+
+  await samPage.context().setOffline(false);
+
+  await expect(findRow(noorPage, 'On my way')).toHaveCount(1);
+  await expect(findRow(samPage, 'On my way').getByRole('img', { name: 'Read' })).toBeVisible();
+});
+
+test('a reaction, an edit and a deletion reach the other member live', async ({ openApp }) => {
+  const { sam, noor, chatId, path } = await createSharedChat();
+  await sendMessage(sam, chatId, 'See you at 7');
+  const [samPage, noorPage] = await Promise.all([openApp(sam, path), openApp(noor, path)]);
+
+  await openMessageActions(noorPage, 'See you at 7');
+  await noorPage.getByRole('checkbox', { name: 'React with 👍' }).click();
+  await expect(samPage.getByRole('checkbox', { name: '👍 from Noor' })).toBeVisible();
+
+  await openMessageActions(samPage, 'See you at 7');
+  await samPage.getByRole('button', { name: 'Edit' }).click();
+  await getComposer(samPage).fill('See you at 8');
+  await samPage.getByRole('button', { name: 'Save changes' }).click();
+  await expect(findRow(noorPage, 'See you at 8')).toContainText('Edited');
+
+  await openMessageActions(samPage, 'See you at 8');
+  await samPage.getByRole('button', { name: 'Delete' }).click();
+  await samPage
+    .getByRole('dialog', { name: 'Delete this message?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(findRow(noorPage, 'Message deleted')).toBeVisible();
+});
+
+test('Enter sends, except when it confirms an input-method composition', async ({ openApp }) => {
+  const { sam, path } = await createSharedChat();
+  const page = await openApp(sam, path);
+  await getComposer(page).fill('你好');
+
+  await getComposer(page).dispatchEvent('keydown', { key: 'Enter', isComposing: true });
+  await expect(getComposer(page)).toHaveValue('你好');
+
+  await getComposer(page).press('Enter');
+  await expect(findRow(page, '你好')).toHaveCount(1);
+});
+
+test('a search hit opens deep in the history, with a way back to the latest', async ({
+  openApp,
+}) => {
+  const { sam, noor, chatId } = await createSharedChat();
+  await addHistory(chatId, noor, 2000);
+  const page = await openApp(sam, '/search');
+
+  await page.getByRole('textbox', { name: 'Search messages' }).fill('NÖTE 777');
+  await page.getByRole('button', { name: /Note 777/ }).click();
+  await expect(findRow(page, 'Note 777')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Jump to latest' }).click();
+  await expect(findRow(page, 'Note 2000')).toBeInViewport();
+});
+
+test('scrolling up pages in the history with a bounded number of rows', async ({ openApp }) => {
+  const { sam, noor, chatId, path } = await createSharedChat();
+  await addHistory(chatId, noor, 130);
+  const page = await openApp(sam, path);
+  await findRow(page, 'Note 130').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1200);
+    await expect(findRow(page, 'Note 1')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  expect(await page.getByRole('listitem').count()).toBeLessThan(60);
+});
