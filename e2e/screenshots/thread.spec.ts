@@ -37,7 +37,10 @@ async function createConversation() {
 }
 
 test('thread', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('Noor'), `/chats/${await findChatId('Friday crew')}`);
+  const page = await openApp(
+    await signInDemoUser('Noor'),
+    `/chats/${await findChatId('Friday crew')}`,
+  );
   await expect(getComposer(page)).toBeVisible();
   await captureScreen(page, 'thread');
 

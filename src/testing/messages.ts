@@ -25,6 +25,7 @@ export function buildChat(overrides: Partial<Chat> = {}): Chat {
     threadVersion: 0,
     lastReadSequenceNumber: 0,
     isReadOnly: false,
+    isMuted: false,
     pinnedPlanId: null,
     members: ['Sam', 'Noor', 'Theo'].map(buildMember),
     formerMembers: [],

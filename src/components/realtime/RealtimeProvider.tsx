@@ -45,7 +45,10 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
 
   return (
     <SocketContext value={socket}>
-      <MessagingContext value={messaging}><FeatureListeners />{children}</MessagingContext>
+      <MessagingContext value={messaging}>
+        <FeatureListeners />
+        {children}
+      </MessagingContext>
     </SocketContext>
   );
 }

@@ -17,7 +17,13 @@ interface ComposerSubjectProps {
 }
 
 /** The strip above the input that says what the text replies to or replaces. */
-export function ComposerSubject({ icon, title, text, cancelLabel, onCancel }: ComposerSubjectProps) {
+export function ComposerSubject({
+  icon,
+  title,
+  text,
+  cancelLabel,
+  onCancel,
+}: ComposerSubjectProps) {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
@@ -32,7 +38,13 @@ export function ComposerSubject({ icon, title, text, cancelLabel, onCancel }: Co
           </Text>
         ) : null}
       </View>
-      <IconButton icon="close" iconSize={20} color="textMuted" label={cancelLabel} onPress={onCancel} />
+      <IconButton
+        icon="close"
+        iconSize={20}
+        color="textMuted"
+        label={cancelLabel}
+        onPress={onCancel}
+      />
     </View>
   );
 }

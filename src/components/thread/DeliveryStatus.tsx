@@ -13,7 +13,12 @@ interface DeliveryStatusProps {
 }
 
 /** The small line under a bubble. */
-export function DeliveryStatus({ text, icon, iconLabel, color = 'textMuted' }: DeliveryStatusProps) {
+export function DeliveryStatus({
+  text,
+  icon,
+  iconLabel,
+  color = 'textMuted',
+}: DeliveryStatusProps) {
   const styles = useStyles();
   return (
     <View style={styles.status}>

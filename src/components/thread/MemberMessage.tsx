@@ -6,6 +6,7 @@ import { getProfileName } from '../../hooks/thread/useMemberName';
 import { createStyles } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { Avatar } from '../Avatar';
+import { RewriteNotice } from '../rooms/RewriteNotice';
 import { Text } from '../Text';
 import { Bubble, DeletedBubble } from './Bubble';
 import { DeliveryStatus } from './DeliveryStatus';
@@ -26,7 +27,7 @@ interface MemberMessageProps {
 export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageProps) {
   const { t } = useTranslation(['thread', 'common']);
   const styles = useMessageStyles();
-  const { profiles, openActions } = useThreadContext();
+  const { profiles, roomType, openActions } = useThreadContext();
   const getName = (userId: string | null) => getProfileName(profiles, userId);
   const name = isOwn ? t('common:you') : getName(message.authorId);
   const time = formatTime(message.createdAt);
@@ -61,6 +62,7 @@ export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageP
             iconLabel={t(isRead ? 'message.read' : 'message.sent')}
           />
         )}
+        {roomType === 'coparenting' && <RewriteNotice key={message.id} message={message} />}
       </View>
     );
   }

@@ -80,7 +80,11 @@ export function MessageGestures({ message, isOwn, children }: MessageGesturesPro
             onPress={() => openActions(message)}
             onFocus={() => setShowsButton(true)}
             onBlur={() => setShowsButton(false)}
-            style={[styles.button, isOwn ? styles.start : styles.end, !showsButton && styles.hidden]}
+            style={[
+              styles.button,
+              isOwn ? styles.start : styles.end,
+              !showsButton && styles.hidden,
+            ]}
           />
         )}
       </View>

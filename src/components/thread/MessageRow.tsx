@@ -6,6 +6,8 @@ import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { getProfileName } from '../../hooks/thread/useMemberName';
 import type { OutboxEntry } from '../../messaging/outbox';
 import { createStyles } from '../../theme';
+import { AssistantRow } from '../assistant/AssistantRow';
+import { isSafetyNoticeCode, SafetyNotice } from '../assistant/SafetyNotice';
 import { Text } from '../Text';
 import { MemberMessage } from './MemberMessage';
 import { messageCards } from './messageCards';
@@ -47,22 +49,38 @@ interface StoredMessageProps {
   isRead: boolean;
 }
 
-// The list recycles rows, so a feature's component has a `key` that resets its state.
 function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
   const styles = useStyles();
   const isOwn = message.authorId === useCurrentUserId();
+  const eventCode = message.systemEvent?.code;
   const Card = message.card && messageCards[message.card.type];
+  // The list recycles rows, and the key keeps one card's state out of the next.
+  const card = Card && message.card && (
+    <View key={message.id} style={styles.block}>
+      <Card chatId={message.chatId} cardId={message.card.id} />
+    </View>
+  );
 
-  if (message.card && Card) {
+  if (message.isFromAssistant && message.kind === 'text' && !message.isDeleted) {
     return (
-      <View key={message.id} style={styles.card}>
-        {message.systemEvent && <SystemLine message={message} />}
-        <Card chatId={message.chatId} cardId={message.card.id} />
-        <ReactionBar message={message} />
+      <>
+        <MessageGestures message={message} isOwn={false}>
+          <AssistantRow message={message} />
+          <ReactionBar message={message} />
+        </MessageGestures>
+        {card}
+      </>
+    );
+  }
+  if (card) return card;
+  if (isSafetyNoticeCode(eventCode)) {
+    return (
+      <View style={styles.block}>
+        <SafetyNotice code={eventCode} />
       </View>
     );
   }
-  if (message.systemEvent || message.card) return <SystemLine message={message} />;
+  if (eventCode || message.card || message.isFromAssistant) return <SystemLine message={message} />;
   return (
     <MessageGestures message={message} isOwn={isOwn}>
       <MemberMessage message={message} layout={layout} isOwn={isOwn} isRead={isRead} />
@@ -82,6 +100,6 @@ function SystemLine({ message }: { message: Message }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   highlighted: { backgroundColor: colors.accentSoft },
-  card: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 2 },
+  block: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   systemLine: { paddingHorizontal: spacing.xl, paddingVertical: 2 },
 }));

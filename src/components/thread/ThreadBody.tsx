@@ -69,6 +69,7 @@ export function ThreadBody({ chat, messageId }: ThreadBodyProps) {
   const context = useMemo<ThreadContextValue>(
     () => ({
       profiles,
+      roomType: chat.roomType,
       isReadOnly: chat.isReadOnly,
       jumpToMessage: (id) => void jumpTo({ messageId: id }),
       openActions: (message) => {
@@ -85,7 +86,7 @@ export function ThreadBody({ chat, messageId }: ThreadBodyProps) {
         mutateReaction({ message, emoji });
       },
     }),
-    [chat.isReadOnly, focusComposer, jumpTo, mutateReaction, profiles],
+    [chat.isReadOnly, chat.roomType, focusComposer, jumpTo, mutateReaction, profiles],
   );
 
   return (

@@ -1,11 +1,12 @@
 import { createContext, use } from 'react';
 
-import type { Message } from '../../api/messages';
+import type { Chat, Message } from '../../api/messages';
 import type { ProfilesById } from '../../hooks/thread/useMemberName';
 
 /** What the rows share. Every row re-renders when it changes, so it holds nothing volatile. */
 export interface ThreadContextValue {
   profiles: ProfilesById;
+  roomType: Chat['roomType'];
   isReadOnly: boolean;
   jumpToMessage(messageId: string): void;
   openActions(message: Message): void;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Chat } from '../../api/messages';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { StackHeader } from '../StackHeader';
 import { ThreadMenu } from './ThreadMenu';
 
@@ -11,6 +12,7 @@ const MAX_LISTED_NAME_COUNT = 3;
 export function ThreadHeader({ chat }: { chat: Chat | undefined }) {
   const { t } = useTranslation('thread');
   const userId = useCurrentUserId();
+  const navigation = useAppNavigation();
   const backIcon = useIsWideLayout() ? 'none' : 'back';
   if (!chat) return <StackHeader title={t('title')} backIcon={backIcon} />;
 
@@ -28,6 +30,7 @@ export function ThreadHeader({ chat }: { chat: Chat | undefined }) {
       title={chat.name}
       subtitle={formatSubtitle(chat)}
       backIcon={backIcon}
+      onTitlePress={() => navigation.navigate('ChatSettings', { chatId: chat.id })}
       actions={<ThreadMenu chat={chat} />}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { Chat } from '../../api/messages';
+import { useSetMuted } from '../../hooks/chats/useChatMutations';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { IconName } from '../../theme';
 import { IconButton } from '../IconButton';
@@ -17,7 +18,8 @@ interface MenuEntry {
 }
 
 function useMenuEntries(chat: Chat): MenuEntry[] {
-  const { t } = useTranslation('thread');
+  const { t } = useTranslation(['thread', 'assistant', 'rooms', 'chats']);
+  const setMuted = useSetMuted(chat.id);
   const navigation = useAppNavigation();
   const params = { chatId: chat.id };
   return [
@@ -32,6 +34,30 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
       title: t('menu.search'),
       isVisible: true,
       onPress: () => navigation.navigate('MessageSearch', params),
+    },
+    {
+      icon: 'bookmark-outline',
+      title: t('assistant:notes.title'),
+      isVisible: !chat.isReadOnly,
+      onPress: () => navigation.navigate('SharedNotes', params),
+    },
+    {
+      icon: 'download-outline',
+      title: t('rooms:record.title'),
+      isVisible: chat.roomType === 'coparenting',
+      onPress: () => navigation.navigate('ChatRecord', params),
+    },
+    {
+      icon: chat.isMuted ? 'notifications-outline' : 'notifications-off-outline',
+      title: t(chat.isMuted ? 'chats:list.unmute' : 'chats:list.mute'),
+      isVisible: !chat.isReadOnly,
+      onPress: () => setMuted.mutate(!chat.isMuted),
+    },
+    {
+      icon: 'settings-outline',
+      title: t('menu.settings'),
+      isVisible: true,
+      onPress: () => navigation.navigate('ChatSettings', params),
     },
   ];
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Chat } from '../../api/messages';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
@@ -7,8 +7,11 @@ import { useReadMarker, useUnreadRange } from '../../hooks/thread/useReadMarker'
 import type { ThreadPosition } from '../../hooks/thread/useThreadPosition';
 import type { OutboxEntry } from '../../messaging/outbox';
 import type { ThreadState } from '../../messaging/threadState';
+import { CatchUpBanner } from '../assistant/CatchUpBanner';
+import { RoomEmptyState } from '../rooms/RoomEmptyState';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageList } from './MessageList';
+import { useThreadContext } from './ThreadContext';
 import { buildThreadRows, isUnreadBy } from './threadRows';
 
 interface ThreadMessagesProps {
@@ -23,6 +26,7 @@ interface ThreadMessagesProps {
 export function ThreadMessages(props: ThreadMessagesProps) {
   const { chat, thread, entries, position, onJumpToLatest } = props;
   const userId = useCurrentUserId();
+  const { jumpToMessage } = useThreadContext();
   const unreadRange = useUnreadRange(chat, thread.messages);
   const [isListAtEnd, setIsListAtEnd] = useState(true);
   const rows = useMemo(
@@ -37,12 +41,26 @@ export function ThreadMessages(props: ThreadMessagesProps) {
     : unreadRange.until;
   useReadMarker(chat, thread.messages, lastSeenSequenceNumber);
 
-  if (rows.length === 0) return <View style={styles.fill} />;
+  if (rows.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+        {!chat.isReadOnly && <RoomEmptyState chat={chat} />}
+      </ScrollView>
+    );
+  }
 
   const otherMembers = chat.members.filter((member) => member.id !== userId);
   const lastRead = Math.max(chat.lastReadSequenceNumber, lastSeenSequenceNumber);
   return (
     <View style={styles.fill}>
+      {!chat.isReadOnly && (
+        <CatchUpBanner
+          chatId={chat.id}
+          afterSequenceNumber={unreadRange.after}
+          unreadCount={unreadRange.count}
+          onShowMessage={jumpToMessage}
+        />
+      )}
       <MessageList
         key={position.rangeKey}
         chatId={chat.id}
@@ -62,4 +80,4 @@ export function ThreadMessages(props: ThreadMessagesProps) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, emptyContent: { flexGrow: 1 } });

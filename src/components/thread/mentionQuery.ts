@@ -13,7 +13,9 @@ const MAX_SUGGESTION_COUNT = 4;
 export function findMentionQuery(text: string, caretIndex: number): MentionQuery | null {
   const end = Math.min(caretIndex, text.length);
   const typedName = /(?:^|\s)@([^\n@]{0,40})$/.exec(text.slice(0, end))?.[1];
-  return typedName === undefined ? null : { start: end - typedName.length - 1, end, text: typedName };
+  return typedName === undefined
+    ? null
+    : { start: end - typedName.length - 1, end, text: typedName };
 }
 
 export function suggestMentions<Person extends { displayName: string }>(

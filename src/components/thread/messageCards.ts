@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { GameCard, GameResultCard } from '../games/GameCard';
+import { CaseCard } from '../rooms/CaseCard';
 
 export interface MessageCardProps {
   chatId: string;
@@ -9,6 +10,7 @@ export interface MessageCardProps {
 
 /** The component for each `card.type`. A card fetches its data by id and keeps it current. */
 export const messageCards: Record<string, ComponentType<MessageCardProps>> = {
+  case: CaseCard,
   game: GameCard,
   gameResult: GameResultCard,
 };

@@ -3,6 +3,8 @@
 import type { Chat } from '../../api/messages';
 import { ActiveGameBanner } from '../games/ActiveGameBanner';
 import { GamesButton } from '../games/GamesButton';
+import { HeldDraftBanner } from '../rooms/HeldDraftBanner';
+import { OpenCaseBanner } from '../rooms/OpenCaseBanner';
 
 interface SlotProps {
   chat: Chat;
@@ -10,9 +12,12 @@ interface SlotProps {
 
 /** Under the header. Each banner renders nothing unless it applies to `chat`. */
 export function ThreadBanners({ chat }: SlotProps) {
+  if (chat.isReadOnly) return null;
   return (
     <>
       <ActiveGameBanner chat={chat} />
+      <OpenCaseBanner chat={chat} />
+      <HeldDraftBanner chat={chat} />
     </>
   );
 }

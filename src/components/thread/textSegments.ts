@@ -1,11 +1,10 @@
 export type TextSegment =
-  | { type: 'plain' | 'mention'; text: string }
-  | { type: 'link'; text: string; url: string };
+  { type: 'plain' | 'mention'; text: string } | { type: 'link'; text: string; url: string };
 
 const WEB_ADDRESS = String.raw`\b(?:https?://|www\.)[^\s<>"]+`;
 const EMAIL_ADDRESS = String.raw`\b[\w.+-]{1,64}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63})+`;
 const WORD_CHARACTER = /[\p{L}\p{N}_]/u;
-const SENTENCE_PUNCTUATION = '.,;:!?\'’”»]*_。，';
+const SENTENCE_PUNCTUATION = ".,;:!?'’”»]*_。，";
 const EMOJI_ONLY =
   /^(?:\p{Regional_Indicator}{2}|\p{Extended_Pictographic}(?:\ufe0f|\p{Emoji_Modifier}|\u200d\p{Extended_Pictographic})*){1,3}$/u;
 
@@ -42,7 +41,10 @@ export function splitTextSegments(text: string, names: string[]): TextSegment[] 
   const mentions = [...names]
     .sort((first, second) => second.length - first.length)
     .map((name) => `@${name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
-  const pattern = new RegExp([`(${WEB_ADDRESS})`, `(${EMAIL_ADDRESS})`, ...mentions].join('|'), 'gi');
+  const pattern = new RegExp(
+    [`(${WEB_ADDRESS})`, `(${EMAIL_ADDRESS})`, ...mentions].join('|'),
+    'gi',
+  );
 
   const segments: TextSegment[] = [];
   let index = 0;

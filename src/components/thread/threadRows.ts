@@ -17,6 +17,8 @@ export interface ThreadRow extends RowLayout {
   source: Message | OutboxEntry;
 }
 
+type SequenceRange = Pick<UnreadRange, 'after' | 'until'>;
+
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
 export function isStoredMessage(source: Message | OutboxEntry): source is Message {
@@ -27,7 +29,7 @@ export function isUnreadBy(userId: string, message: Message, lastRead: number): 
   return message.sequenceNumber > lastRead && message.authorId !== userId && !message.systemEvent;
 }
 
-function findFirstUnread(thread: ThreadState, userId: string, range: UnreadRange) {
+function findFirstUnread(thread: ThreadState, userId: string, range: SequenceRange) {
   const isStartLoaded =
     !thread.hasOlder || (thread.messages[0]?.sequenceNumber ?? 0) <= range.after + 1;
   const message = thread.messages.find((item) => isUnreadBy(userId, item, range.after));
@@ -45,7 +47,7 @@ export function buildThreadRows(
   thread: ThreadState,
   entries: OutboxEntry[],
   userId: string,
-  unreadRange: UnreadRange,
+  unreadRange: SequenceRange,
 ): ThreadRow[] {
   const firstUnread = findFirstUnread(thread, userId, unreadRange);
   const rows: ThreadRow[] = [];

@@ -12,6 +12,7 @@ import { useMessaging } from './useMessaging';
 export interface UnreadRange {
   after: number;
   until: number;
+  count: number;
 }
 
 const subscribeToForeground = (listener: () => void) => focusManager.subscribe(listener);
@@ -30,6 +31,7 @@ export function useUnreadRange(chat: Chat, messages: Message[]): UnreadRange {
         messages.at(-1)?.sequenceNumber ?? 0,
         summary?.lastMessage?.sequenceNumber ?? 0,
       ),
+      count: summary?.unreadCount ?? 0,
     };
   });
   return range;
