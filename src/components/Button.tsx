@@ -13,6 +13,8 @@ const VARIANTS = {
   danger: { background: 'danger', border: 'danger', content: 'onInverse' },
 } as const satisfies Record<string, Record<'background' | 'border' | 'content', ColorName>>;
 
+const DISABLED_COLORS = { background: 'inset', border: 'inset', content: 'textMuted' } as const;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   label: string;
   variant?: keyof typeof VARIANTS;
@@ -34,14 +36,16 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { background, border, content } = VARIANTS[variant];
+  // A dimmed fill is muddy in the dark scheme, so a disabled filled button turns neutral instead.
+  const isNeutral = disabled && VARIANTS[variant].background !== 'transparent';
+  const { background, border, content } = isNeutral ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
       {...touchableProps}
-      style={[styles.target, loading && styles.loading, style]}
+      style={[styles.target, (loading || isNeutral) && styles.undimmed, style]}
     >
       <View
         style={[
@@ -68,7 +72,7 @@ export function Button({
 
 const useStyles = createStyles(({ layout, radii, spacing }) => ({
   target: { minHeight: layout.touchTarget, justifyContent: 'center', borderRadius: radii.md },
-  loading: { opacity: 0.8 },
+  undimmed: { opacity: 1 },
   face: {
     flexDirection: 'row',
     alignItems: 'center',
