@@ -776,6 +776,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_game_results_user_id"), "game_results", ["user_id"], unique=False)
     op.create_table(
+        "host_mode_results",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("posted_by_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "game_type",
+            sa.Enum(
+                "trivia",
+                "wyr",
+                "mostlikely",
+                "charades",
+                "twotruths",
+                name="hostgametype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "local_players",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_host_mode_results_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["posted_by_id"],
+            ["users.id"],
+            name=op.f("fk_host_mode_results_posted_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_host_mode_results")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_host_mode_results_message_id")),
+        sa.UniqueConstraint(
+            "posted_by_id", "client_id", name=op.f("uq_host_mode_results_posted_by_id_client_id")
+        ),
+    )
+    op.create_table(
         "message_rewrites",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("chat_id", sa.Uuid(), nullable=False),
@@ -843,6 +886,7 @@ def downgrade() -> None:
     op.drop_table("case_sides")
     op.drop_table("reactions")
     op.drop_table("message_rewrites")
+    op.drop_table("host_mode_results")
     op.drop_table("game_results")
     op.drop_table("cases")
     op.drop_table("push_tokens")
