@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 
+import { usePushPermission } from '../../hooks/push/usePushPermission';
 import { navigationRef } from '../../navigation/navigationRef';
 import { usePushPromptStore } from '../../stores/pushPromptStore';
 import { runSignOutListeners } from '../../stores/sessionStore';
@@ -9,17 +10,28 @@ import { buildMessage } from '../../testing/messages';
 import { createRealtimeSetup } from '../../testing/messaging';
 import { renderWithProviders } from '../../testing/render';
 import { buildUser } from '../../testing/users';
+import { Text } from '../Text';
 import { PushManager } from './PushManager';
 
 const TOKEN_URL = '/api/v1/me/push-token';
 const user = buildUser();
 
+/** Shows the permission, so that a test can wait until the manager has read it. */
+function ManagerWithPermission() {
+  const { permission } = usePushPermission();
+  return (
+    <>
+      <PushManager />
+      <Text>Permission: {permission}</Text>
+    </>
+  );
+}
+
 async function renderManager() {
   const { server, renderOptions } = createRealtimeSetup();
   apiMock.onPut(TOKEN_URL).reply(204);
-  renderWithProviders(<PushManager />, { ...renderOptions, user });
-  await waitFor(() => expect(Notifications.getPermissionsAsync).toHaveBeenCalled());
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  renderWithProviders(<ManagerWithPermission />, { ...renderOptions, user });
+  await screen.findByText(/^Permission: \w+$/);
   return server;
 }
 
@@ -31,7 +43,6 @@ function mockUndecidedPermission() {
 }
 
 afterEach(() => {
-  jest.clearAllMocks();
   usePushPromptStore.setState({ hasPrompted: false });
 });
 
@@ -70,7 +81,7 @@ it("offers notifications after the user's first message", async () => {
   mockUndecidedPermission();
   const server = await renderManager();
 
-  act(() => server.emit('message:new', buildMessage({ authorId: user.id })));
+  act(() => server.emit('message:new', buildMessage(1, { authorId: user.id })));
 
   expect(await screen.findByText('Know when they reply?')).toBeOnTheScreen();
 });
@@ -80,7 +91,7 @@ it('does not offer notifications twice', async () => {
   usePushPromptStore.setState({ hasPrompted: true });
   const server = await renderManager();
 
-  act(() => server.emit('message:new', buildMessage({ authorId: user.id })));
+  act(() => server.emit('message:new', buildMessage(1, { authorId: user.id })));
 
   expect(screen.queryByText('Know when they reply?')).toBeNull();
 });
