@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -54,8 +55,12 @@ export function App({ apiUrl, services, renderSignInExtras }: AppProps) {
 }
 
 function AppContent() {
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const styles = useStyles();
+  useEffect(() => {
+    // The window shows behind the app during rotation and keyboard transitions.
+    void setBackgroundColorAsync(colors.canvas);
+  }, [colors.canvas]);
   return (
     <View style={styles.root}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

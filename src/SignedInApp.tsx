@@ -1,10 +1,21 @@
+import { useEffect } from 'react';
+
 import { UpgradeSheet } from './components/account/UpgradeSheet';
 import { PushManager } from './components/push/PushManager';
 import { RealtimeProvider } from './components/realtime/RealtimeProvider';
 import { AppNavigation } from './navigation/AppNavigation';
+import { resolveConfirmation } from './stores/confirmationStore';
+import { closeUpgradeSheet } from './stores/upgradeSheetStore';
+
+function closeAccountOverlays(): void {
+  resolveConfirmation(false);
+  closeUpgradeSheet();
+}
 
 /** Everything that is mounted for as long as an onboarded user is signed in. */
 export function SignedInApp() {
+  // A session can end at any moment, and its dialogs must not outlive it.
+  useEffect(() => closeAccountOverlays, []);
   return (
     <RealtimeProvider>
       <AppNavigation phase="signedIn">

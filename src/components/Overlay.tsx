@@ -1,5 +1,5 @@
 import { useEffect, useId, type PropsWithChildren } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -17,6 +17,10 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const overlayId = useId();
   useEffect(() => registerOverlay(overlayId), [overlayId]);
+  useEffect(() => {
+    // The keyboard of the screen underneath would cover the overlay. A browser moves focus itself.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** Removes every stored value whose key names `userId`: the cache, the outbox and the drafts. */
+import { useDraftStore } from './draftStore';
+
+/** Removes the drafts of `userId` and every stored value whose key names it, such as the outbox. */
 export async function removeAccountStorage(userId: string): Promise<void> {
+  const drafts = Object.entries(useDraftStore.getState().drafts);
+  useDraftStore.setState({
+    drafts: Object.fromEntries(drafts.filter(([key]) => !key.includes(userId))),
+  });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.includes(userId)));
 }

@@ -1,4 +1,3 @@
-/* eslint-disable no-console */
 export interface Logger {
   debug: (message: string, ...context: unknown[]) => void;
   warn: (message: string, ...context: unknown[]) => void;
