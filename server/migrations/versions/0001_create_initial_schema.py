@@ -436,6 +436,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "weekly_runs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weekly_runs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_weekly_runs")),
+    )
+    op.create_table(
         "games",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("chat_id", sa.Uuid(), nullable=False),
@@ -706,6 +715,76 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("chat_id", name=op.f("pk_notification_cursors")),
     )
     op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "occasion",
+            sa.Enum(
+                "none",
+                "birthday",
+                "gamenight",
+                "party",
+                "other",
+                name="occasion",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "invited",
+                "on",
+                "cancelled",
+                "past",
+                name="planstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("invite_text", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("show_id", sa.Uuid(), nullable=True),
+        sa.Column("place_name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("source_chat_id", sa.Uuid(), nullable=True),
+        sa.Column("chat_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_plans_chat_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_plans_creator_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_plans_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["show_id"], ["shows.id"], name=op.f("fk_plans_show_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_chat_id"],
+            ["chats.id"],
+            name=op.f("fk_plans_source_chat_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+        sa.UniqueConstraint("creator_id", "client_id", name=op.f("uq_plans_creator_id_client_id")),
+    )
+    op.create_index(op.f("ix_plans_chat_id"), "plans", ["chat_id"], unique=False)
+    op.create_index(op.f("ix_plans_source_chat_id"), "plans", ["source_chat_id"], unique=False)
+    op.create_table(
         "push_tokens",
         sa.Column("value", sa.Text(), nullable=False),
         sa.Column(
@@ -760,6 +839,32 @@ def upgrade() -> None:
     )
     op.create_index(
         "uq_cases_open_chat_id", "cases", ["chat_id"], unique=True, postgresql_where="is_open"
+    )
+    op.create_table(
+        "checklist_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("claimed_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["claimed_by_id"],
+            ["users.id"],
+            name=op.f("fk_checklist_items_claimed_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_checklist_items_plan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_items")),
+        sa.UniqueConstraint(
+            "plan_id", "client_id", name=op.f("uq_checklist_items_plan_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_checklist_items_claimed_by_id"), "checklist_items", ["claimed_by_id"], unique=False
     )
     op.create_table(
         "game_results",
@@ -848,6 +953,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "plan_responses",
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum("yes", "no", "maybe", name="plananswer", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_plan_responses_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_responses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("plan_id", "user_id", name=op.f("pk_plan_responses")),
+    )
+    op.create_index(op.f("ix_plan_responses_user_id"), "plan_responses", ["user_id"], unique=False)
+    op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -866,6 +990,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
     op.create_table(
+        "weekly_ideas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=False),
+        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("suggested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"],
+            ["users.id"],
+            name=op.f("fk_weekly_ideas_first_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_weekly_ideas_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_weekly_ideas_plan_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"],
+            ["users.id"],
+            name=op.f("fk_weekly_ideas_second_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_weekly_ideas")),
+    )
+    op.create_index(
+        op.f("ix_weekly_ideas_first_user_id_week_start"),
+        "weekly_ideas",
+        ["first_user_id", "week_start"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_weekly_ideas_plan_id"), "weekly_ideas", ["plan_id"], unique=False)
+    op.create_index(
+        op.f("ix_weekly_ideas_second_user_id_week_start"),
+        "weekly_ideas",
+        ["second_user_id", "week_start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_weekly_ideas_week_start"), "weekly_ideas", ["week_start"], unique=False
+    )
+    op.create_table(
         "case_sides",
         sa.Column("case_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -880,16 +1049,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("case_id", "user_id", name=op.f("pk_case_sides")),
     )
     op.create_index(op.f("ix_case_sides_user_id"), "case_sides", ["user_id"], unique=False)
+    op.create_table(
+        "weekly_answers",
+        sa.Column("idea_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum("yes", "not_this_week", name="ideaanswer", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["idea_id"],
+            ["weekly_ideas.id"],
+            name=op.f("fk_weekly_answers_idea_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weekly_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("idea_id", "user_id", name=op.f("pk_weekly_answers")),
+    )
+    op.create_index(op.f("ix_weekly_answers_user_id"), "weekly_answers", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("weekly_answers")
     op.drop_table("case_sides")
+    op.drop_table("weekly_ideas")
     op.drop_table("reactions")
+    op.drop_table("plan_responses")
     op.drop_table("message_rewrites")
     op.drop_table("host_mode_results")
     op.drop_table("game_results")
+    op.drop_table("checklist_items")
     op.drop_table("cases")
     op.drop_table("push_tokens")
+    op.drop_table("plans")
     op.drop_table("notification_cursors")
     op.drop_table("notes")
     op.drop_table("messages")
@@ -897,6 +1092,7 @@ def downgrade() -> None:
     op.drop_table("join_requests")
     op.drop_table("invites")
     op.drop_table("games")
+    op.drop_table("weekly_runs")
     op.drop_table("user_sessions")
     op.drop_table("usages")
     op.drop_table("passkeys")
