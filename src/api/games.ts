@@ -5,7 +5,7 @@ export type GameType = GameSnapshot['type'];
 export type GamePlayer = Schemas['GamePlayer'];
 export type GameAction = Schemas['GameAction'];
 export type GameSettings = Omit<Schemas['NewGame'], 'clientId'>;
-export type GameViews = Required<Schemas['GameViews']> & { spades: never };
+export type GameViews = Required<Schemas['GameViews']>;
 export type GameCommand = 'start' | 'leave' | 'end';
 
 export interface Game extends GameSnapshot {

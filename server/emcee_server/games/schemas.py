@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from emcee_server.accounts.schemas import ProfileSchema
 from emcee_server.games import view_schemas
 from emcee_server.games.rules.state import GameType, Phase
+from emcee_server.games.spades_schemas import SpadesViewSchema
 from emcee_server.schemas import Counter, RequestSchema, ResponseSchema, UserText
 
 MAX_ROUNDS = 20
@@ -72,6 +73,7 @@ class GameViewsSchema(RequestSchema):
     court = fields.Nested(view_schemas.CourtViewSchema)
     whosaid = fields.Nested(view_schemas.WhoSaidViewSchema)
     escalated = fields.Nested(view_schemas.EscalatedViewSchema)
+    spades = fields.Nested(SpadesViewSchema)
 
 
 class GameSchema(ResponseSchema):
