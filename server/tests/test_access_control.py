@@ -21,6 +21,7 @@ from tests.support.openapi import (
 PUBLIC_OPERATIONS = {
     ("get", "/api/v1/health"),
     ("get", "/api/v1/invites/{code}"),
+    ("get", "/api/v1/plan-invites/{code}"),
     ("get", "/api/v1/readiness"),
     ("post", "/api/v1/auth/codes"),
     ("post", "/api/v1/auth/sessions"),
