@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from emcee_server.attachments.cleanup import DELETE_FILES_JOB, delete_orphaned_attachments
+from emcee_server.attachments.store import attachment_store_slot
+from emcee_server.jobs.definitions import JobPayload, handle_job, run_periodically
+
+
+@handle_job(DELETE_FILES_JOB)
+def delete_files(payload: JobPayload) -> None:
+    for key in payload["keys"]:
+        attachment_store_slot.get().delete_file(key)
+
+
+@run_periodically("attachments.sweep", timedelta(minutes=5))
+def sweep_attachments() -> None:
+    delete_orphaned_attachments()

@@ -1,0 +1,72 @@
+"""Copies a video's picture and sound into a new container, which drops its location."""
+
+from pathlib import Path
+
+import av
+from av.container import InputContainer
+from PIL import Image
+
+from emcee_server.attachments.containers import MP4_OUTPUT_OPTIONS, open_container
+from emcee_server.attachments.images import render_thumbnail
+from emcee_server.attachments.limits import (
+    MAX_PIXEL_COUNT,
+    TooManyPixelsError,
+    UnreadableMediaError,
+)
+from emcee_server.attachments.models import AttachmentKind
+from emcee_server.attachments.processed_file import ProcessedFile
+from emcee_server.schemas import MAX_DATABASE_INTEGER
+
+
+def has_video_stream(path: Path) -> bool:
+    with open_container(path) as container:
+        return bool(container.streams.video)
+
+
+def process_video(source_path: Path, source_content_type: str) -> ProcessedFile:
+    format_name = "webm" if source_content_type == "video/webm" else "mp4"
+    path = source_path.with_name(f"video.{format_name}")
+    with open_container(source_path) as source:
+        poster = _decode_first_frame(source)
+    with open_container(source_path) as source:
+        _copy_streams(source, path, MP4_OUTPUT_OPTIONS if format_name == "mp4" else {})
+    with open_container(path) as copy:
+        duration_ms = (copy.duration or 0) * 1000 // av.time_base
+    return ProcessedFile(
+        AttachmentKind.VIDEO,
+        path,
+        f"video/{format_name}",
+        path.suffix,
+        thumbnail=render_thumbnail(poster),
+        width=poster.width,
+        height=poster.height,
+        duration_ms=duration_ms if 0 < duration_ms <= MAX_DATABASE_INTEGER else None,
+    )
+
+
+def _decode_first_frame(source: InputContainer) -> Image.Image:
+    stream = source.streams.video[0]
+    if stream.codec_context is None:
+        raise UnreadableMediaError
+    if stream.width * stream.height > MAX_PIXEL_COUNT:
+        raise TooManyPixelsError
+    frame = next(source.decode(stream), None)
+    if frame is None:
+        raise UnreadableMediaError
+    poster: Image.Image = frame.to_image()  # type: ignore[no-untyped-call]
+    return poster.rotate(frame.rotation, expand=True)
+
+
+def _copy_streams(source: InputContainer, path: Path, options: dict[str, str]) -> None:
+    """Leave out the tags and the data tracks, where cameras write GPS coordinates."""
+    kept_streams = [source.streams.video[0], *source.streams.audio[:1]]
+    with av.open(str(path), "w", options=options) as output:
+        copies = {
+            stream.index: output.add_stream_from_template(stream, opaque=True)
+            for stream in kept_streams
+        }
+        for packet in source.demux(kept_streams):
+            # The demuxer ends each stream with an empty packet.
+            if packet.size > 0:
+                packet.stream = copies[packet.stream.index]
+                output.mux(packet)
