@@ -1,5 +1,24 @@
 import type { RouteTable } from '../types';
 
-export type GameNightParamList = Record<never, never>;
+export type GameNightParamList = {
+  GameNight: undefined;
+  HostSetup: { chatId: string };
+  HostGame: undefined;
+};
 
-export const gameNightRoutes: RouteTable<GameNightParamList> = {};
+export const gameNightRoutes: RouteTable<GameNightParamList> = {
+  GameNight: {
+    path: 'game-night',
+    load: async () => (await import('../../screens/gameNight/GameNightScreen')).GameNightScreen,
+  },
+  HostSetup: {
+    path: 'chats/:chatId/host-mode',
+    presentation: 'modal',
+    load: async () => (await import('../../screens/gameNight/HostSetupScreen')).HostSetupScreen,
+  },
+  HostGame: {
+    path: 'game-night/play',
+    presentation: 'fullScreen',
+    load: async () => (await import('../../screens/gameNight/HostGameScreen')).HostGameScreen,
+  },
+};

@@ -1,0 +1,160 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useGameSession } from '../../hooks/games/useGameSession';
+import { playHaptic } from '../../services/haptics';
+import { createStyles } from '../../theme';
+import { Button } from '../Button';
+import { GameHeader } from '../games/GameHeader';
+import { RoundNotice } from '../games/round/RoundNotice';
+import { RoundScreen } from '../games/round/RoundScreen';
+import { Appear } from '../games/scoreboard/Appear';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { Sheet } from '../Sheet';
+import { BidPanel } from './BidPanel';
+import { formatCardName } from './cards';
+import { Hand } from './Hand';
+import { LastTrickSheet } from './LastTrickSheet';
+import { HandScore, ScoreSheet } from './ScoreSheet';
+import type { SpadesView } from './table';
+import { TableSeat } from './TableSeat';
+import { TeamScores } from './TeamScores';
+import { Trick } from './Trick';
+import { TurnStatus } from './TurnStatus';
+
+const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_WIDTH = 360;
+const CARD_WIDTHS = { regular: { hand: 62, trick: 58 }, compact: { hand: 50, trick: 46 } };
+
+export function SpadesPlay({ view }: { view: SpadesView }) {
+  if (view.stage !== 'hand_scored') return <SpadesTable view={view} />;
+  return (
+    <RoundScreen>
+      <Appear>
+        <HandScore view={view} handIndex={view.handResults.length - 1} />
+      </Appear>
+    </RoundScreen>
+  );
+}
+
+function SpadesTable({ view }: { view: SpadesView }) {
+  const { t } = useTranslation('spades');
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const { game, canAct, submitAction } = useGameSession();
+  const [openSheet, setOpenSheet] = useState<'scores' | 'lastTrick' | null>(null);
+  const [pressedCard, setPressedCard] = useState<string | null>(null);
+  const isCompact = height < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
+  const cardWidths = CARD_WIDTHS[isCompact ? 'compact' : 'regular'];
+  const playableCards = canAct ? view.legalCards : [];
+  const selectedCard = playableCards.find((card) => card === pressedCard) ?? null;
+  const isBidding = view.stage === 'bidding';
+  const isMyBid = isBidding && view.mySeat !== null && view.turnSeat === view.mySeat;
+
+  // Overlapping cards are narrow, so the first tap only selects.
+  const pressCard = (card: string) => {
+    if (card === selectedCard) submitAction({ optionIndex: view.hand.indexOf(card) });
+    else playHaptic('selection');
+    setPressedCard(card);
+  };
+
+  const renderTurnControl = () => {
+    if (isMyBid) return <BidPanel suggestedBid={view.suggestedBid ?? 1} />;
+    if (!selectedCard) return <TurnStatus view={view} />;
+    return (
+      <Button
+        label={t('status.play', { card: formatCardName(selectedCard) })}
+        icon="arrow-up"
+        size="small"
+        onPress={() => pressCard(selectedCard)}
+        style={styles.playButton}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      header={
+        <GameHeader
+          subtitle={t('subtitle', { hand: game.round, target: view.targetScore })}
+          actions={
+            <IconButton
+              icon="list-outline"
+              label={t('sheet.title')}
+              onPress={() => setOpenSheet('scores')}
+            />
+          }
+        />
+      }
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
+    >
+      <TeamScores view={view} isCompact={isCompact} />
+      <View style={[styles.felt, isCompact && styles.compactFelt]}>
+        <TableSeat view={view} position="top" isInline={isCompact} />
+        <View style={styles.middle}>
+          <TableSeat view={view} position="left" />
+          {!isBidding && <Trick view={view} cardWidth={cardWidths.trick} />}
+          <TableSeat view={view} position="right" />
+        </View>
+        <TableSeat view={view} position="bottom" isInline />
+        {renderTurnControl()}
+        {view.lastTrick && (
+          <View style={styles.lastTrickButton}>
+            <IconButton
+              icon="albums-outline"
+              color="white"
+              label={t('lastTrick.title')}
+              onPress={() => setOpenSheet('lastTrick')}
+            />
+          </View>
+        )}
+      </View>
+      <RoundNotice />
+      {view.mySeat !== null && (
+        <Hand
+          cards={view.hand}
+          playableCards={playableCards}
+          selectedCard={selectedCard}
+          cardWidth={cardWidths.hand}
+          onPressCard={pressCard}
+        />
+      )}
+      <LastTrickSheet
+        view={view}
+        visible={openSheet === 'lastTrick'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <Sheet
+        visible={openSheet === 'scores'}
+        onClose={() => setOpenSheet(null)}
+        title={t('sheet.title')}
+      >
+        <ScoreSheet view={view} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  content: { gap: spacing.md, padding: spacing.md },
+  compactContent: { gap: 6, padding: spacing.sm },
+  felt: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.xxl,
+    backgroundColor: colors.felt,
+  },
+  compactFelt: { gap: spacing.xs, padding: spacing.sm, paddingHorizontal: spacing.xs },
+  middle: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  playButton: { alignSelf: 'center' },
+  lastTrickButton: { position: 'absolute', top: spacing.xs, end: spacing.xs },
+}));

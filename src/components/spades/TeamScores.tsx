@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { formatScore, getContractProgress, getTeamOrder, type SpadesView } from './table';
+import { useSpadesNames } from './useSpadesNames';
+
+export function TeamScores({ view, isCompact }: { view: SpadesView; isCompact: boolean }) {
+  const { t } = useTranslation('spades');
+  const styles = useStyles();
+  const { getTeamName } = useSpadesNames(view);
+  return (
+    <View style={styles.teams}>
+      {getTeamOrder(view).map((teamIndex) => {
+        const { score = 0, bags = 0 } = view.teams[teamIndex] ?? {};
+        const { bid, trickCount } = getContractProgress(view, teamIndex);
+        const details = [
+          view.stage !== 'bidding' && t('team.tricks', { tricks: trickCount, bid }),
+          t('team.bags', { count: bags }),
+        ].filter(Boolean);
+        return (
+          <Card key={teamIndex} style={[styles.team, isCompact && styles.compactTeam]}>
+            <Text variant="overline" color="textMuted" numberOfLines={1}>
+              {getTeamName(teamIndex)}
+            </Text>
+            <View style={isCompact && styles.compactScore}>
+              <Text variant="title" weight="bold">
+                {formatScore(score)}
+              </Text>
+              <Text
+                variant={isCompact ? 'micro' : 'caption'}
+                color="textMuted"
+                style={isCompact && styles.compactDetails}
+              >
+                {details.join(isCompact ? '\n' : ' · ')}
+              </Text>
+            </View>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  teams: { flexDirection: 'row', gap: spacing.sm },
+  team: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  compactTeam: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  compactScore: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  compactDetails: { flex: 1, textAlign: 'right' },
+}));
