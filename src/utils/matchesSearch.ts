@@ -1,9 +1,4 @@
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { foldText } from '../components/search/searchSnippet';
 
 /** Whether `name` contains `searchText`, ignoring case and accents. */
 export function matchesSearch(name: string, searchText: string): boolean {

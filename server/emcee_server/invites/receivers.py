@@ -5,6 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from emcee_server.accounts.models import User
+from emcee_server.accounts.signals import account_closing
 from emcee_server.chats import signals
 from emcee_server.chats.locking import LockedChat
 from emcee_server.chats.models import Visibility
@@ -36,4 +38,11 @@ def revoke_private_links(locked_chat: LockedChat, changes: dict[str, Any], **_: 
 def delete_chat_requests(locked_chat: LockedChat) -> None:
     select_requests = select(JoinRequest).filter_by(chat_id=locked_chat.chat.id)
     for request in db.session.scalars(select_requests).all():
+        delete_request(request)
+
+
+@account_closing.connect
+def withdraw_links_and_requests(user: User) -> None:
+    revoke_invites(Invite.created_by_id == user.id)
+    for request in db.session.scalars(select(JoinRequest).filter_by(user_id=user.id)).all():
         delete_request(request)

@@ -5,8 +5,8 @@ import type { ChatSummary } from '../../api/messages';
 import { useCurrentMinute } from '../../hooks/chats/useCurrentMinute';
 import { useOpenChat } from '../../hooks/chats/useOpenChat';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { playHaptic } from '../../services/haptics';
 import { spacing } from '../../theme';
 import { ChatActionsSheet } from './ChatActionsSheet';
 import { ChatRow } from './ChatRow';
@@ -24,18 +24,14 @@ export function ChatList({ chats, selectedChatId, header, onRefresh }: ChatListP
   const isWide = useIsWideLayout();
   const now = useCurrentMinute();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [menu, setMenu] = useState({ chatId: '', isVisible: false });
-  const menuChat = chats.find(({ id }) => id === menu.chatId);
+  const menu = useSheetTarget<string>();
+  const menuChat = chats.find(({ id }) => id === menu.target);
 
   // On a phone the thread is pushed, so that the list keeps its scroll position.
   const showThread = useCallback(
     (chatId: string) => (isWide ? openChat(chatId) : navigation.navigate('Thread', { chatId })),
     [isWide, navigation, openChat],
   );
-  const openMenu = useCallback((chatId: string) => {
-    playHaptic('light');
-    setMenu({ chatId, isVisible: true });
-  }, []);
   const refreshChats = () => {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
@@ -52,7 +48,7 @@ export function ChatList({ chats, selectedChatId, header, onRefresh }: ChatListP
             isSelected={item.id === selectedChatId}
             now={now}
             onPress={showThread}
-            onLongPress={openMenu}
+            onLongPress={menu.open}
           />
         )}
         ListHeaderComponent={header}
@@ -66,7 +62,7 @@ export function ChatList({ chats, selectedChatId, header, onRefresh }: ChatListP
         <ChatActionsSheet
           chat={menuChat}
           visible={menu.isVisible}
-          onClose={() => setMenu({ ...menu, isVisible: false })}
+          onClose={menu.close}
         />
       )}
     </>

@@ -5,8 +5,10 @@ import { useChatListQuery } from '../../hooks/chats/useChatListQuery';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import { OwnRequestList } from '../invites/OwnRequestList';
 import { QueryState } from '../QueryState';
 import { RootHeader } from '../RootHeader';
 import { Screen } from '../Screen';
@@ -40,12 +42,13 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
         {({ chats }) =>
           chats.length === 0 ? (
             <ScrollView contentContainerStyle={styles.emptyContent}>
+              <OwnRequestList />
               <EmptyState
                 icon="chatbubbles-outline"
                 title={t('list.emptyTitle')}
                 message={t('list.emptyMessage')}
                 action={{ label: t('list.emptyTitle'), onPress: openNewChat }}
-              />
+              ><Button variant="ghost" label={t('list.joinByCode')} onPress={() => navigation.navigate('JoinByCode')} /></EmptyState>
             </ScrollView>
           ) : (
             <ChatList
@@ -55,6 +58,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
               header={
                 <View>
                   <SearchButton />
+<OwnRequestList />
                   <SectionLabel inset>{t('list.title')}</SectionLabel>
                 </View>
               }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ChatSummary } from '../../api/messages';
 import { useChatPreview } from '../../hooks/chats/useChatPreview';
+import { playHaptic } from '../../services/haptics';
 import { createStyles, roomAppearances } from '../../theme';
 import { formatListTimestamp } from '../../utils/dates';
 import { Badge } from '../Badge';
@@ -46,7 +47,9 @@ export const ChatRow = memo(function ChatRow({
       feedback="highlight"
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(chat.id)}
-      onLongPress={() => onLongPress(chat.id)}
+      onLongPress={() => {
+playHaptic('light');
+onLongPress(chat.id);}}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <IconTile {...roomAppearances[chat.roomType]} />

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { api, type Schemas } from '../../api/client';
+import { api } from '../../api/client';
 import { friendKeys } from '../../api/friends';
 
 export type Relation = 'none' | 'friend' | 'incomingRequest' | 'outgoingRequest' | 'blocked';
@@ -13,7 +13,10 @@ export function useFriendsQuery() {
   });
 }
 
-export function getRelation(overview: Schemas['FriendOverview'], userId: string): Relation {
+/** How the user is related to `userId`, or undefined until that has loaded. */
+export function useRelation(userId: string): Relation | undefined {
+  const { data: overview } = useFriendsQuery();
+  if (!overview) return undefined;
   const includesUser = (profiles: { id: string }[]) => profiles.some(({ id }) => id === userId);
   if (includesUser(overview.blockedUsers)) return 'blocked';
   if (includesUser(overview.friends)) return 'friend';

@@ -1,5 +1,37 @@
 import type { RouteTable } from '../types';
 
-export type InvitesParamList = Record<never, never>;
+export type InvitesParamList = {
+  Invite: { chatId: string };
+  InviteLinks: { chatId: string };
+  InviteContacts: { chatId: string };
+  Join: { code: string };
+  JoinByCode: undefined;
+};
 
-export const invitesRoutes: RouteTable<InvitesParamList> = {};
+export const invitesRoutes: RouteTable<InvitesParamList> = {
+  Invite: {
+    path: 'chats/:chatId/invite',
+    besideChatList: true,
+    load: async () => (await import('../../screens/invites/InviteScreen')).InviteScreen,
+  },
+  InviteLinks: {
+    path: 'chats/:chatId/invite/links',
+    besideChatList: true,
+    load: async () => (await import('../../screens/invites/InviteLinksScreen')).InviteLinksScreen,
+  },
+  InviteContacts: {
+    path: 'chats/:chatId/invite/contacts',
+    besideChatList: true,
+    load: async () =>
+      (await import('../../screens/invites/InviteContactsScreen')).InviteContactsScreen,
+  },
+  Join: {
+    path: 'join/:code',
+    access: 'public',
+    load: async () => (await import('../../screens/invites/JoinScreen')).JoinScreen,
+  },
+  JoinByCode: {
+    path: 'join',
+    load: async () => (await import('../../screens/invites/JoinByCodeScreen')).JoinByCodeScreen,
+  },
+};

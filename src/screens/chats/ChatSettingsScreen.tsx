@@ -6,6 +6,7 @@ import { ExitRows } from '../../components/chats/ExitRows';
 import { MemberList } from '../../components/chats/MemberList';
 import { MuteRow } from '../../components/chats/MuteRow';
 import { OwnerSettings } from '../../components/chats/OwnerSettings';
+import { JoinRequestList } from '../../components/invites/JoinRequestList';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -36,6 +37,7 @@ export function ChatSettingsScreen({ route }: ScreenProps<'ChatSettings'>) {
               </Text>
             ) : (
               <>
+                {chat.ownerId === userId && <JoinRequestList chatId={chat.id} />}
                 {chat.ownerId === userId && <OwnerSettings chat={chat} />}
                 <MuteRow chat={chat} />
                 <MemberList chat={chat} />

@@ -29,9 +29,10 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
   const allowLeaving = useDiscardConfirmation(name.trim() !== '');
   const visibility = chosenVisibility ?? getDefaultVisibility(roomType);
 
-  const showChat = (chatId: string) => {
+  const showInvite = (chatId: string) => {
     allowLeaving();
-    navigation.reset({ routes: [{ name: 'Chats' }, { name: 'Thread', params: { chatId } }] });
+    navigation.reset({
+ routes: [{ name: 'Chats' }, { name: 'Thread', params: { chatId } }, { name: 'Invite', params: { chatId } }] });
   };
   const submitForm = () => {
     setIsSubmitted(true);
@@ -41,14 +42,14 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
     }
     createChat.mutate(
       { clientId, name, roomType, visibility },
-      { onSuccess: (chat) => showChat(chat.id) },
+      { onSuccess: (chat) => showInvite(chat.id) },
     );
   };
 
   return (
     <Screen
       padded={false}
-      header={<StackHeader title={t('list.newChat')} />}
+      header={<StackHeader title={t('list.newChat')} actions={<Button size="small" variant="ghost" label={t('list.joinByCode')} onPress={() => navigation.navigate('JoinByCode')} />} />}
       footer={
         <Button label={t('form.create')} loading={createChat.isPending} onPress={submitForm} />
       }

@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { useExpiryText } from '../../hooks/invites/useExpiryText';
+import type { ChatInvitation } from '../../hooks/invites/useInvitation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { composeEmail } from '../../services/email';
+import { createStyles, roomAppearances } from '../../theme';
+import { ChatBadges } from '../chats/ChatBadges';
+import { ShareActions, type ShareAction } from './ShareActions';
+import { ShareCard } from './ShareCard';
+
+export function ChatShareSection({ invitation }: { invitation: ChatInvitation }) {
+  const { t } = useTranslation(['invites', 'chats']);
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const cardRef = useRef<View>(null);
+  const { chat, link, message } = invitation;
+  const expiryText = useExpiryText(link.expiresAt);
+
+  // A browser has no address book, so it offers the mail app's.
+  const addressBookAction = Platform.select<ShareAction>({
+    web: { icon: 'mail-outline', label: t('share.email'), run: () => composeEmail([], invitation) },
+    default: {
+      icon: 'person-add-outline',
+      label: t('share.contacts'),
+      run: () => navigation.navigate('InviteContacts', { chatId: chat.id }),
+    },
+  });
+
+  return (
+    <View style={styles.section}>
+      <ShareCard
+        ref={cardRef}
+        title={chat.name}
+        tint={roomAppearances[chat.roomType].tint}
+        link={link}
+        caption={`${t(`chats:visibilityDescriptions.${chat.visibility}`)} · ${expiryText}`}
+      >
+        <ChatBadges chat={chat} isOnTint />
+      </ShareCard>
+      <ShareActions
+        url={link.url}
+        message={message}
+        cardRef={cardRef}
+        extraAction={addressBookAction}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+}));

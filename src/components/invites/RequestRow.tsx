@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Profile } from '../../api/chats';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+
+interface RequestRowProps {
+  person: Profile;
+  subtitle?: string;
+  acceptLabel: string;
+  /** The accept button's accessible name, which names the person. */
+  acceptAccessibleLabel: string;
+  isPending: boolean;
+  onDecide: (isAccepted: boolean) => void;
+  onPress?: () => void;
+}
+
+/** A person who waits for an answer to a join request or a friend request. */
+export function RequestRow({
+  person,
+  subtitle,
+  acceptLabel,
+  acceptAccessibleLabel,
+  isPending,
+  onDecide,
+  onPress,
+}: RequestRowProps) {
+  const { t } = useTranslation('invites');
+  return (
+    <ListRow
+      leading={<Avatar person={person} />}
+      title={person.displayName}
+      subtitle={subtitle}
+      onPress={onPress}
+      trailing={
+        <>
+          <IconButton
+            icon="close"
+            variant="inset"
+            label={t('requests.declineName', { name: person.displayName })}
+            disabled={isPending}
+            onPress={() => onDecide(false)}
+          />
+          <Button
+            size="small"
+            label={acceptLabel}
+            aria-label={acceptAccessibleLabel}
+            disabled={isPending}
+            onPress={() => onDecide(true)}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useChatPreviewQuery } from '../../hooks/invites/useJoining';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { saveJoinIntent } from '../../stores/joinIntentStore';
+import { Button } from '../Button';
+import { InvitationPreview } from './InvitationPreview';
+import { JoinLayout } from './JoinLayout';
+
+export function SignedOutJoin({ code }: { code: string }) {
+  const { t } = useTranslation(['invites', 'common']);
+  const navigation = useAppNavigation();
+  const query = useChatPreviewQuery(code);
+
+  const signInToJoin = () => {
+    saveJoinIntent(code);
+    navigation.navigate('SignIn');
+  };
+
+  return (
+    <JoinLayout
+      query={query}
+      errorAction={{ label: t('common:actions.continue'), onPress: () => navigation.goBack() }}
+      footer={<Button label={t('join.signIn')} onPress={signInToJoin} />}
+    >
+      {(chat) => <InvitationPreview chat={chat} />}
+    </JoinLayout>
+  );
+}
