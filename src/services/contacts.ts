@@ -1,9 +1,4 @@
-import {
-  Contact,
-  ContactField,
-  getPermissionsAsync,
-  requestPermissionsAsync,
-} from 'expo-contacts';
+import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 
 import type { ContactsResult, Invitation, PhoneContact } from './contacts.types';

@@ -7,8 +7,7 @@ export interface PhoneContact {
 }
 
 export type ContactsResult =
-  | { access: 'granted'; contacts: PhoneContact[] }
-  | { access: 'denied' | 'unavailable' };
+  { access: 'granted'; contacts: PhoneContact[] } | { access: 'denied' | 'unavailable' };
 
 export interface Invitation {
   subject: string;

@@ -59,11 +59,7 @@ export function ChatList({ chats, selectedChatId, header, onRefresh }: ChatListP
         onRefresh={refreshChats}
       />
       {menuChat && (
-        <ChatActionsSheet
-          chat={menuChat}
-          visible={menu.isVisible}
-          onClose={menu.close}
-        />
+        <ChatActionsSheet chat={menuChat} visible={menu.isVisible} onClose={menu.close} />
       )}
     </>
   );

@@ -48,7 +48,13 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
                 title={t('list.emptyTitle')}
                 message={t('list.emptyMessage')}
                 action={{ label: t('list.emptyTitle'), onPress: openNewChat }}
-              ><Button variant="ghost" label={t('list.joinByCode')} onPress={() => navigation.navigate('JoinByCode')} /></EmptyState>
+              >
+                <Button
+                  variant="ghost"
+                  label={t('list.joinByCode')}
+                  onPress={() => navigation.navigate('JoinByCode')}
+                />
+              </EmptyState>
             </ScrollView>
           ) : (
             <ChatList
@@ -58,7 +64,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
               header={
                 <View>
                   <SearchButton />
-<OwnRequestList />
+                  <OwnRequestList />
                   <SectionLabel inset>{t('list.title')}</SectionLabel>
                 </View>
               }

@@ -48,8 +48,9 @@ export const ChatRow = memo(function ChatRow({
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(chat.id)}
       onLongPress={() => {
-playHaptic('light');
-onLongPress(chat.id);}}
+        playHaptic('light');
+        onLongPress(chat.id);
+      }}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <IconTile {...roomAppearances[chat.roomType]} />

@@ -32,7 +32,12 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
   const showInvite = (chatId: string) => {
     allowLeaving();
     navigation.reset({
- routes: [{ name: 'Chats' }, { name: 'Thread', params: { chatId } }, { name: 'Invite', params: { chatId } }] });
+      routes: [
+        { name: 'Chats' },
+        { name: 'Thread', params: { chatId } },
+        { name: 'Invite', params: { chatId } },
+      ],
+    });
   };
   const submitForm = () => {
     setIsSubmitted(true);
@@ -49,7 +54,19 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
   return (
     <Screen
       padded={false}
-      header={<StackHeader title={t('list.newChat')} actions={<Button size="small" variant="ghost" label={t('list.joinByCode')} onPress={() => navigation.navigate('JoinByCode')} />} />}
+      header={
+        <StackHeader
+          title={t('list.newChat')}
+          actions={
+            <Button
+              size="small"
+              variant="ghost"
+              label={t('list.joinByCode')}
+              onPress={() => navigation.navigate('JoinByCode')}
+            />
+          }
+        />
+      }
       footer={
         <Button label={t('form.create')} loading={createChat.isPending} onPress={submitForm} />
       }
