@@ -14,10 +14,10 @@ export function GameRulesList({ type, color = 'text' }: { type: GameType; color?
     <View role="list" aria-label={t('lobby.howToPlay')} style={styles.list}>
       {RULE_KEYS.map((ruleKey, index) => (
         <View key={ruleKey} role="listitem" style={styles.rule}>
-          <Text weight="bold" color={color} style={styles.number}>
+          <Text variant="secondary" weight="bold" color={color} style={styles.number}>
             {index + 1}
           </Text>
-          <Text color={color} style={styles.text}>
+          <Text variant="secondary" color={color} style={styles.text}>
             {t(`catalog.${type}.${ruleKey}`)}
           </Text>
         </View>

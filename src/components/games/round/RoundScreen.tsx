@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useGameSession } from '../../../hooks/games/useGameSession';
+import { playHaptic } from '../../../services/haptics';
 import { createStyles } from '../../../theme';
 import { Button } from '../../Button';
 import { Screen } from '../../Screen';
@@ -12,7 +13,7 @@ import { ScoreStrip } from '../scoreboard/ScoreStrip';
 import { toScoredPlayer } from '../scoredPlayers';
 import { RoundNotice } from './RoundNotice';
 
-const MIN_HEIGHT_FOR_LARGE_RING = 720;
+const TALL_SCREEN_HEIGHT = 720;
 
 interface RoundScreenProps extends PropsWithChildren {
   /** Leads the content with a large ring if the screen has room. The default is in the header. */
@@ -29,7 +30,11 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
   const { height } = useWindowDimensions();
   const { game, me, countdown } = useGameSession();
   const isReveal = game.state === 'reveal';
-  const hasLargeRing = largeRing && !isReveal && height >= MIN_HEIGHT_FOR_LARGE_RING;
+  const isTall = height >= TALL_SCREEN_HEIGHT;
+  const hasLargeRing = largeRing && !isReveal && isTall;
+  // A short screen needs its height for the reveal, so the scores scroll with the content.
+  const hasInlineScores = isReveal && !isTall;
+  const hasScored = isReveal && !!me && me.roundPoints > 0;
   const hasHeaderRing = !hasLargeRing && game.state !== 'prompt';
   const stripPlayers = game.players.map((player) => ({
     ...toScoredPlayer(player, me?.id),
@@ -37,6 +42,10 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
     scoreChange: isReveal ? player.roundPoints : 0,
     isAway: player.status === 'left',
   }));
+
+  useEffect(() => {
+    if (hasScored) playHaptic('success');
+  }, [hasScored]);
 
   return (
     <Screen
@@ -53,7 +62,8 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
       footer={
         <>
           <RoundNotice />
-          {controls || <ScoreStrip players={stripPlayers} />}
+          {controls}
+          {!controls && !hasInlineScores && <ScoreStrip players={stripPlayers} />}
           {isReveal && <ReadyButton />}
         </>
       }
@@ -67,6 +77,7 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
         </View>
       )}
       {children}
+      {hasInlineScores && <ScoreStrip players={stripPlayers} />}
     </Screen>
   );
 }

@@ -47,6 +47,8 @@ export function TextAnswerForm({
         maxLength={maxLength}
         returnKeyType="send"
         submitBehavior="submit"
+        // react-native-web submits a multiline input on Enter only with this prop.
+        blurOnSubmit
         value={value}
         onChangeText={onChange}
         onSubmitEditing={submitDraft}

@@ -37,8 +37,8 @@ function ConfettiPiece({ index, progress }: { index: number; progress: SharedVal
   const styles = useStyles();
   const horizontalFraction = getSpread(index, 0.618034);
   // Pieces near the middle stop above the headline.
-  const isNearEdge = Math.abs(horizontalFraction - 0.5) > 0.36;
-  const distance = getSpread(index, Math.SQRT2) * (isNearEdge ? FIELD_HEIGHT : 24) + 14;
+  const isNearEdge = Math.abs(horizontalFraction - 0.5) > 0.43;
+  const distance = getSpread(index, Math.SQRT2) * (isNearEdge ? FIELD_HEIGHT : 40) + 10;
   const degrees = 360 + getSpread(index, Math.E) * 540;
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 5),

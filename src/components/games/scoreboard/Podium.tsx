@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../../../theme';
 import { formatNames } from '../../../utils/formatNames';
@@ -11,7 +11,8 @@ import { Confetti } from './Confetti';
 import { StandingRow } from './StandingRow';
 import { rankPlayers, toAvatarPerson, type Ranked, type ScoredPlayer } from './standings';
 
-const STEP_HEIGHTS = [168, 124, 92];
+const WINNER_STEP_SCREEN_FRACTION = 0.2;
+const STEP_HEIGHT_FRACTIONS = [1, 0.74, 0.55];
 
 interface PodiumProps {
   players: ScoredPlayer[];
@@ -82,6 +83,7 @@ function PodiumStep({ player, isWinner, scoreText }: PodiumStepProps) {
   const { t } = useTranslation(['games', 'common']);
   const styles = useStyles();
   const name = player.isViewer ? t('common:you') : player.name;
+  const winnerStepHeight = useWindowDimensions().height * WINNER_STEP_SCREEN_FRACTION;
   const color = isWinner ? 'onTint' : 'text';
   return (
     <View
@@ -102,7 +104,7 @@ function PodiumStep({ player, isWinner, scoreText }: PodiumStepProps) {
         style={[
           styles.step,
           isWinner && styles.winnerStep,
-          { minHeight: STEP_HEIGHTS[player.rank - 1] },
+          { minHeight: winnerStepHeight * (STEP_HEIGHT_FRACTIONS[player.rank - 1] ?? 0) },
         ]}
       >
         <Text variant="title" weight="bold" color={color}>
@@ -117,8 +119,14 @@ function PodiumStep({ player, isWinner, scoreText }: PodiumStepProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  podium: { gap: spacing.sm },
-  titles: { gap: spacing.xs, paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
+  podium: { flexGrow: 1, gap: spacing.sm },
+  titles: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingTop: 44,
+    paddingHorizontal: spacing.xl,
+  },
   steps: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -130,7 +138,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   person: { alignItems: 'center', gap: spacing.xs },
   step: {
     alignItems: 'center',
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: spacing.xs,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,

@@ -42,12 +42,12 @@ export function CourtPlay({ view }: { view: CourtView }) {
           />
         }
       >
-        <Card tint="amber">
-          <Text color="onTint" align="center">
-            {view.case}
-          </Text>
-        </Card>
-        <PromptHeading caption={t('court.yourSide')}>{mySide.position}</PromptHeading>
+        <Text color="textMuted" align="center">
+          {view.case}
+        </Text>
+        <PromptHeading tint="amber" caption={t('court.yourSide')}>
+          {mySide.position}
+        </PromptHeading>
       </RoundScreen>
     );
   }

@@ -10,13 +10,13 @@ import { PromptHeading } from '../round/PromptHeading';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { TextAnswerForm } from '../round/TextAnswerForm';
+import { getTopItems } from '../round/topItems';
 import { WaitingLine } from '../round/WaitingLine';
 
 const BLANK = '____';
 
 export function FillInPlay({ view }: { view: GameViews['fillin'] }) {
   const { t } = useTranslation('games');
-  const styles = useStyles();
   const { game, me } = useGameSession();
   const [draft, setDraft] = useState('');
 
@@ -24,10 +24,8 @@ export function FillInPlay({ view }: { view: GameViews['fillin'] }) {
     return <RoundIntro caption={t('fillIn.intro')} text={view.sentence} />;
   }
   if (game.state === 'answering') {
-    const [before, after] = view.sentence.split(BLANK);
     return (
       <RoundScreen
-        largeRing={!me?.isPending}
         controls={
           me?.isPending && (
             <TextAnswerForm
@@ -40,28 +38,28 @@ export function FillInPlay({ view }: { view: GameViews['fillin'] }) {
           )
         }
       >
-        <PromptHeading caption={t(view.myAnswer ? 'round.selected' : 'fillIn.intro')}>
-          {before}
-          <Text variant="title" color="accentText" style={styles.blank}>
-            {view.myAnswer ?? (draft.trim() || BLANK)}
-          </Text>
-          {after}
-        </PromptHeading>
+        <Sentence
+          caption={t(view.myAnswer ? 'round.selected' : 'fillIn.intro')}
+          sentence={view.sentence}
+          answer={view.myAnswer ?? draft.trim()}
+        />
         <WaitingLine />
       </RoundScreen>
     );
   }
   if (game.state === 'voting') {
+    const myChoice = view.entries.find(({ hasMyVote }) => hasMyVote);
     return (
-      <RoundScreen largeRing>
-        <PromptHeading caption={t('fillIn.vote')}>{view.sentence}</PromptHeading>
+      <RoundScreen>
+        <Sentence caption={t('fillIn.vote')} sentence={view.sentence} answer={myChoice?.text} />
         <EntryBallot entries={view.entries} />
       </RoundScreen>
     );
   }
+  const [winner, tiedWinner] = getTopItems(view.entries, ({ voterIds }) => voterIds.length);
   return (
     <RoundScreen>
-      <PromptHeading>{view.sentence}</PromptHeading>
+      <Sentence sentence={view.sentence} answer={tiedWinner ? undefined : winner?.text} />
       <EntryResults
         entries={view.entries}
         formatWinners={(names) => t('fillIn.winner', { names })}
@@ -70,6 +68,29 @@ export function FillInPlay({ view }: { view: GameViews['fillin'] }) {
   );
 }
 
+interface SentenceProps {
+  caption?: string;
+  sentence: string;
+  /** Takes the blank's position. */
+  answer?: string;
+}
+
+function Sentence({ caption, sentence, answer }: SentenceProps) {
+  const styles = useStyles();
+  const [before, after] = sentence.split(BLANK);
+  return (
+    <PromptHeading caption={caption} tint="amber">
+      {before}
+      <Text variant="title" color="onTint" style={answer ? styles.answer : styles.blank}>
+        {answer || BLANK + BLANK}
+      </Text>
+      {after}
+    </PromptHeading>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  blank: { backgroundColor: colors.accentSoft },
+  answer: { backgroundColor: colors.white },
+  // Lexend leaves gaps between underscores.
+  blank: { letterSpacing: -4 },
 }));

@@ -42,7 +42,9 @@ export function StatementsForm({ view }: { view: GameViews['twotruths'] }) {
         />
       }
     >
-      <PromptHeading caption={t('twoTruths.theme')}>{view.theme}</PromptHeading>
+      <PromptHeading tint="coral" caption={t('twoTruths.theme')}>
+        {view.theme}
+      </PromptHeading>
       {FIELD_KEYS.map((fieldKey, index) => {
         const isLie = fieldKey === 'lie';
         return (

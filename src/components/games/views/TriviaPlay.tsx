@@ -17,8 +17,8 @@ export function TriviaLobby({ view }: { view: TriviaView }) {
   const { t } = useTranslation('games');
   return (
     <>
-      {view.source !== 'pack' && <HostLine text={t(`trivia.source.${view.source}`)} />}
       <LobbyPlayers />
+      {view.source !== 'pack' && <HostLine text={t(`trivia.source.${view.source}`)} />}
     </>
   );
 }

@@ -35,8 +35,10 @@ export function TwoTruthsPlay({ view }: TwoTruthsProps) {
   if (game.state === 'answering' && me?.isPending) return <StatementsForm view={view} />;
   if (authorId === null) {
     return (
-      <RoundScreen largeRing>
-        <PromptHeading caption={t('twoTruths.theme')}>{view.theme}</PromptHeading>
+      <RoundScreen>
+        <PromptHeading tint="coral" caption={t('twoTruths.theme')}>
+          {view.theme}
+        </PromptHeading>
         {game.state === 'answering' && me?.hasActed && <HostLine text={t('twoTruths.submitted')} />}
         <RevealComment fallback={t('round.noAnswers')} />
         <WaitingLine />
@@ -91,7 +93,7 @@ function StampedStatements({ view, name }: TwoTruthsProps & { name: string }) {
       {view.statements.map(({ text, playerIds }, index) => {
         const isLie = index === view.lieIndex;
         return (
-          <Card key={text} style={styles.statement}>
+          <Card key={index} style={styles.statement}>
             <View style={styles.statementText}>
               <Text weight="medium">{text}</Text>
               {playerIds.length > 0 && (

@@ -37,7 +37,6 @@ export function WhoSaidPlay({ view }: WhoSaidProps) {
   if (game.state === 'reveal') return <Unmasking view={view} />;
   return (
     <RoundScreen
-      largeRing={!me?.isPending}
       controls={
         me?.isPending && (
           <TextAnswerForm
@@ -50,7 +49,9 @@ export function WhoSaidPlay({ view }: WhoSaidProps) {
         )
       }
     >
-      <PromptHeading caption={t('whoSaid.intro')}>{view.question}</PromptHeading>
+      <PromptHeading tint="lilac" caption={t('whoSaid.intro')}>
+        {view.question}
+      </PromptHeading>
       {view.myAnswer && <QuoteBubble text={view.myAnswer} />}
       <WaitingLine />
     </RoundScreen>
