@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 
 import type { GameType, GameViews } from '../../../api/games';
+import { SpadesLobby } from '../../spades/SpadesLobby';
+import { SpadesPlay } from '../../spades/SpadesPlay';
+import { SpadesResults } from '../../spades/SpadesResults';
 import { BetOnMePlay } from './BetOnMePlay';
 import { CourtPlay } from './CourtPlay';
 import { EscalatedPlay, EscalatedResults } from './EscalatedPlay';
@@ -32,5 +35,5 @@ export const GAME_COMPONENTS: { [Type in GameType]: GameComponents<Type> } = {
   court: { Play: CourtPlay },
   whosaid: { Play: WhoSaidPlay },
   escalated: { Play: EscalatedPlay, Results: EscalatedResults },
-  spades: { Play: () => null },
+  spades: { Play: SpadesPlay, Lobby: SpadesLobby, Results: SpadesResults },
 };
