@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from emcee_server.account_data.avatars import discard_avatar
 from emcee_server.accounts import sessions
 from emcee_server.accounts.models import Passkey, SignInCode, User
 from emcee_server.accounts.signals import account_closing
@@ -42,7 +43,7 @@ def _clear_profile(user: User) -> None:
     # Frees the address for a new account. No mail can be sent to the reserved .invalid domain.
     user.email = f"{user.id}@deleted.invalid"
     user.display_name = DELETED_USER_NAME
-    user.avatar_url = None
+    discard_avatar(user)
     user.interests = []
     user.free_times = []
     user.home_city = user.lat = user.lng = None

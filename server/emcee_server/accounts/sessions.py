@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from emcee_server.accounts.models import UserSession
 from emcee_server.accounts.schemas import EndedSessionSchema
+from emcee_server.accounts.signals import session_starting
 from emcee_server.clock import get_current_time
 from emcee_server.database import db, run_after_commit
 from emcee_server.errors import NotFoundError
@@ -25,6 +26,7 @@ SESSION_ENDED = define_server_event("session:ended", EndedSessionSchema)
 
 def start_session(user_id: UUID, device_name: str | None = None) -> str:
     """Create a session and return its token."""
+    session_starting.send(user_id)
     session = UserSession(
         user_id=user_id, device_name=device_name, expires_at=get_current_time() + SESSION_DURATION
     )

@@ -8,3 +8,5 @@ account_closing = Signal()
 # Sent with the User, before its row is deleted. Foreign keys then delete or detach the related
 # rows, so a receiver only erases what they cannot reach: stored files and text inside JSON.
 account_erasing = Signal()
+# Sent with the user's id before a session is created. A receiver refuses the sign-in by raising.
+session_starting = Signal()

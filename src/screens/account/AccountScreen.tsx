@@ -116,6 +116,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         title={t('devices.title')}
         onPress={() => navigation.navigate('Devices')}
       />
+      <ListRow
+        chevron
+        divider
+        icon="ban-outline"
+        title={t('account.blocked')}
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
       <ExportRow />
       <ListRow
         divider

@@ -1,0 +1,75 @@
+from io import BytesIO
+from uuid import uuid4
+
+import pytest
+from PIL import ExifTags, Image
+
+from emcee_server.attachments.store import DiskAttachmentStore, attachment_store_slot
+from tests.factories import create_chat
+from tests.support.clients import ApiClient, SocketClient
+from tests.support.jobs import run_due_jobs
+
+
+@pytest.fixture(autouse=True)
+def install_store(app, tmp_path):
+    attachment_store_slot.install(app, DiskAttachmentStore(tmp_path))
+
+
+def upload_avatar(user):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (45.0, 45.0, 0.0)}
+    photo = BytesIO()
+    Image.new("RGB", (800, 400)).save(photo, "JPEG", exif=exif)
+    return ApiClient(user).put("/me/avatar", data=photo.getvalue()).json["avatarUrl"]
+
+
+def download_avatar(url):
+    return ApiClient().request("GET", url.removeprefix("/api/v1"), buffered=True)
+
+
+def test_photo_is_served_square_and_without_metadata(sam):
+    image = Image.open(BytesIO(download_avatar(upload_avatar(sam)).data))
+
+    assert image.size == (384, 384)
+    assert dict(image.getexif()) == {}
+
+
+def test_members_are_told_of_a_new_photo(sam, noor):
+    chat = create_chat(noor, sam)
+    socket = SocketClient(noor)
+
+    upload_avatar(sam)
+
+    assert [event["chatId"] for event in socket.get_events("chat:update")] == [str(chat.id)]
+
+
+def test_file_that_is_not_a_picture_is_refused_and_keeps_the_photo(sam):
+    url = upload_avatar(sam)
+
+    response = ApiClient(sam).put("/me/avatar", data=b"<svg></svg>")
+
+    assert (response.json["code"], sam.avatar_url) == ("media_unreadable", url)
+
+
+def test_replaced_photo_is_no_longer_served(sam):
+    previous_url = upload_avatar(sam)
+
+    upload_avatar(sam)
+
+    assert download_avatar(previous_url).status_code == 404
+
+
+def test_user_id_alone_does_not_give_the_photo(sam):
+    upload_avatar(sam)
+
+    assert download_avatar(f"/avatars/{sam.id}/{uuid4()}").status_code == 404
+
+
+@pytest.mark.parametrize("path", ["/me/avatar", "/me"])
+def test_file_is_deleted_with_the_photo_or_the_account(sam, tmp_path, path):
+    upload_avatar(sam)
+
+    ApiClient(sam).delete(path)
+    run_due_jobs()
+
+    assert list(tmp_path.rglob("*-avatar")) == []
