@@ -5,6 +5,7 @@ import {
   emitEvent,
   expect,
   findChatId,
+  runSql,
   sendMessage,
   signInDemoUser,
   test,
@@ -68,8 +69,11 @@ test('thread: long, failed and offline messages', async ({ openApp }) => {
   const { sam, noor, chatId, path } = await createConversation();
   await sendMessage(noor, chatId, LONG_TEXT);
   const page = await openApp(sam, path);
-  // The server refuses a text without a visible character.
-  await sendText(page, '\u200b');
+  // The server refuses a reply to a message that it does not have.
+  await openMessageActions(page, '🥶');
+  await page.getByRole('button', { name: 'Reply', exact: true }).click();
+  await runSql('DELETE FROM messages WHERE chat_id = $1 AND text = $2', [chatId, '🥶']);
+  await sendText(page, 'Bring a scarf');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await page.context().setOffline(true);
   await sendText(page, 'On my way');

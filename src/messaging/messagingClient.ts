@@ -76,7 +76,7 @@ export function createMessagingClient(dependencies: MessagingDependencies): Mess
   function handleConnectionChange(): void {
     checkVersionsIfConnected();
     // Read markers have no version, so only a refetch recovers one that was missed.
-    if (socket.isConnected()) void chatCache.refreshList();
+    if (socket.isConnected()) void queryClient.invalidateQueries({ queryKey: chatKeys.all });
   }
 
   function start(): () => void {

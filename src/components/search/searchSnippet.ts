@@ -3,7 +3,7 @@ export interface SnippetPart {
   isMatch: boolean;
 }
 
-const LEADING_WORD_COUNT = 4;
+const LEADING_WORD_COUNT = 6;
 const MAX_WORD_COUNT = 40;
 const SEPARATORS = /([^\p{L}\p{N}\p{M}]+)/u;
 

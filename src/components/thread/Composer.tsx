@@ -63,7 +63,11 @@ export function Composer({ chat, inputRef }: ComposerProps) {
         />
       )}
       {draft.replyTo && !draft.edit && (
-        <ReplySubject message={draft.replyTo} onCancel={() => updateDraft({ replyTo: null })} />
+        <ReplySubject
+          chatId={chat.id}
+          message={draft.replyTo}
+          onCancel={() => updateDraft({ replyTo: null })}
+        />
       )}
       <TextInput
         ref={inputRef}

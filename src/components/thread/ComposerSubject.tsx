@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MessageExcerpt } from '../../api/messages';
+import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
+import { useLoadedMessage } from '../../hooks/thread/useThreadQuery';
 import { createStyles, type IconName } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -49,13 +51,20 @@ export function ComposerSubject({
   );
 }
 
-export function ReplySubject({ message, onCancel }: { message: MessageExcerpt; onCancel(): void }) {
+interface ReplySubjectProps {
+  chatId: string;
+  message: MessageExcerpt;
+  onCancel(): void;
+}
+
+export function ReplySubject({ chatId, message, onCancel }: ReplySubjectProps) {
   const { t } = useTranslation('thread');
-  const { name, text } = useQuoteText(message);
+  const { name, text } = useQuoteText(useLoadedMessage(chatId, message.id) ?? message);
+  const isOwn = message.authorId === useCurrentUserId();
   return (
     <ComposerSubject
       icon="arrow-undo-outline"
-      title={t('composer.replyingTo', { name })}
+      title={isOwn ? t('composer.replyingToSelf') : t('composer.replyingTo', { name })}
       text={text}
       cancelLabel={t('composer.cancelReply')}
       onCancel={onCancel}

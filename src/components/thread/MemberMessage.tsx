@@ -73,7 +73,7 @@ export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageP
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="micro" weight="light" color="textMuted">
+          <Text variant="micro" weight="light" color="textMuted" style={styles.time}>
             {time}
           </Text>
         </View>
@@ -104,5 +104,6 @@ export const useMessageStyles = createStyles(({ spacing }) => ({
   indented: { paddingStart: AVATAR_SIZE + spacing.sm },
   author: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginStart: spacing.md },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   avatar: { position: 'absolute', start: 0, bottom: 0 },
 }));

@@ -6,6 +6,7 @@ import type { Chat, Message } from '../../api/messages';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { getProfileName } from '../../hooks/thread/useMemberName';
 import { useDeleteMessage } from '../../hooks/thread/useMessageMutations';
+import { useLoadedMessage } from '../../hooks/thread/useThreadQuery';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { showToast } from '../../stores/toastStore';
 import { createStyles } from '../../theme';
@@ -28,7 +29,8 @@ interface MessageActionsSheetProps {
 }
 
 export function MessageActionsSheet(props: MessageActionsSheetProps) {
-  const { chat, message, visible, onClose, onEdit } = props;
+  const { chat, visible, onClose, onEdit } = props;
+  const message = useLoadedMessage(chat.id, props.message.id) ?? props.message;
   const { t } = useTranslation(['thread', 'common']);
   const styles = useStyles();
   const { startReply, toggleReaction } = useThreadContext();

@@ -65,7 +65,9 @@ function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
     return (
       <>
         <MessageGestures message={message} isOwn={false}>
-          <AssistantRow message={message} />
+          <View style={styles.assistant}>
+            <AssistantRow message={message} />
+          </View>
           <ReactionBar message={message} />
         </MessageGestures>
         {card}
@@ -100,6 +102,7 @@ function SystemLine({ message }: { message: Message }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   highlighted: { backgroundColor: colors.accentSoft },
+  assistant: { paddingTop: 6, paddingBottom: 2 },
   block: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   systemLine: { paddingHorizontal: spacing.xl, paddingVertical: 2 },
 }));

@@ -28,11 +28,11 @@ const FOCUS_DELAY_MS = motion.fastMs + 50;
 
 interface ThreadBodyProps {
   chat: Chat;
-  /** The message to open the thread at. */
-  messageId?: string;
+  /** Each new object with a `messageId` jumps to that message. */
+  destination: { messageId?: string };
 }
 
-export function ThreadBody({ chat, messageId }: ThreadBodyProps) {
+export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   // One component reads both, so an acknowledged message moves between them in a single render.
   const threadQuery = useThreadQuery(chat.id);
   const entries = useOutboxEntries(chat.id);
@@ -46,8 +46,8 @@ export function ThreadBody({ chat, messageId }: ThreadBodyProps) {
 
   const isLoaded = threadQuery.data !== undefined;
   useEffect(() => {
-    if (isLoaded && messageId) void jumpTo({ messageId });
-  }, [isLoaded, jumpTo, messageId]);
+    if (isLoaded && destination.messageId) void jumpTo({ messageId: destination.messageId });
+  }, [destination, isLoaded, jumpTo]);
 
   useEffect(
     () =>

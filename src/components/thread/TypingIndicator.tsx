@@ -58,7 +58,7 @@ function PulsingDot({ delayMs }: { delayMs: number }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   line: {
-    minHeight: 20,
+    minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

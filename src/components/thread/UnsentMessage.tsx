@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOutbox } from '../../hooks/thread/useOutbox';
+import { useLoadedMessage } from '../../hooks/thread/useThreadQuery';
 import { translateServerKey } from '../../i18n';
 import type { OutboxEntry } from '../../messaging/outbox';
 import { requestConfirmation } from '../../stores/confirmationStore';
@@ -16,6 +17,7 @@ import type { RowLayout } from './threadRows';
 export function UnsentMessage({ entry, layout }: { entry: OutboxEntry; layout: RowLayout }) {
   const { t } = useTranslation('thread');
   const styles = useStyles();
+  const quote = useLoadedMessage(entry.chatId, entry.quote?.id) ?? entry.quote;
   const { ownColumn } = useMessageStyles();
   return (
     <View style={styles.row}>
@@ -24,7 +26,7 @@ export function UnsentMessage({ entry, layout }: { entry: OutboxEntry; layout: R
           isOwn
           messageKey={entry.clientId}
           text={entry.content.text ?? ''}
-          quote={entry.quote}
+          quote={quote}
           startsGroup={layout.startsGroup}
         />
         {entry.status === 'failed' ? (

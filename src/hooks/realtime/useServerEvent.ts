@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 import type { ServerEvents } from '../../api/socket';
 import { useSocket } from './useSocket';
@@ -9,6 +9,10 @@ export function useServerEvent<Name extends keyof ServerEvents>(
   handler: (payload: ServerEvents[Name]) => void,
 ): void {
   const socket = useSocket();
-  const handleEvent = useEffectEvent(handler);
-  useEffect(() => socket.subscribe(name, (payload) => handleEvent(payload)), [socket, name]);
+  // In React 19.2, `useEffectEvent` keeps its first handler inside a memoized component.
+  const handlerRef = useRef(handler);
+  useLayoutEffect(() => {
+    handlerRef.current = handler;
+  });
+  useEffect(() => socket.subscribe(name, (payload) => handlerRef.current(payload)), [socket, name]);
 }

@@ -5,6 +5,8 @@ import type { Message } from '../../api/messages';
 import { useCurrentUserId } from '../account/useCurrentUser';
 import { useMessaging } from './useMessaging';
 
+type Reaction = Message['reactions'][number];
+
 const MESSAGE_PATH = '/api/v1/chats/{chat_id}/messages/{message_id}';
 const REACTIONS_PATH = '/api/v1/chats/{chat_id}/messages/{message_id}/reactions';
 
@@ -28,15 +30,33 @@ export function hasReaction(message: Message, userId: string, emoji: string): bo
   return message.reactions.some((item) => item.userId === userId && item.emoji === emoji);
 }
 
+/** Shows the change at once, and takes it back if the server refuses it. */
 export function useToggleReaction() {
   const userId = useCurrentUserId();
+  const { sync } = useMessaging();
+
+  // The version stays the same, so any later state from the server replaces these reactions.
+  function showReactions({ chatId, id, threadVersion }: Message, reactions: Reaction[]) {
+    sync.updateThread(chatId, (thread) => ({
+      ...thread,
+      messages: thread.messages.map((item) =>
+        item.id === id && item.threadVersion === threadVersion ? { ...item, reactions } : item,
+      ),
+    }));
+  }
+
   return useMutation({
     mutationFn: ({ message, emoji }: { message: Message; emoji: string }) => {
       const path = { chat_id: message.chatId, message_id: message.id };
-      return hasReaction(message, userId, emoji)
-        ? api.delete(REACTIONS_PATH, { path, query: { emoji } })
-        : api.put(REACTIONS_PATH, { path, body: { emoji } });
+      if (hasReaction(message, userId, emoji)) {
+        const isKept = (item: Reaction) => item.userId !== userId || item.emoji !== emoji;
+        showReactions(message, message.reactions.filter(isKept));
+        return api.delete(REACTIONS_PATH, { path, query: { emoji } });
+      }
+      showReactions(message, [...message.reactions, { emoji, userId }]);
+      return api.put(REACTIONS_PATH, { path, body: { emoji } });
     },
-    onSuccess: useMessaging().sync.applyMessage,
+    onSuccess: sync.applyMessage,
+    onError: (_error, { message }) => showReactions(message, message.reactions),
   });
 }

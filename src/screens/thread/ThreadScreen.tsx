@@ -12,8 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 
 export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
   const { t } = useTranslation('thread');
-  const { chatId, messageId } = route.params;
-  const chatQuery = useChatQuery(chatId);
+  const chatQuery = useChatQuery(route.params.chatId);
 
   // A malformed id in a link matches no route on the server, which answers `not_found`.
   if (['chat_not_found', 'not_found'].some((code) => hasErrorCode(chatQuery.error, code))) {
@@ -32,7 +31,7 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
   return (
     <Screen scroll={false} header={<ThreadHeader chat={chatQuery.data} />}>
       <QueryState query={chatQuery} skeleton={<ThreadSkeleton />}>
-        {(chat) => <ThreadBody key={chat.id} chat={chat} messageId={messageId} />}
+        {(chat) => <ThreadBody key={chat.id} chat={chat} destination={route.params} />}
       </QueryState>
     </Screen>
   );
