@@ -47,6 +47,7 @@ export function buildMessage(sequenceNumber: number, overrides: Partial<Message>
     kind: 'text',
     status: 'complete',
     text: `Message ${sequenceNumber}`,
+    attachment: null,
     mentionedUserIds: [],
     reactions: [],
     replyTo: null,

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from emcee_server.attachments.cleanup import delete_attachment
 from emcee_server.chats.locking import LockedChat
 from emcee_server.chats.models import RoomType
 from emcee_server.clock import get_current_time
@@ -34,6 +35,9 @@ def delete_message(locked_chat: LockedChat, user_id: UUID, message_id: UUID) -> 
 def erase_message(locked_chat: LockedChat, message: Message) -> None:
     """Reduce `message` to a placeholder without authorization, for moderation and erasure too."""
     signals.message_erasing.send(locked_chat, message=message)
+    if attachment := message.attachment:
+        message.attachment = None
+        delete_attachment(attachment)
     message.text = ""
     message.mentioned_user_ids = []
     message.reactions = []

@@ -7,6 +7,7 @@ from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from emcee_server.attachments.models import Attachment
 from emcee_server.database import CreationTime, Model, UuidPrimaryKey
 from emcee_server.messages.search_text import build_folding_sql
 
@@ -68,6 +69,7 @@ class Message(Model):
         ForeignKey("users.id", ondelete="SET NULL")
     )
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="SET NULL"))
+    attachment_id: Mapped[UUID | None] = mapped_column(ForeignKey("attachments.id"))
     # {"code", "params"}, which the app translates. Users appear in params by id, never by name.
     system_event: Mapped[dict[str, Any] | None]
     # {"type", "id"}, a reference to a game, a poll or another feature's own object.
@@ -77,6 +79,8 @@ class Message(Model):
     deleted_at: Mapped[datetime | None]
 
     reply_to: Mapped[Optional["Message"]] = relationship(remote_side="Message.id")
+    # "selectin" runs no query for messages without an attachment.
+    attachment: Mapped[Attachment | None] = relationship(lazy="selectin")
     reactions: Mapped[list[Reaction]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=Reaction.created_at
     )
@@ -86,6 +90,7 @@ class Message(Model):
         UniqueConstraint("chat_id", "thread_version"),
         UniqueConstraint("author_id", "chat_id", "client_id"),
         Index(None, "search_vector", postgresql_using="gin"),
+        Index(None, "attachment_id", postgresql_where="attachment_id IS NOT NULL"),
         Index(None, "reply_to_id", postgresql_where="reply_to_id IS NOT NULL"),
         Index(None, "requested_by_id", postgresql_where="requested_by_id IS NOT NULL"),
     )

@@ -1,6 +1,9 @@
-import regex
-from marshmallow import ValidationError, fields, validate
+from typing import Any
 
+import regex
+from marshmallow import ValidationError, fields, validate, validates_schema
+
+from emcee_server.attachments.schemas import AttachmentSchema
 from emcee_server.chats.models import RoomType
 from emcee_server.chats.schemas import ChatSchema
 from emcee_server.messages.models import MessageKind, MessageStatus
@@ -27,11 +30,17 @@ def _validate_emoji(value: str) -> None:
 class NewMessageSchema(RequestSchema):
     chat_id = fields.UUID(required=True)
     client_id = fields.UUID(required=True)
-    text = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True, required=True)
+    text = UserText(min_length=0, max_length=MAX_MESSAGE_LENGTH, is_multiline=True, required=True)
+    attachment_id = fields.UUID()
     reply_to_id = fields.UUID(allow_none=True)
     asks_assistant = fields.Boolean()
     # The heated Co-Parenting draft that `text` replaces. Only its author can read it back.
     rewritten_from = UserText(max_length=MAX_MESSAGE_LENGTH, is_multiline=True)
+
+    @validates_schema
+    def require_content(self, data: dict[str, Any], **_options: Any) -> None:
+        if not data["text"] and "attachment_id" not in data:
+            raise ValidationError("Must not be empty without attachmentId.", "text")
 
 
 class MessageEditSchema(RequestSchema):
@@ -83,6 +92,7 @@ class MessageSchema(MessageBaseSchema):
     chat_id = fields.UUID()
     client_id = fields.UUID(allow_none=True)
     text = fields.String()
+    attachment = fields.Nested(AttachmentSchema, allow_none=True)
     mentioned_user_ids = fields.List(fields.UUID())
     reactions = fields.List(fields.Nested(ReactionSchema))
     requested_by_id = fields.UUID(allow_none=True)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
+from emcee_server.attachments.service import lock_unsent_attachment
 from emcee_server.chats.locking import LockedChat
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
@@ -41,6 +42,7 @@ def send_message(
     client_id: UUID,
     text: str,
     reply_to_id: UUID | None = None,
+    attachment_id: UUID | None = None,
 ) -> SendResult:
     """Post a member's message, or return the one already stored under `client_id`."""
     chat_id = locked_chat.chat.id
@@ -49,6 +51,9 @@ def send_message(
         return SendResult(stored_message, is_new=False)
     reply_to = get_message(chat_id, reply_to_id) if reply_to_id else None
     message = Message(author_id=author_id, client_id=client_id, text=text, reply_to=reply_to)
+    if attachment_id is not None:
+        message.attachment = lock_unsent_attachment(chat_id, author_id, attachment_id)
+        message.kind = MessageKind(message.attachment.kind)
     return SendResult(post_message(locked_chat, message), is_new=True)
 
 
@@ -63,6 +68,8 @@ def post_message(locked_chat: LockedChat, message: Message) -> Message:
     chat.last_message_at = get_current_time()
     message.chat_id = chat.id
     message.sequence_number = chat.last_sequence_number
+    if message.attachment is not None:
+        message.attachment.sequence_number = message.sequence_number
     message.created_at = chat.last_message_at
     message.thread_version = locked_chat.increment_version()
     db.session.add(message)

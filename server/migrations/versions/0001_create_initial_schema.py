@@ -629,115 +629,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
-        "messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("chat_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence_number", sa.Integer(), nullable=False),
-        sa.Column("thread_version", sa.Integer(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=True),
-        sa.Column("client_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "text",
-                "image",
-                "video",
-                "file",
-                "voice",
-                "system",
-                "game",
-                name="messagekind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "pending", "complete", "failed", name="messagestatus", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column(
-            "search_vector",
-            postgresql.TSVECTOR(),
-            sa.Computed(
-                "to_tsvector('simple', regexp_replace(regexp_replace(translate(replace(replace(replace(normalize(regexp_replace(lower(normalize(text, NFKD)), '[\\u0300-\\u036f\\u0591-\\u05c7\\u064b-\\u065f]', '', 'g'), NFC), 'ß', 'ss'), 'œ', 'oe'), 'æ', 'ae'), 'øłđıς', 'oldiσ'), '[\\W_]+', ' ', 'g'), '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff]', ' \\& ', 'g'))",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_from_assistant", sa.Boolean(), nullable=False),
-        sa.Column("requested_by_id", sa.Uuid(), nullable=True),
-        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "system_event",
-            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
-            nullable=True,
-        ),
-        sa.Column(
-            "card", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["author_id"], ["users.id"], name=op.f("fk_messages_author_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["chat_id"], ["chats.id"], name=op.f("fk_messages_chat_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["reply_to_id"],
-            ["messages.id"],
-            name=op.f("fk_messages_reply_to_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["requested_by_id"],
-            ["users.id"],
-            name=op.f("fk_messages_requested_by_id"),
-            ondelete="SET NULL",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint(
-            "author_id",
-            "chat_id",
-            "client_id",
-            name=op.f("uq_messages_author_id_chat_id_client_id"),
-        ),
-        sa.UniqueConstraint(
-            "chat_id", "sequence_number", name=op.f("uq_messages_chat_id_sequence_number")
-        ),
-        sa.UniqueConstraint(
-            "chat_id", "thread_version", name=op.f("uq_messages_chat_id_thread_version")
-        ),
-    )
-    op.create_index(
-        op.f("ix_messages_reply_to_id"),
-        "messages",
-        ["reply_to_id"],
-        unique=False,
-        postgresql_where="reply_to_id IS NOT NULL",
-    )
-    op.create_index(
-        op.f("ix_messages_requested_by_id"),
-        "messages",
-        ["requested_by_id"],
-        unique=False,
-        postgresql_where="requested_by_id IS NOT NULL",
-    )
-    op.create_index(
-        op.f("ix_messages_search_vector"),
-        "messages",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-    )
-    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("chat_id", sa.Uuid(), nullable=False),
@@ -861,39 +752,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
     op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
     op.create_table(
-        "cases",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("chat_id", sa.Uuid(), nullable=False),
-        sa.Column("question_message_id", sa.Uuid(), nullable=False),
-        sa.Column("ruling_message_id", sa.Uuid(), nullable=True),
-        sa.Column("is_open", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["chat_id"], ["chats.id"], name=op.f("fk_cases_chat_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["question_message_id"],
-            ["messages.id"],
-            name=op.f("fk_cases_question_message_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["ruling_message_id"],
-            ["messages.id"],
-            name=op.f("fk_cases_ruling_message_id"),
-            ondelete="SET NULL",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_cases")),
-    )
-    op.create_index(
-        op.f("ix_cases_question_message_id"), "cases", ["question_message_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_cases_ruling_message_id"), "cases", ["ruling_message_id"], unique=False
-    )
-    op.create_index(
-        "uq_cases_open_chat_id", "cases", ["chat_id"], unique=True, postgresql_where="is_open"
-    )
-    op.create_table(
         "checklist_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
@@ -933,6 +791,223 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("game_id", "user_id", name=op.f("pk_game_results")),
     )
     op.create_index(op.f("ix_game_results_user_id"), "game_results", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("thread_version", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "image",
+                "video",
+                "file",
+                "voice",
+                "system",
+                "game",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "complete", "failed", name="messagestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(regexp_replace(translate(replace(replace(replace(normalize(regexp_replace(lower(normalize(text, NFKD)), '[\\u0300-\\u036f\\u0591-\\u05c7\\u064b-\\u065f]', '', 'g'), NFC), 'ß', 'ss'), 'œ', 'oe'), 'æ', 'ae'), 'øłđıς', 'oldiσ'), '[\\W_]+', ' ', 'g'), '[\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff]', ' \\& ', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_from_assistant", sa.Boolean(), nullable=False),
+        sa.Column("requested_by_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "system_event",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "card", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["attachments.id"], name=op.f("fk_messages_attachment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_messages_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_messages_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["messages.id"],
+            name=op.f("fk_messages_reply_to_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by_id"],
+            ["users.id"],
+            name=op.f("fk_messages_requested_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "author_id",
+            "chat_id",
+            "client_id",
+            name=op.f("uq_messages_author_id_chat_id_client_id"),
+        ),
+        sa.UniqueConstraint(
+            "chat_id", "sequence_number", name=op.f("uq_messages_chat_id_sequence_number")
+        ),
+        sa.UniqueConstraint(
+            "chat_id", "thread_version", name=op.f("uq_messages_chat_id_thread_version")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_attachment_id"),
+        "messages",
+        ["attachment_id"],
+        unique=False,
+        postgresql_where="attachment_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_messages_reply_to_id"),
+        "messages",
+        ["reply_to_id"],
+        unique=False,
+        postgresql_where="reply_to_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_messages_requested_by_id"),
+        "messages",
+        ["requested_by_id"],
+        unique=False,
+        postgresql_where="requested_by_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_messages_search_vector"),
+        "messages",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "plan_responses",
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum("yes", "no", "maybe", name="plananswer", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_plan_responses_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_responses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("plan_id", "user_id", name=op.f("pk_plan_responses")),
+    )
+    op.create_index(op.f("ix_plan_responses_user_id"), "plan_responses", ["user_id"], unique=False)
+    op.create_table(
+        "weekly_ideas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=False),
+        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("suggested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"],
+            ["users.id"],
+            name=op.f("fk_weekly_ideas_first_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_weekly_ideas_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_weekly_ideas_plan_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"],
+            ["users.id"],
+            name=op.f("fk_weekly_ideas_second_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_weekly_ideas")),
+    )
+    op.create_index(
+        op.f("ix_weekly_ideas_first_user_id_week_start"),
+        "weekly_ideas",
+        ["first_user_id", "week_start"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_weekly_ideas_plan_id"), "weekly_ideas", ["plan_id"], unique=False)
+    op.create_index(
+        op.f("ix_weekly_ideas_second_user_id_week_start"),
+        "weekly_ideas",
+        ["second_user_id", "week_start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_weekly_ideas_week_start"), "weekly_ideas", ["week_start"], unique=False
+    )
+    op.create_table(
+        "cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("question_message_id", sa.Uuid(), nullable=False),
+        sa.Column("ruling_message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_cases_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_message_id"],
+            ["messages.id"],
+            name=op.f("fk_cases_question_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ruling_message_id"],
+            ["messages.id"],
+            name=op.f("fk_cases_ruling_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cases")),
+    )
+    op.create_index(
+        op.f("ix_cases_question_message_id"), "cases", ["question_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cases_ruling_message_id"), "cases", ["ruling_message_id"], unique=False
+    )
+    op.create_index(
+        "uq_cases_open_chat_id", "cases", ["chat_id"], unique=True, postgresql_where="is_open"
+    )
     op.create_table(
         "host_mode_results",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1005,25 +1080,6 @@ def upgrade() -> None:
         ["author_id", "chat_id"],
         unique=False,
     )
-    op.create_table(
-        "plan_responses",
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "answer",
-            sa.Enum("yes", "no", "maybe", name="plananswer", native_enum=False, length=32),
-            nullable=True,
-        ),
-        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["plan_id"], ["plans.id"], name=op.f("fk_plan_responses_plan_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_plan_responses_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("plan_id", "user_id", name=op.f("pk_plan_responses")),
-    )
-    op.create_index(op.f("ix_plan_responses_user_id"), "plan_responses", ["user_id"], unique=False)
     op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
@@ -1101,66 +1157,6 @@ def upgrade() -> None:
         op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
     )
     op.create_table(
-        "weekly_ideas",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("week_start", sa.Date(), nullable=False),
-        sa.Column("first_user_id", sa.Uuid(), nullable=False),
-        sa.Column("second_user_id", sa.Uuid(), nullable=False),
-        sa.Column("place_id", sa.Uuid(), nullable=False),
-        sa.Column("suggested_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("plan_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["first_user_id"],
-            ["users.id"],
-            name=op.f("fk_weekly_ideas_first_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["place_id"], ["places.id"], name=op.f("fk_weekly_ideas_place_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["plan_id"], ["plans.id"], name=op.f("fk_weekly_ideas_plan_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["second_user_id"],
-            ["users.id"],
-            name=op.f("fk_weekly_ideas_second_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_weekly_ideas")),
-    )
-    op.create_index(
-        op.f("ix_weekly_ideas_first_user_id_week_start"),
-        "weekly_ideas",
-        ["first_user_id", "week_start"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_weekly_ideas_plan_id"), "weekly_ideas", ["plan_id"], unique=False)
-    op.create_index(
-        op.f("ix_weekly_ideas_second_user_id_week_start"),
-        "weekly_ideas",
-        ["second_user_id", "week_start"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_weekly_ideas_week_start"), "weekly_ideas", ["week_start"], unique=False
-    )
-    op.create_table(
-        "case_sides",
-        sa.Column("case_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("statement", sa.Text(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["case_id"], ["cases.id"], name=op.f("fk_case_sides_case_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_case_sides_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("case_id", "user_id", name=op.f("pk_case_sides")),
-    )
-    op.create_index(op.f("ix_case_sides_user_id"), "case_sides", ["user_id"], unique=False)
-    op.create_table(
         "weekly_answers",
         sa.Column("idea_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1181,25 +1177,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("idea_id", "user_id", name=op.f("pk_weekly_answers")),
     )
     op.create_index(op.f("ix_weekly_answers_user_id"), "weekly_answers", ["user_id"], unique=False)
+    op.create_table(
+        "case_sides",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["cases.id"], name=op.f("fk_case_sides_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_case_sides_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("case_id", "user_id", name=op.f("pk_case_sides")),
+    )
+    op.create_index(op.f("ix_case_sides_user_id"), "case_sides", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
-    op.drop_table("weekly_answers")
     op.drop_table("case_sides")
-    op.drop_table("weekly_ideas")
+    op.drop_table("weekly_answers")
     op.drop_table("reports")
     op.drop_table("reactions")
-    op.drop_table("plan_responses")
     op.drop_table("message_rewrites")
     op.drop_table("host_mode_results")
+    op.drop_table("cases")
+    op.drop_table("weekly_ideas")
+    op.drop_table("plan_responses")
+    op.drop_table("messages")
     op.drop_table("game_results")
     op.drop_table("checklist_items")
-    op.drop_table("cases")
     op.drop_table("push_tokens")
     op.drop_table("plans")
     op.drop_table("notification_cursors")
     op.drop_table("notes")
-    op.drop_table("messages")
     op.drop_table("memberships")
     op.drop_table("join_requests")
     op.drop_table("invites")

@@ -1,11 +1,15 @@
 import { useAssistantEvents } from '../../hooks/assistant/useAssistantEvents';
+import { useHostModeSync } from '../../hooks/gameNight/useHostModeSync';
 import { useGameEvents } from '../../hooks/games/useGameEvents';
+import { useInviteEvents } from '../../hooks/invites/useInviteEvents';
 import { useRoomEvents } from '../../hooks/rooms/useRoomEvents';
 
 /** Runs the features' hooks that listen for as long as the user is signed in. */
 export function FeatureListeners() {
   useAssistantEvents();
   useGameEvents();
+  useHostModeSync();
+  useInviteEvents();
   useRoomEvents();
   return null;
 }

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,8 +6,8 @@ import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { getProfileName } from '../../hooks/thread/useMemberName';
 import { useDeleteMessage } from '../../hooks/thread/useMessageMutations';
 import { useLoadedMessage } from '../../hooks/thread/useThreadQuery';
+import { copyText } from '../../services/clipboard';
 import { requestConfirmation } from '../../stores/confirmationStore';
-import { showToast } from '../../stores/toastStore';
 import { createStyles } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { formatNames } from '../../utils/formatNames';
@@ -26,10 +25,11 @@ interface MessageActionsSheetProps {
   visible: boolean;
   onClose(): void;
   onEdit(message: Message): void;
+  onReport(message: Message): void;
 }
 
 export function MessageActionsSheet(props: MessageActionsSheetProps) {
-  const { chat, visible, onClose, onEdit } = props;
+  const { chat, visible, onClose, onEdit, onReport } = props;
   const message = useLoadedMessage(chat.id, props.message.id) ?? props.message;
   const { t } = useTranslation(['thread', 'common']);
   const styles = useStyles();
@@ -42,10 +42,6 @@ export function MessageActionsSheet(props: MessageActionsSheetProps) {
   function closeAndRun(action: () => unknown): void {
     onClose();
     action();
-  }
-
-  async function copyText(): Promise<void> {
-    if (await setStringAsync(message.text)) showToast(t('common:copied'));
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -78,7 +74,7 @@ export function MessageActionsSheet(props: MessageActionsSheetProps) {
         <ListRow
           icon="copy-outline"
           title={t('common:actions.copy')}
-          onPress={() => closeAndRun(copyText)}
+          onPress={() => closeAndRun(() => copyText(message.text))}
         />
       )}
       {canAlter && message.kind === 'text' && (
@@ -94,6 +90,14 @@ export function MessageActionsSheet(props: MessageActionsSheetProps) {
           icon="trash-outline"
           title={t('common:actions.delete')}
           onPress={() => closeAndRun(confirmDeletion)}
+        />
+      )}
+      {!isOwn && (
+        <ListRow
+          destructive
+          icon="flag-outline"
+          title={t('actions.report')}
+          onPress={() => closeAndRun(() => onReport(message))}
         />
       )}
       {isOwn && isRecord && (

@@ -13,6 +13,7 @@ import { playHaptic } from '../../services/haptics';
 import type { Draft } from '../../stores/draftStore';
 import { createStyles, motion } from '../../theme';
 import { Icon } from '../Icon';
+import { ReportSheet } from '../moderation/ReportSheet';
 import { QueryState } from '../QueryState';
 import { Text } from '../Text';
 import { Composer } from './Composer';
@@ -43,6 +44,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   const profiles = useChatProfiles(chat.id);
   const inputRef = useRef<TextInput>(null);
   const [actions, setActions] = useState<{ message: Message; isOpen: boolean } | null>(null);
+  const [reportedId, setReportedId] = useState<string | null>(null);
 
   const isLoaded = threadQuery.data !== undefined;
   useEffect(() => {
@@ -114,8 +116,13 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
           visible={actions.isOpen}
           onClose={() => setActions({ ...actions, isOpen: false })}
           onEdit={({ id, text }) => focusComposer({ edit: { messageId: id, text } })}
+          onReport={({ id }) => setReportedId(id)}
         />
       )}
+      <ReportSheet
+        target={reportedId ? { chatId: chat.id, messageId: reportedId } : null}
+        onClose={() => setReportedId(null)}
+      />
     </ThreadContext>
   );
 }

@@ -30,6 +30,12 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
       onPress: () => navigation.navigate('GamePicker', params),
     },
     {
+      icon: 'person-add-outline',
+      title: t('menu.invite'),
+      isVisible: !chat.isReadOnly,
+      onPress: () => navigation.navigate('Invite', params),
+    },
+    {
       icon: 'search-outline',
       title: t('menu.search'),
       isVisible: true,

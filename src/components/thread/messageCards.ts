@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { HostResultCard } from '../gameNight/HostResultCard';
 import { GameCard, GameResultCard } from '../games/GameCard';
 import { CaseCard } from '../rooms/CaseCard';
 
@@ -13,4 +14,5 @@ export const messageCards: Record<string, ComponentType<MessageCardProps>> = {
   case: CaseCard,
   game: GameCard,
   gameResult: GameResultCard,
+  hostResult: HostResultCard,
 };
