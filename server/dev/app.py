@@ -2,9 +2,12 @@ from flask import Flask
 
 from dev import logins
 from dev.console_services import ConsoleMailer, ConsolePushSender
+from dev.fake_images import FakeImageGenerator
 from dev.fake_model import FakeModelClient
-from dev.settings import load_development_settings
+from dev.settings import LOCAL_DIRECTORY, load_development_settings
 from emcee_server.app import create_app as create_emcee_app
+from emcee_server.attachments.store import DiskAttachmentStore
+from emcee_server.generated_images.generator import ImageSettings, create_image_generator
 from emcee_server.model_client.settings import ModelSettings, create_model_client
 from emcee_server.services import Services
 from emcee_server.socket_server import AsyncMode
@@ -14,6 +17,8 @@ def create_app(async_mode: AsyncMode = "threading") -> Flask:
     """Build the application with stand-ins. `flask -A dev.app` finds this factory."""
     services = Services(
         mailer=ConsoleMailer(),
+        attachment_store=DiskAttachmentStore(LOCAL_DIRECTORY / "attachments"),
+        image_generator=create_image_generator(ImageSettings()) or FakeImageGenerator(),
         model_client=create_model_client(ModelSettings()) or FakeModelClient(),
         push_sender=ConsolePushSender(),
     )

@@ -6,7 +6,9 @@ from pydantic_settings import BaseSettings
 
 from emcee_server.accounts.mailer import MailSettings, SmtpMailer
 from emcee_server.app import create_app
+from emcee_server.attachments.store import AttachmentSettings, DiskAttachmentStore
 from emcee_server.development_marker import is_development_database
+from emcee_server.generated_images.generator import ImageSettings, create_image_generator
 from emcee_server.model_client.settings import ModelSettings, create_model_client
 from emcee_server.push.settings import PushSettings, create_push_sender
 from emcee_server.services import Services
@@ -17,7 +19,7 @@ from emcee_server.structured_logs import configure_logging
 
 def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
     configure_logging()
-    _require_valid_settings([Settings, MailSettings, PushSettings])
+    _require_valid_settings([Settings, MailSettings, AttachmentSettings, PushSettings])
     app = create_app(Settings(), create_production_services(), async_mode=async_mode)
     with app.app_context():
         if is_development_database():
@@ -28,6 +30,8 @@ def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
 def create_production_services() -> Services:
     return Services(
         mailer=SmtpMailer(MailSettings()),
+        attachment_store=DiskAttachmentStore(AttachmentSettings().attachment_directory),
+        image_generator=create_image_generator(ImageSettings()),
         model_client=create_model_client(ModelSettings()),
         push_sender=create_push_sender(PushSettings()),
     )

@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from emcee_server.accounts.mailer import mailer_slot
 from emcee_server.app import create_app
+from emcee_server.attachments.store import DiskAttachmentStore
 from emcee_server.database import db
 from emcee_server.model_client.openai_compatible import OpenAICompatibleModelClient
 from emcee_server.model_client.slot import model_client_slot
@@ -19,6 +20,10 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+def build_required_services(directory):
+    return Services(RecordingMailer(), DiskAttachmentStore(directory / "attachments"))
+
+
 @pytest.fixture(scope="session")
 def settings():
     with create_isolated_settings() as isolated_settings:
@@ -26,18 +31,19 @@ def settings():
 
 
 @pytest.fixture(scope="session")
-def migrated_app(settings):
+def migrated_app(settings, tmp_path_factory):
+    services = build_required_services(tmp_path_factory.mktemp("services"))
     # Flask-SocketIO's test client does not support a message queue.
-    app = create_app(settings, Services(mailer=RecordingMailer()), has_message_queue=False)
+    app = create_app(settings, services, has_message_queue=False)
     with app.app_context():
         flask_migrate.upgrade()
     return app
 
 
 @pytest.fixture
-def app(migrated_app, settings):
+def app(migrated_app, settings, tmp_path):
     """The application with its context pushed, an empty database, and no optional service."""
-    Services(mailer=RecordingMailer()).install(migrated_app)
+    build_required_services(tmp_path).install(migrated_app)
     with migrated_app.app_context():
         yield migrated_app
         db.session.rollback()

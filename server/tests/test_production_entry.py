@@ -5,7 +5,7 @@ from pathlib import Path
 
 import pytest
 
-from tests.support.environment import create_isolated_settings
+from tests.support.environment import build_environment, create_isolated_settings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 
@@ -13,15 +13,7 @@ SERVER_DIRECTORY = Path(__file__).parents[1]
 @pytest.fixture
 def environment():
     with create_isolated_settings() as settings:
-        yield {
-            "DATABASE_URL": settings.database_url,
-            "REDIS_URL": settings.redis_url,
-            "REDIS_PREFIX": settings.redis_prefix,
-            "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-            "PUBLIC_URL": settings.public_url,
-            "MAIL_HOST": "127.0.0.1",
-            "MAIL_SENDER": "hello@example.com",
-        }
+        yield build_environment(settings)
 
 
 def run_python(arguments, environment):
