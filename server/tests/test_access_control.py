@@ -20,6 +20,7 @@ from tests.support.openapi import (
 
 PUBLIC_OPERATIONS = {
     ("get", "/api/v1/downloads"),
+    ("get", "/api/v1/avatars/{user_id}/{avatar_id}"),
     ("get", "/api/v1/health"),
     ("get", "/api/v1/invites/{code}"),
     ("get", "/api/v1/plan-invites/{code}"),
