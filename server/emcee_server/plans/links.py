@@ -53,5 +53,5 @@ def _get_active_plan(invite: Invite) -> Plan:
     if plan is None:
         raise invite_service.InviteNotFoundError
     if not plan.is_active:
-        raise GoneError("plan_closed", "The invite's plan is cancelled or past.")
+        raise GoneError("invite_expired", "The invite's plan is cancelled or past.")
     return plan

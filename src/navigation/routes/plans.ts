@@ -1,5 +1,44 @@
+import { PlansDrawerBadge } from '../../components/plans/PlansDrawerBadge';
+import type { PlanPrefill } from '../../hooks/plans/useInitialPlanValues';
 import type { RouteTable } from '../types';
 
-export type PlansParamList = Record<never, never>;
+const HUB_TABS = ['picked', 'shows', 'weekly', 'yours'] as const;
 
-export const plansRoutes: RouteTable<PlansParamList> = {};
+export type PlansParamList = {
+  Plans: { tab?: (typeof HUB_TABS)[number] } | undefined;
+  MakePlan: (PlanPrefill & { chatId?: string }) | undefined;
+  HostEvent: { chatId?: string } | undefined;
+  Plan: { planId: string };
+  EditPlan: { planId: string };
+  PlanInvite: { code: string };
+};
+
+export const plansRoutes: RouteTable<PlansParamList> = {
+  Plans: {
+    path: 'plans',
+    parse: { tab: (value: string) => HUB_TABS.find((tab) => tab === value) },
+    DrawerBadge: PlansDrawerBadge,
+    load: async () => (await import('../../screens/plans/PlansHubScreen')).PlansHubScreen,
+  },
+  MakePlan: {
+    path: 'plans/new',
+    load: async () => (await import('../../screens/plans/MakePlanScreen')).MakePlanScreen,
+  },
+  HostEvent: {
+    path: 'plans/host',
+    load: async () => (await import('../../screens/plans/HostEventScreen')).HostEventScreen,
+  },
+  Plan: {
+    path: 'plans/:planId',
+    load: async () => (await import('../../screens/plans/PlanScreen')).PlanScreen,
+  },
+  EditPlan: {
+    path: 'plans/:planId/edit',
+    load: async () => (await import('../../screens/plans/EditPlanScreen')).EditPlanScreen,
+  },
+  PlanInvite: {
+    path: 'p/:code',
+    access: 'public',
+    load: async () => (await import('../../screens/plans/PlanInviteScreen')).PlanInviteScreen,
+  },
+};

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { addModelRule, createUser, expect, test } from './support';
+import {
+  befriendUsers,
+  createPlace,
+  createPlan,
+  createPlanLinkPath,
+  createWeeklyIdea,
+  LYON_RESIDENT,
+} from './support/plans';
+
+const ANNECY = { lat: 45.9, lng: 6.13 };
+const DIJON = { lat: 47.32, lng: 5.04 };
+
+test('acceptance 7: one Yes opens a chat with the place, address, website, phone and time pinned', async ({
+  openApp,
+}) => {
+  const [sam, noor, theo] = await Promise.all([
+    createUser('Sam', { ...ANNECY, home_city: 'Annecy' }),
+    createUser('Noor'),
+    createUser('Theo'),
+  ]);
+  await befriendUsers(sam, noor, theo);
+  await createPlace('Nori', ANNECY);
+  const samPage = await openApp(sam, '/plans');
+  const noorPage = await openApp(noor, '/plans?tab=yours');
+
+  await samPage.getByRole('button', { name: 'Make plan' }).first().click();
+  await samPage.getByRole('radio', { name: 'Tomorrow' }).click();
+  await samPage.getByRole('checkbox', { name: 'Noor' }).click();
+  await samPage.getByRole('checkbox', { name: 'Theo' }).click();
+  await samPage.getByRole('button', { name: 'Invite 2 people' }).click();
+  await noorPage.getByRole('radio', { name: 'Yes' }).click();
+
+  const pinnedPlan = noorPage.getByRole('group', { name: 'Pinned plan' });
+  await expect(pinnedPlan).toContainText(/Nori · \w{3},? (19:00|7:00\sPM)/);
+  await expect(pinnedPlan).toContainText('12 Rue des Tables');
+  await expect(pinnedPlan.getByRole('link')).toHaveText(['nori.example', '04 65 71 00 12']);
+  await expect(samPage.getByRole('button', { name: 'Open chat' })).toBeVisible();
+});
+
+test('acceptance 8: a friend’s screen shows nothing of Not this week', async ({ openApp }) => {
+  const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
+  await befriendUsers(sam, noor);
+  await createWeeklyIdea([sam, noor], await createPlace('Nori', DIJON));
+  const samPage = await openApp(sam, '/plans?tab=weekly');
+  const noorPage = await openApp(noor, '/plans?tab=weekly');
+  const noorIdea = noorPage.getByRole('group', { name: 'A meal with Sam' });
+  const screenBefore = await noorIdea.ariaSnapshot();
+  const responseBefore = await noor.api.get('/api/v1/weekly-ideas');
+
+  await samPage.getByRole('radio', { name: 'Not this week' }).click();
+  await expect(samPage.getByText('Noor won’t be told')).toBeVisible();
+  await noorPage.reload();
+
+  expect(await noorIdea.ariaSnapshot()).toBe(screenBefore);
+  expect(await noor.api.get('/api/v1/weekly-ideas')).toEqual(responseBefore);
+});
+
+test('acceptance 11: with location denied, typing Lyon lists its places', async ({ openApp }) => {
+  await createPlace('Chez Mirabelle');
+  const page = await openApp(await createUser('Sam'), '/plans', { permissions: [] });
+
+  await page.getByRole('textbox', { name: 'City' }).fill('Lyon');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('group', { name: 'Chez Mirabelle' })).toBeVisible();
+  await expect(page.getByRole('link', { name: /OpenStreetMap/ })).toBeVisible();
+});
+
+test('a guest claims an item from the checklist that the AI drafted', async ({ openApp }) => {
+  const [sam, noor] = await Promise.all([createUser('Sam', LYON_RESIDENT), createUser('Noor')]);
+  await befriendUsers(sam, noor);
+  const title = `Party ${randomUUID()}`;
+  await addModelRule({ marker: title, reply: { invite_text: 'Join us!', checklist: ['Ice'] } });
+  const samPage = await openApp(sam, '/plans/host');
+
+  await samPage.getByRole('button', { name: 'Choose a place' }).click();
+  await samPage.getByRole('textbox', { name: 'Search or type a place' }).fill('My flat');
+  await samPage.getByRole('button', { name: 'Use “My flat”' }).click();
+  await samPage.getByRole('textbox', { name: 'Name (optional)' }).fill(title);
+  await samPage.getByRole('checkbox', { name: 'Noor' }).click();
+  await samPage.getByRole('button', { name: 'Draft the invite' }).click();
+  await samPage.getByRole('button', { name: 'Invite 1 person' }).click();
+  await expect(samPage.getByText('Hosted by you')).toBeVisible();
+  const noorPage = await openApp(noor, new URL(samPage.url()).pathname);
+  await noorPage.getByRole('radio', { name: 'Maybe' }).click();
+  await noorPage.getByRole('checkbox', { name: 'Claim Ice' }).click();
+
+  await expect(samPage.getByRole('checkbox', { name: 'Ice', exact: true })).toContainText('Noor');
+});
+
+test('a link shows the address only after its holder has answered', async ({ openApp }) => {
+  const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
+  const path = await createPlanLinkPath(sam, (await createPlan(sam)).id);
+  const page = await openApp(noor, path);
+  await expect(page.getByText('Sam invites you')).toBeVisible();
+  await expect(page.getByText('3 Rue Papillon')).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Yes' }).click();
+
+  await expect(page.getByText('3 Rue Papillon')).toBeVisible();
+});

@@ -1,0 +1,109 @@
+import { captureScreen, createUser, expect, findChatId, signInDemoUser, test } from '../support';
+import {
+  befriendUsers,
+  createPlace,
+  createPlan,
+  createPlanLinkPath,
+  createWeeklyIdea,
+  LYON_RESIDENT,
+} from '../support/plans';
+
+test('hub', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('Sam'), '/plans');
+  const nori = page.getByRole('group', { name: 'Nori' });
+  await expect(nori).toBeVisible();
+  await captureScreen(page, 'plans-picked');
+  await nori.getByRole('button', { name: 'Details' }).click();
+  await captureScreen(page, 'plans-place-details');
+  await page.getByRole('dialog').getByRole('button', { name: 'Make plan' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Noor' })).toBeVisible();
+  await captureScreen(page, 'plans-make');
+  await page.getByRole('button', { name: /change time/ }).click();
+  await expect(page.getByText('Pick a time')).toBeVisible();
+  await captureScreen(page, 'plans-time-picker');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: /change date/ }).click();
+  await expect(page.getByText('Pick a date')).toBeVisible();
+  await captureScreen(page, 'plans-date-picker');
+});
+
+test('tabs and invitation', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('Sam'), '/plans?tab=shows');
+  await expect(page.getByText('Night Ferry Trio').first()).toBeVisible();
+  await captureScreen(page, 'plans-shows');
+  await page.getByRole('tab', { name: 'Weekly' }).click();
+  await expect(page.getByText('Walk with Noor')).toBeVisible();
+  await captureScreen(page, 'plans-weekly');
+  await page.getByRole('tab', { name: 'Yours' }).click();
+  await captureScreen(page, 'plans-yours');
+  await page.getByText('Game night at Theo’s').click();
+  await expect(page.getByText('Hosted by Theo')).toBeVisible();
+  await captureScreen(page, 'plans-invitation');
+});
+
+test('up next and pinned plan', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('Sam'));
+  await expect(page.getByText('Ramen night')).toBeVisible();
+  await captureScreen(page, 'plans-up-next');
+  await page.goto(`/chats/${await findChatId('Friday crew')}`);
+  await expect(page.getByRole('group', { name: 'Pinned plan' })).toBeVisible();
+  await captureScreen(page, 'plans-pinned');
+});
+
+test('empty states', async ({ openApp }) => {
+  const page = await openApp(await createUser('Kit'), '/plans');
+  await page.getByRole('textbox', { name: 'City' }).fill('Paris');
+  await expect(page.getByText('Texas, United States')).toBeVisible();
+  await captureScreen(page, 'plans-city');
+  await page.getByText('Texas, United States').click();
+  await expect(page.getByText('No places here yet')).toBeVisible();
+  await captureScreen(page, 'plans-picked-empty');
+  await page.getByRole('tab', { name: 'Weekly' }).click();
+  await expect(page.getByText('Ideas arrive on Sunday')).toBeVisible();
+  await captureScreen(page, 'plans-weekly-empty');
+});
+
+test('hosting', async ({ openApp }) => {
+  const [kit, friend] = await Promise.all([
+    createUser('Kit', LYON_RESIDENT),
+    createUser('Maximiliana Wolfeschlegelsteinhausenberg'),
+  ]);
+  await befriendUsers(kit, friend);
+  const page = await openApp(kit, '/plans/host');
+  await expect(page.getByRole('button', { name: 'Choose a place' })).toBeVisible();
+  await captureScreen(page, 'plans-host');
+  await page.getByRole('button', { name: 'Choose a place' }).click();
+  await expect(page.getByText('Nori')).toBeVisible();
+  await captureScreen(page, 'plans-venue');
+  await page.getByText('Nori').click();
+  await page.getByRole('button', { name: 'Draft the invite' }).click();
+  await expect(page.getByText('Review your invite')).toBeVisible();
+  await captureScreen(page, 'plans-host-review');
+  await page.getByRole('button', { name: 'Make plan and get link' }).click();
+  await expect(page.getByRole('button', { name: 'Copy link' })).toBeVisible();
+  await captureScreen(page, 'plans-invite-people');
+  await page.getByRole('checkbox', { name: /Maximiliana/ }).click();
+  await page.getByRole('button', { name: 'Invite 1 person' }).click();
+  await page.getByRole('checkbox', { name: 'Claim Drinks' }).click();
+  await page.getByRole('checkbox', { name: 'Playlist', exact: true }).click();
+  await captureScreen(page, 'plans-checklist');
+});
+
+test('match', async ({ openApp }) => {
+  const [kit, noor] = await Promise.all([createUser('Kit', LYON_RESIDENT), createUser('Noor')]);
+  await befriendUsers(kit, noor);
+  await createWeeklyIdea([kit, noor], await createPlace('Forno Sole', { lat: 47.32, lng: 5.04 }));
+  const page = await openApp(kit, '/plans?tab=weekly');
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await (await openApp(noor, '/plans?tab=weekly')).getByRole('radio', { name: 'Yes' }).click();
+  await expect(page.getByText('It’s a match!')).toBeVisible();
+  await captureScreen(page, 'plans-match');
+});
+
+test('link preview', async ({ openApp }) => {
+  const kit = await createUser('Kit');
+  const plan = await createPlan(kit, { title: 'Kit turns 30', occasion: 'birthday' });
+  const page = await openApp(null, await createPlanLinkPath(kit, plan.id));
+  await expect(page.getByText('Kit invites you')).toBeVisible();
+  await captureScreen(page, 'plans-link');
+});

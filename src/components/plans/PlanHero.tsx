@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import type { Plan } from '../../api/plans';
+import { createStyles } from '../../theme';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { PlanStateBadge } from './PlanStateBadge';
+import { formatPlanTime, getPlanAppearance } from './planText';
+
+interface PlanHeroProps {
+  plan: Pick<Plan, 'title' | 'occasion' | 'category' | 'state' | 'startsAt' | 'timeZone'>;
+  placeName: string | null;
+  byline: string;
+}
+
+/** The invitation card at the top of a plan and of its link's preview. */
+export function PlanHero({ plan, placeName, byline }: PlanHeroProps) {
+  const styles = useStyles();
+  const { icon, tint } = getPlanAppearance(plan);
+  return (
+    <Card tint={tint} style={styles.card}>
+      <View style={styles.topRow}>
+        <Icon name={icon} size={32} color="onTint" />
+        <PlanStateBadge state={plan.state} />
+      </View>
+      <Text variant="caption" color="onTint">
+        {byline}
+      </Text>
+      <Text role="heading" variant="display" color="onTint" style={styles.title}>
+        {plan.title}
+      </Text>
+      <Text color="onTint" weight="medium">
+        {formatPlanTime(plan)}
+      </Text>
+      {placeName && placeName !== plan.title ? <Text color="onTint">{placeName}</Text> : null}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  card: { gap: 2, padding: 20, borderRadius: radii.xl },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingBottom: spacing.xl,
+  },
+  title: { paddingBottom: spacing.xs, fontSize: 28, lineHeight: 34 },
+}));

@@ -1,0 +1,117 @@
+import { lazy, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PlanForm } from '../../hooks/plans/usePlanForm';
+import { createStyles } from '../../theme';
+import { formatDate, formatTime } from '../../utils/dates';
+import {
+  addDays,
+  convertToInstant,
+  convertToWallTime,
+  parseAsUtc,
+  type WallTime,
+} from '../../utils/wallTime';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { ChipScroller } from '../places/ChipScroller';
+import { SectionLabel } from '../SectionLabel';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+import { isInOtherTimeZone } from './planText';
+
+const SHORTCUT_DAY_COUNT = 7;
+
+// The picker library is large, and many plans need only the shortcuts.
+const DatePicker = lazy(async () => ({ default: (await import('./StartPickers')).DatePicker }));
+const TimePicker = lazy(async () => ({ default: (await import('./StartPickers')).TimePicker }));
+
+export function StartField({ form }: { form: PlanForm }) {
+  const { t } = useTranslation(['plans', 'common']);
+  const styles = useStyles();
+  const [openPicker, setOpenPicker] = useState<keyof WallTime | null>(null);
+  const [openedAt] = useState(Date.now);
+  const { timeZone } = form;
+  const { start } = form.values;
+  const today = convertToWallTime(openedAt, timeZone).date;
+  const startsAt = convertToInstant(start, timeZone).toISOString();
+  const dateText = formatDate(parseAsUtc(start), {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
+  const timeText = formatTime(parseAsUtc(start), 'UTC');
+
+  const setDate = (date: string) => form.updateValues({ start: { ...start, date } });
+  const setTime = (time: string) => form.updateValues({ start: { ...start, time } });
+  const closePicker = () => setOpenPicker(null);
+  const formatShortcut = (dayOffset: number) => {
+    if (dayOffset === 0) return t('common:dates.today');
+    if (dayOffset === 1) return t('common:dates.tomorrow');
+    return formatDate(addDays(today, dayOffset), { weekday: 'short', timeZone: 'UTC' });
+  };
+
+  return (
+    <View>
+      <SectionLabel inset>{t('form.when')}</SectionLabel>
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          icon="calendar-outline"
+          label={dateText}
+          aria-label={t('form.changeDate', { date: dateText })}
+          onPress={() => setOpenPicker('date')}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          icon="time-outline"
+          label={timeText}
+          aria-label={t('form.changeTime', { time: timeText })}
+          onPress={() => setOpenPicker('time')}
+          style={styles.button}
+        />
+      </View>
+      <ChipScroller label={t('form.day')}>
+        {Array.from({ length: SHORTCUT_DAY_COUNT }, (_, dayOffset) => (
+          <Chip
+            key={dayOffset}
+            role="radio"
+            label={formatShortcut(dayOffset)}
+            selected={start.date === addDays(today, dayOffset)}
+            onPress={() => setDate(addDays(today, dayOffset))}
+          />
+        ))}
+      </ChipScroller>
+      <View style={styles.notes}>
+        <FieldError code={form.errors.start} />
+        {isInOtherTimeZone({ startsAt, timeZone }) && (
+          <Text variant="caption" color="textMuted">
+            {t('form.otherTimeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
+          </Text>
+        )}
+      </View>
+      <Suspense>
+        {openPicker === 'date' && (
+          <DatePicker value={start.date} minDate={today} onChange={setDate} onClose={closePicker} />
+        )}
+        {openPicker === 'time' && (
+          <TimePicker value={start.time} onChange={setTime} onClose={closePicker} />
+        )}
+      </Suspense>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  button: { flexGrow: 1 },
+  notes: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+}));
