@@ -1,6 +1,7 @@
 import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
+  type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
 
 export type MicrophoneAccess = 'granted' | 'denied' | 'unavailable';
@@ -10,6 +11,8 @@ export interface ListenOptions {
   expectedPhrases: string[];
   /** Receives the alternative transcripts of an utterance, the most likely first. */
   onTranscripts: (transcripts: string[], isFinal: boolean) => void;
+  /** A BCP 47 tag to transcribe free text in. Without it, short English answers are expected. */
+  dictationLanguage?: string;
   signal: AbortSignal;
 }
 
@@ -28,6 +31,19 @@ const TRANSIENT_ERRORS: ExpoSpeechRecognitionErrorCode[] = [
   'speech-timeout',
 ];
 
+const ANSWER_OPTIONS: ExpoSpeechRecognitionOptions = {
+  lang: 'en-US',
+  maxAlternatives: 5,
+  iosTaskHint: 'confirmation',
+  // The free-form model on Android drops utterances as short as one letter.
+  androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
+};
+const DICTATION_OPTIONS: ExpoSpeechRecognitionOptions = {
+  maxAlternatives: 1,
+  addsPunctuation: true,
+  iosTaskHint: 'dictation',
+};
+
 export const speechRecognizer: SpeechRecognizer = {
   async requestAccess() {
     if (!ExpoSpeechRecognitionModule.isRecognitionAvailable()) return 'unavailable';
@@ -41,7 +57,7 @@ export const speechRecognizer: SpeechRecognizer = {
     while (!options.signal.aborted) {
       const access = await recognizeUtterance(options, isOnDevice);
       if (access === 'denied' || (access === 'unavailable' && !isOnDevice)) return access;
-      // A phone can support recognition on the device and still lack the English model.
+      // A phone can support recognition on the device and still lack the model of the language.
       if (access === 'unavailable') isOnDevice = false;
       await new Promise((resolve) => setTimeout(resolve, RESTART_DELAY_MS));
     }
@@ -50,7 +66,7 @@ export const speechRecognizer: SpeechRecognizer = {
 };
 
 function recognizeUtterance(
-  { expectedPhrases, onTranscripts, signal }: ListenOptions,
+  { expectedPhrases, onTranscripts, dictationLanguage, signal }: ListenOptions,
   isOnDevice: boolean,
 ): Promise<MicrophoneAccess> {
   return new Promise((resolve) => {
@@ -78,14 +94,10 @@ function recognizeUtterance(
     ];
     signal.addEventListener('abort', abortUtterance);
     ExpoSpeechRecognitionModule.start({
-      lang: 'en-US',
+      ...(dictationLanguage ? { ...DICTATION_OPTIONS, lang: dictationLanguage } : ANSWER_OPTIONS),
       interimResults: true,
-      maxAlternatives: 5,
       contextualStrings: expectedPhrases,
       requiresOnDeviceRecognition: isOnDevice,
-      iosTaskHint: 'confirmation',
-      // The free-form model on Android drops utterances as short as one letter.
-      androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
     });
   });
 }
