@@ -2,6 +2,7 @@ import { useAssistantEvents } from '../../hooks/assistant/useAssistantEvents';
 import { useHostModeSync } from '../../hooks/gameNight/useHostModeSync';
 import { useGameEvents } from '../../hooks/games/useGameEvents';
 import { useInviteEvents } from '../../hooks/invites/useInviteEvents';
+import { usePlanEvents } from '../../hooks/plans/usePlanEvents';
 import { useRoomEvents } from '../../hooks/rooms/useRoomEvents';
 
 /** Runs the features' hooks that listen for as long as the user is signed in. */
@@ -10,6 +11,7 @@ export function FeatureListeners() {
   useGameEvents();
   useHostModeSync();
   useInviteEvents();
+  usePlanEvents();
   useRoomEvents();
   return null;
 }

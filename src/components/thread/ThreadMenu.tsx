@@ -18,7 +18,7 @@ interface MenuEntry {
 }
 
 function useMenuEntries(chat: Chat): MenuEntry[] {
-  const { t } = useTranslation(['thread', 'assistant', 'rooms', 'chats']);
+  const { t } = useTranslation(['thread', 'assistant', 'rooms', 'chats', 'plans']);
   const setMuted = useSetMuted(chat.id);
   const navigation = useAppNavigation();
   const params = { chatId: chat.id };
@@ -28,6 +28,18 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
       title: t('menu.games'),
       isVisible: !chat.isReadOnly,
       onPress: () => navigation.navigate('GamePicker', params),
+    },
+    {
+      icon: 'calendar-outline',
+      title: t('plans:threadMenu'),
+      isVisible: !chat.isReadOnly,
+      onPress: () => navigation.navigate('MakePlan', params),
+    },
+    {
+      icon: 'balloon-outline',
+      title: t('plans:hostEvent'),
+      isVisible: !chat.isReadOnly && ['general', 'friends', 'parenting'].includes(chat.roomType),
+      onPress: () => navigation.navigate('HostEvent', params),
     },
     {
       icon: 'person-add-outline',

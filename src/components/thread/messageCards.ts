@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { HostResultCard } from '../gameNight/HostResultCard';
 import { GameCard, GameResultCard } from '../games/GameCard';
+import { PlanMessageCard } from '../plans/PlanMessageCard';
 import { CaseCard } from '../rooms/CaseCard';
 
 export interface MessageCardProps {
@@ -15,4 +16,5 @@ export const messageCards: Record<string, ComponentType<MessageCardProps>> = {
   game: GameCard,
   gameResult: GameResultCard,
   hostResult: HostResultCard,
+  plan: PlanMessageCard,
 };

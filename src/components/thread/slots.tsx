@@ -4,6 +4,7 @@ import type { Chat } from '../../api/messages';
 import { ActiveGameBanner } from '../games/ActiveGameBanner';
 import { GamesButton } from '../games/GamesButton';
 import { JoinRequestsBanner } from '../invites/JoinRequestsBanner';
+import { PinnedPlanBanner } from '../plans/PinnedPlanBanner';
 import { HeldDraftBanner } from '../rooms/HeldDraftBanner';
 import { OpenCaseBanner } from '../rooms/OpenCaseBanner';
 
@@ -16,6 +17,7 @@ export function ThreadBanners({ chat }: SlotProps) {
   if (chat.isReadOnly) return null;
   return (
     <>
+      <PinnedPlanBanner chat={chat} />
       <ActiveGameBanner chat={chat} />
       <JoinRequestsBanner chat={chat} />
       <OpenCaseBanner chat={chat} />
