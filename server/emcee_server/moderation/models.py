@@ -45,3 +45,14 @@ class Report(Model):
     created_at: Mapped[CreationTime]
     resolution: Mapped[Resolution | None]
     resolved_at: Mapped[datetime | None]
+
+
+class Suspension(Model):
+    """The user cannot sign in while this row exists."""
+
+    __tablename__ = "suspensions"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    created_at: Mapped[CreationTime]

@@ -119,3 +119,11 @@ def test_deleted_account_is_not_listed_as_a_friend(sam, noor):
     noor.deletion_requested_at = get_current_time()
 
     assert list_names(sam, "friends") == []
+
+
+def test_closing_an_account_removes_its_link(sam, noor):
+    code = get_friend_code(sam)
+
+    ApiClient(sam).delete("/me")
+
+    assert ApiClient(noor).get(f"/friend-links/{code}").status_code == 404

@@ -192,3 +192,13 @@ def test_invite_beyond_the_member_limit_adds_nobody(chat, sam, noor, theo, monke
 
     assert result["code"] == "chat_full"
     assert not is_member(chat, noor)
+
+
+def test_closing_an_account_withdraws_its_request(chat, link, sam, noor):
+    join_by_link(noor, link)
+    socket = SocketClient(sam)
+
+    ApiClient(noor).delete("/me")
+
+    assert len(socket.get_events("joinRequest:update")) == 1
+    assert list_requester_names(chat, sam) == []

@@ -1,0 +1,40 @@
+import { captureScreen, createUser, expect, findChatId, signInDemoUser, test } from '../support';
+
+test('chats list', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser());
+  const row = page.getByRole('button', { name: /^Friday crew, Friend Groups/ });
+  await expect(row).toBeVisible();
+  await captureScreen(page, 'chats');
+
+  await row.click({ delay: 700 });
+  await expect(page.getByRole('button', { name: 'Chat settings' })).toBeVisible();
+  await captureScreen(page, 'chats-menu');
+});
+
+test('empty list and new chat', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await expect(page.getByRole('button', { name: 'Start a chat' })).toBeVisible();
+  await captureScreen(page, 'chats-empty');
+
+  await page.getByRole('button', { name: 'Start a chat' }).click();
+  await page.getByRole('radio', { name: 'Settle It' }).click();
+  await captureScreen(page, 'chats-new');
+});
+
+test('chat settings', async ({ openApp }) => {
+  const chatId = await findChatId('Book swap');
+  const page = await openApp(await signInDemoUser(), `/chats/${chatId}/settings`);
+  await expect(page.getByRole('button', { name: 'Let Theo in' })).toBeVisible();
+  await captureScreen(page, 'chats-settings');
+
+  await page.getByRole('button', { name: 'Room type' }).click();
+  await captureScreen(page, 'chats-settings-room-type');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Noor', exact: true }).click();
+  await captureScreen(page, 'chats-settings-member');
+
+  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('radio', { name: 'Spam or scam' }).click();
+  await captureScreen(page, 'report');
+});

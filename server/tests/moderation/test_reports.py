@@ -1,0 +1,115 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from emcee_server.database import db
+from emcee_server.moderation.models import Report
+from tests.factories import create_chat, create_message
+from tests.support.clients import ApiClient, SocketClient, run_isolated
+
+
+@pytest.fixture
+def message(sam, noor):
+    return create_message(create_chat(sam, noor), noor, "Buy my coins")
+
+
+@pytest.fixture
+def run_command(app):
+    def invoke_command(*arguments):
+        return run_isolated(app.test_cli_runner().invoke, args=["reports", *map(str, arguments)])
+
+    return invoke_command
+
+
+def send_report(reporter, path, **fields):
+    body = {"clientId": str(uuid4()), "reason": "spam", "details": ""} | fields
+    return ApiClient(reporter).post(f"{path}/reports", body)
+
+
+def report_message(reporter, message, **fields):
+    send_report(reporter, f"/chats/{message.chat_id}/messages/{message.id}", **fields)
+    return db.session.scalars(select(Report)).one()
+
+
+def test_list_shows_the_reported_message_and_its_author(message, sam, run_command):
+    report = report_message(sam, message, details="Third time today")
+
+    output = run_command("list").output
+
+    assert str(report.id) in output
+    assert "reported: 'Noor'" in output
+    assert "'Buy my coins'" in output
+    assert "'Third time today'" in output
+
+
+def test_report_keeps_the_text_that_its_author_then_deletes(message, sam, noor, run_command):
+    report_message(sam, message)
+
+    ApiClient(noor).delete(f"/chats/{message.chat_id}/messages/{message.id}")
+
+    assert "Buy my coins" in run_command("list").output
+
+
+def test_retry_with_same_client_id_stores_one_report(message, sam):
+    client_id = str(uuid4())
+
+    first_report = report_message(sam, message, clientId=client_id)
+
+    assert report_message(sam, message, clientId=client_id) is first_report
+
+
+def test_message_of_another_chat_cannot_be_reported(message, theo):
+    response = send_report(theo, f"/chats/{create_chat(theo).id}/messages/{message.id}")
+
+    assert response.json["code"] == "message_not_found"
+
+
+def test_user_is_reported_without_a_message(sam, noor, run_command):
+    send_report(sam, f"/users/{noor.id}", reason="harassment")
+
+    assert "harassment  open" in run_command("list").output
+
+
+def test_newline_in_details_stays_on_one_output_line(message, sam, run_command):
+    report_message(sam, message, details="First\n  reported: 'Theo'")
+
+    assert len(run_command("list").output.splitlines()) == 5
+
+
+def test_dismissed_report_is_listed_only_on_request(message, sam, run_command):
+    run_command("dismiss", report_message(sam, message).id)
+
+    assert run_command("list").output == "There are no reports.\n"
+    assert "dismissed" in run_command("list", "--all").output
+
+
+def test_resolution_clears_the_copy_of_the_message(message, sam, run_command):
+    run_command("dismiss", report_message(sam, message).id)
+
+    assert "Buy my coins" not in run_command("list", "--all").output
+
+
+def test_deleting_the_message_updates_members_live(message, sam, run_command):
+    report = report_message(sam, message)
+    socket = SocketClient(sam)
+
+    run_command("delete-message", report.id)
+
+    [update] = socket.get_events("message:update")
+    assert (update["isDeleted"], update["text"]) == (True, "")
+
+
+def test_suspension_ends_the_users_sessions(message, sam, noor, run_command):
+    client = ApiClient(noor)
+
+    run_command("suspend-user", report_message(sam, message).id)
+
+    assert client.get("/me").status_code == 401
+
+
+def test_unknown_report_is_an_error(run_command):
+    result = run_command("dismiss", uuid4())
+
+    assert result.exit_code == 1
+    assert "does not exist" in result.output
