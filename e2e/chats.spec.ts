@@ -14,7 +14,9 @@ test('acceptance 1: a new General chat is listed and its thread is empty', async
   const chatId = new URL(page.url()).pathname.split('/')[2] ?? '';
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('button', { name: 'Family, General, No messages yet' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Family, General, No messages yet' }),
+  ).toBeVisible();
   const { messages } = await sam.api.get('/api/v1/chats/{chat_id}/messages', {
     path: { chat_id: chatId },
   });
@@ -31,7 +33,9 @@ test('the wide layout opens a chat beside the live list', async ({ openApp }) =>
   await page.getByRole('button', { name: /1 unread message, Noor: Ramen\?/ }).click();
 
   await expect(getComposer(page)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Friday crew, General, Noor: Ramen?' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Friday crew, General, Noor: Ramen?' }),
+  ).toBeVisible();
 });
 
 test('a removed member loses the chat at once', async ({ openApp }) => {

@@ -1,7 +1,9 @@
 import { createUser, expect, test } from './support';
 import { scanQrCode } from './support/invites';
 
-test('a scanned personal link leads to a friendship once its owner accepts', async ({ openApp }) => {
+test('a scanned personal link leads to a friendship once its owner accepts', async ({
+  openApp,
+}) => {
   const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
   const samPage = await openApp(sam, '/friends/add');
   const noorPage = await openApp(noor, await scanQrCode(samPage));

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from emcee_server.accounts.sessions import end_session, list_sessions
 from emcee_server.chats.locking import lock_chat
@@ -19,7 +19,9 @@ class ReviewError(Exception):
 
 def list_reports(*, includes_resolved: bool) -> list[Report]:
     query = select(Report).order_by(Report.created_at)
-    return list(db.session.scalars(query if includes_resolved else query.filter_by(resolution=None)))
+    return list(
+        db.session.scalars(query if includes_resolved else query.filter_by(resolution=None))
+    )
 
 
 def dismiss_report(report_id: UUID) -> None:

@@ -406,6 +406,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
+        "suspensions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_suspensions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_suspensions")),
+    )
+    op.create_table(
         "usages",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1219,6 +1228,7 @@ def downgrade() -> None:
     op.drop_table("weekly_runs")
     op.drop_table("user_sessions")
     op.drop_table("usages")
+    op.drop_table("suspensions")
     op.drop_table("passkeys")
     op.drop_table("passkey_challenges")
     op.drop_table("friendships")
