@@ -8,7 +8,9 @@ from emcee_server.games import service
 from emcee_server.games.rules.state import GameType
 from emcee_server.jobs.definitions import JobQueue
 from tests.factories import create_chat
-from tests.games.processes import build_environment, connect_socket, run_celery, run_gunicorn
+from tests.games.sockets import connect_socket
+from tests.support.environment import build_environment
+from tests.support.processes import run_celery, run_gunicorn
 
 EVENT_TIMEOUT_SECONDS = 90
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { GameType } from '../../api/games';
 import { Card } from '../../components/Card';
+import { HostModeToggle } from '../../components/gameNight/HostModeToggle';
 import { ActiveGameBar } from '../../components/games/ActiveGameBar';
 import { GAME_CATALOG, GAME_TYPES, getGameName } from '../../components/games/catalog';
 import { GameSettingsForm } from '../../components/games/GameSettingsForm';
@@ -64,6 +65,7 @@ export function GamePickerScreen({ navigation, route }: ScreenProps<'GamePicker'
           </Text>
         </Card>
       )}
+      <HostModeToggle value={false} onChange={() => navigation.replace('HostSetup', { chatId })} />
       <View role="radiogroup" aria-label={t('title')} style={styles.tiles}>
         {offeredTypes.map((type) => {
           const { icon, tint, minPlayers, hasExactPlayerCount } = GAME_CATALOG[type];
