@@ -1,15 +1,23 @@
-"""Walks every route and socket event. A new one is covered without a change to this file."""
+"""Walks every route and socket event. A new one fails here until it is protected or listed."""
 
 import re
+from datetime import timedelta
+from uuid import uuid4
 
 import pytest
+from pydantic.alias_generators import to_camel
 from sqlalchemy import delete
 
 from emcee_server.accounts.models import UserSession
 from emcee_server.blueprints import API_PREFIX
+from emcee_server.chats.models import RoomType
+from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.realtime import CLIENT_EVENTS
+from emcee_server.weekly_ideas.models import WeeklyIdea
 from tests.factories import create_chat, create_message
+from tests.places.factories import create_place
+from tests.plans.factories import TYPED_VENUE, create_plan
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.openapi import (
     build_example,
@@ -33,22 +41,61 @@ PUBLIC_OPERATIONS = {
     ("get", "/.well-known/assetlinks.json"),
 }
 PRIVATE_OPERATIONS = sorted(set(list_operations()) - PUBLIC_OPERATIONS)
-CHAT_OPERATIONS = [(method, path) for method, path in PRIVATE_OPERATIONS if "{chat_id}" in path]
+# The error that an outsider gets, by the path prefix of the resource that they do not belong to.
+OUTSIDER_ERROR_CODES = {
+    "/api/v1/chats/{chat_id}": "chat_not_found",
+    "/api/v1/plans/{plan_id}": "plan_not_found",
+    "/api/v1/weekly-ideas/{idea_id}": "idea_not_found",
+}
+# Paths with a parameter that name the caller's own data, public data, or a secret code.
+UNSCOPED_PREFIXES = tuple(
+    f"/api/v1/{name}/"
+    for name in (
+        *("me", "friends", "blocks", "users"),
+        *("places", "shows"),
+        *("invites", "plan-invites", "friend-links"),
+    )
+)
+SCOPED_OPERATIONS = [
+    (method, path)
+    for method, path in PRIVATE_OPERATIONS
+    if "{" in path and not path.startswith(UNSCOPED_PREFIXES)
+]
 
 
 @pytest.fixture
-def chat_values(sam, noor):
-    """Identifiers of a chat that Sam and Noor share, by parameter name."""
-    chat = create_chat(sam, noor)
-    message_id = str(create_message(chat, sam).id)
-    return {
-        "chat_id": str(chat.id),
-        "chatId": str(chat.id),
-        "user_id": str(noor.id),
-        "message_id": message_id,
-        "messageId": message_id,
-        "emoji": "👍",
+def shared_values(sam, noor):
+    """Parameter values that name resources of Sam and Noor."""
+    chat = create_chat(sam, noor, room_type=RoomType.FRIENDS)
+    game_body = {"clientId": str(uuid4()), "type": "trivia", "rounds": 1}
+    identifiers = {
+        "chat_id": chat.id,
+        "user_id": noor.id,
+        "message_id": create_message(chat, sam).id,
+        "game_id": ApiClient(sam).post(f"/chats/{chat.id}/games", game_body).json["id"],
+        "plan_id": create_plan(sam, noor)["id"],
+        "idea_id": create_weekly_idea(sam, noor).id,
     }
+    return {
+        "emoji": "👍",
+        "venue": TYPED_VENUE,
+        **{name: str(value) for name, value in identifiers.items()},
+        **{to_camel(name): str(value) for name, value in identifiers.items()},
+    }
+
+
+def create_weekly_idea(*users):
+    first_user_id, second_user_id = sorted(user.id for user in users)
+    idea = WeeklyIdea(
+        week_start=get_current_time().date(),
+        first_user_id=first_user_id,
+        second_user_id=second_user_id,
+        place=create_place(),
+        suggested_at=get_current_time() + timedelta(days=1),
+    )
+    db.session.add(idea)
+    db.session.commit()
+    return idea
 
 
 def call_operation(client, method, path, known_values):
@@ -75,11 +122,13 @@ def test_route_refuses_a_signed_out_caller(app, method, path):
     assert call_operation(ApiClient(), method, path, {}).status_code == 401
 
 
-@pytest.mark.parametrize(("method", "path"), CHAT_OPERATIONS)
-def test_chat_route_refuses_a_non_member(chat_values, theo, method, path):
-    response = call_operation(ApiClient(theo), method, path, chat_values)
+@pytest.mark.parametrize(("method", "path"), SCOPED_OPERATIONS)
+def test_route_refuses_a_non_member(shared_values, theo, method, path):
+    [expected_code] = [code for key, code in OUTSIDER_ERROR_CODES.items() if path.startswith(key)]
 
-    assert response.json["code"] == "chat_not_found"
+    response = call_operation(ApiClient(theo), method, path, shared_values)
+
+    assert response.json["code"] == expected_code
 
 
 @pytest.mark.parametrize("token", [None, "not-a-token", 7])
@@ -88,22 +137,25 @@ def test_handshake_refuses_a_signed_out_caller(app, token):
 
 
 @pytest.mark.parametrize("name", get_client_event_schemas())
-def test_event_refuses_a_caller_whose_session_ended(chat_values, sam, name):
+def test_event_refuses_a_caller_whose_session_ended(shared_values, sam, name):
     client = SocketClient(sam)
     db.session.execute(delete(UserSession))
 
     acknowledgement = client.emit(
-        name, build_example(get_client_event_schemas()[name], chat_values)
+        name, build_example(get_client_event_schemas()[name], shared_values)
     )
 
     assert acknowledgement["error"]["code"] == "unauthorized"
 
 
 @pytest.mark.parametrize("name", get_client_event_schemas())
-def test_event_refuses_a_non_member(chat_values, theo, name):
-    payload = build_example(get_client_event_schemas()[name], chat_values)
+def test_event_refuses_a_non_member(shared_values, theo, name):
+    payload = build_example(get_client_event_schemas()[name], shared_values)
 
-    assert SocketClient(theo).emit(name, payload)["error"]["code"] == "chat_not_found"
+    assert SocketClient(theo).emit(name, payload)["error"]["code"] in {
+        "chat_not_found",
+        "game_not_found",
+    }
 
 
 @pytest.mark.parametrize("payload", [None, "text", [1], {"chatId": {"a": 1}}], ids=repr)
