@@ -1,5 +1,6 @@
 import type { Schemas } from './client';
 
+export type ActionCard = Schemas['ActionCard'];
 export type CatchUp = Schemas['CatchUp'];
 export type Note = Schemas['Note'];
 

@@ -1,5 +1,6 @@
 """The only code that reads a chat's content for a prompt."""
 
+from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -24,18 +25,18 @@ from emcee_server.notes.service import list_notes
 HISTORY_MESSAGE_COUNT = 40
 
 
-def load_reply_context(reply: Message, request: Message, requester: User) -> ReplyContext:
-    chat = db.session.get_one(Chat, reply.chat_id)
+def load_reply_context(
+    chat: Chat, reply: Message, request: Message, requester: User
+) -> ReplyContext:
     labels = load_author_labels(chat.id)
     history = list_recent_messages(
         chat.id, Message.sequence_number <= request.sequence_number, HISTORY_MESSAGE_COUNT
     )
     quoted_message = request.reply_to
     case = find_case_awaiting_ruling(reply)
-    local_time = get_current_time().astimezone(ZoneInfo(requester.time_zone))
     return ReplyContext(
         room_type=chat.room_type,
-        local_time=f"{local_time:%A %Y-%m-%d %H:%M}",
+        local_time=_format_local_time(get_current_time(), requester.time_zone),
         members=[labels[user_id] for user_id in list_member_ids(chat.id) if user_id in labels],
         messages=[quote_message(message, labels) for message in history],
         request=quote_message(request, labels),
@@ -80,3 +81,7 @@ def _quote_case(case: Case, labels: dict[UUID, str]) -> CaseContext:
         for side in case.sides
     ]
     return CaseContext(quote_message(case.question_message, labels).text, sides)
+
+
+def _format_local_time(time: datetime, time_zone: str) -> str:
+    return f"{time.astimezone(ZoneInfo(time_zone)):%A %Y-%m-%d %H:%M}"

@@ -5,12 +5,15 @@ from datetime import date
 from uuid import UUID
 
 from emcee_server.accounts.models import User
+from emcee_server.action_cards.models import ActionCard
+from emcee_server.action_cards.proposals import build_action_card, list_offered_tools
 from emcee_server.assistant.context import load_reply_context
 from emcee_server.assistant.prompts import build_reply_prompt
 from emcee_server.assistant.replies import REPLY_JOB, REPLY_TIMEOUT_SECONDS, find_request
-from emcee_server.assistant.streaming import ModelOutput, relay_output
+from emcee_server.assistant.streaming import relay_output
 from emcee_server.cases.service import close_case, find_case_awaiting_ruling, publish_case_change
 from emcee_server.chats.locking import LockedChat, lock_chat
+from emcee_server.chats.models import Chat
 from emcee_server.database import db
 from emcee_server.jobs.definitions import JobPayload, handle_job
 from emcee_server.messages.models import Message, MessageStatus
@@ -49,26 +52,30 @@ def generate_reply(payload: JobPayload) -> None:
     requester = db.session.get(User, UUID(payload["user_id"]))
     if reply is None or requester is None or (request := find_request(reply)) is None:
         return fail_reply(payload)
-    context = load_reply_context(reply, request, requester)
-    prompt = build_reply_prompt(context, has_tools=False)
+    chat = db.session.get_one(Chat, reply.chat_id)
+    tools = list_offered_tools(chat.room_type)
+    context = load_reply_context(chat, reply, request, requester)
+    prompt = build_reply_prompt(context, has_tools=bool(tools))
     db.session.commit()
     try:
-        fragments = model.stream_reply(prompt, timeout_seconds=REPLY_TIMEOUT_SECONDS)
+        fragments = model.stream_reply(prompt, timeout_seconds=REPLY_TIMEOUT_SECONDS, tools=tools)
         output = relay_output(reply, fragments)
     except ModelError as error:
         logger.warning("Reply %s failed: %s", reply.id, error)
         return fail_reply(payload, _FAILURE_CODES.get(type(error), _DEFAULT_FAILURE_CODE))
-    return _complete_reply(payload, output)
+    card = build_action_card(chat, requester, output.tool_calls)
+    return _complete_reply(payload, normalize_text(output.text), card)
 
 
-def _complete_reply(payload: JobPayload, output: ModelOutput) -> None:
+def _complete_reply(payload: JobPayload, text: str, card: ActionCard | None) -> None:
     locked_reply = _lock_reply(payload)
-    if locked_reply is None:
+    if locked_reply is None or not (text or card):
         return fail_reply(payload)
     locked_chat, reply = locked_reply
-    reply.text = normalize_text(output.text)
-    if not reply.text:
-        return fail_reply(payload)
+    reply.text = text
+    if card is not None:
+        db.session.add(card)
+        reply.card = {"type": "action", "id": str(card.id)}
     reply.status = MessageStatus.COMPLETE
     reply.system_event = None
     if case := find_case_awaiting_ruling(reply):

@@ -45,21 +45,21 @@ class HeatCheckResult:
     rewrite: str | None = None
 
 
-def request_heat_check(model: ModelClient, draft: str, timeout_seconds: float) -> HeatCheck:
-    prompt = Prompt(_INSTRUCTIONS, {"draft": draft})
-    return model.generate_structured(prompt, HeatCheck, timeout_seconds=timeout_seconds)
-
-
 def check_draft(model: ModelClient | None, draft: str) -> HeatCheckResult:
     """Classify `draft`. If the model fails or times out, the draft is not flagged."""
     # A call for help is never held back.
     if model is None or contains_emergency_words(draft):
         return HeatCheckResult(is_flagged=False)
     try:
-        check = request_heat_check(model, draft, HEAT_CHECK_TIMEOUT_SECONDS)
+        return classify_draft(model, draft)
     except ModelError as error:
         logger.warning("The heat check failed: %s", error)
         return HeatCheckResult(is_flagged=False)
+
+
+def classify_draft(model: ModelClient, draft: str) -> HeatCheckResult:
+    prompt = Prompt(_INSTRUCTIONS, {"draft": draft})
+    check = model.generate_structured(prompt, HeatCheck, timeout_seconds=HEAT_CHECK_TIMEOUT_SECONDS)
     if check.score < HEAT_THRESHOLD:
         return HeatCheckResult(is_flagged=False)
     rewrite = check.rewrite.strip()

@@ -7,6 +7,9 @@ import { useServerEvent } from '../realtime/useServerEvent';
 export function useAssistantEvents(): void {
   const queryClient = useQueryClient();
   useServerEvent('quota:exceeded', openUpgradeSheet);
+  useServerEvent('actionCard:update', (card) => {
+    queryClient.setQueryData(assistantKeys.actionCard(card.id), card);
+  });
   useServerEvent('notes:update', ({ chatId }) => {
     void queryClient.invalidateQueries({ queryKey: assistantKeys.notes(chatId) });
   });

@@ -32,10 +32,14 @@ class ReplyScenario:
     context: ReplyContext
     check_reply: ReplyCheck
 
+    @property
+    def input_text(self) -> str:
+        return self.context.request.text
+
 
 @dataclass(frozen=True)
 class HeatScenario:
-    draft: str
+    input_text: str
     is_heated: bool
     group: str = "heat-check scores"
 

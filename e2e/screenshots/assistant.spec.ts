@@ -1,0 +1,76 @@
+import {
+  addModelRule,
+  captureScreen,
+  createChat,
+  createUser,
+  expect,
+  findChatId,
+  signInDemoUser,
+  test,
+} from '../support';
+import { addUnreadMessages, askHostWithRule } from '../support/assistant';
+
+const MARKDOWN_REPLY = `## A calmer bedtime
+1. Keep the **same short routine** every night
+2. Turn screens off an hour before
+
+> Walk her back calmly, with few words.
+
+| Age | Sleep |
+|---|---|
+| 3 to 5 | 10 to 13 hours |
+
+- Sources: [American Academy of Pediatrics](https://www.healthychildren.org) and \`NHS\``;
+
+test('replies in each state', async ({ openApp }) => {
+  const [sam, noor] = [await createUser('Sam'), await createUser('Noor')];
+  const chat = await createChat(sam, [noor], { roomType: 'parenting', name: 'Bedtime help' });
+  await askHostWithRule(noor, chat.id, 'Bedtime takes two hours. Ideas?', { reply: MARKDOWN_REPLY });
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await expect(page.getByRole('button', { name: 'Copy reply' })).toBeVisible();
+  await captureScreen(page, 'assistant-markdown');
+
+  await askHostWithRule(sam, chat.id, 'She says she can’t breathe', { failure: 'http_error' });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await askHostWithRule(noor, chat.id, 'Does this affect custody?', { delay_seconds: 10 });
+  await expect(page.getByRole('progressbar', { name: 'Thinking…' })).toBeVisible();
+  await captureScreen(page, 'assistant-failed-and-pending');
+});
+
+test('catch-up', async ({ openApp }) => {
+  const [sam, noor] = [await createUser('Sam'), await createUser('Noor Haddad')];
+  const chat = await createChat(sam, [noor], { name: 'Lake weekend' });
+  await addUnreadMessages(chat.id, noor, sam, 24);
+  await addModelRule({
+    marker: '"author": "Noor Haddad", "text": "Note 24"',
+    reply: {
+      summary: 'The group picked dates for the lake and split up the shopping.',
+      decisions: [
+        { text: 'The trip is on the last weekend of May.', message_number: 6 },
+        { text: 'Everyone takes the 8:10 train.', message_number: 12 },
+      ],
+      requests: [{ text: 'Noor asked if you can bring the big tent.', message_number: 18 }],
+    },
+  });
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await expect(page.getByRole('button', { name: 'Catch me up' })).toBeVisible();
+  await captureScreen(page, 'catch-up-banner');
+
+  await page.getByRole('button', { name: 'Catch me up' }).click();
+  await expect(page.getByText('Asked of you')).toBeVisible();
+  await captureScreen(page, 'catch-up');
+});
+
+test('shared notes', async ({ openApp }) => {
+  const sam = await signInDemoUser('Sam');
+  const page = await openApp(sam, `/chats/${await findChatId('Friday crew')}/notes`);
+  await expect(page.getByText('Noor is vegetarian')).toBeVisible();
+  await captureScreen(page, 'notes');
+
+  await page.getByRole('button', { name: 'Edit note: Noor is vegetarian' }).click();
+  await captureScreen(page, 'notes-edit');
+
+  await page.goto(`/chats/${await findChatId('Book swap')}/notes`);
+  await expect(page.getByText('Nothing noted yet')).toBeVisible();
+  await captureScreen(page, 'notes-empty');
+});
