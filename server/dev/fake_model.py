@@ -45,6 +45,13 @@ def _build_catch_up(data: Mapping[str, Any]) -> dict[str, Any]:
     }
 
 
+def _build_event_draft(data: Mapping[str, Any]) -> dict[str, Any]:
+    return {
+        "invite_text": f"{data['title']} is on, and I’d love you to be there. (Stand-in draft)",
+        "checklist": ["Snacks", "Drinks", "Playlist"],
+    }
+
+
 def _choose_tool_call(data: Mapping[str, Any]) -> ToolCall | None:
     """Pick a card by keyword, so that each one can be tried without a model."""
     text = data["request"]["text"]
@@ -63,6 +70,7 @@ def _choose_tool_call(data: Mapping[str, Any]) -> ToolCall | None:
 # Keyed by the output type's name. Any other type raises ModelError, as an outage would.
 _OUTPUT_BUILDERS: dict[str, Callable[[Mapping[str, Any]], dict[str, Any]]] = {
     "CatchUpOutput": _build_catch_up,
+    "EventDraft": _build_event_draft,
     "HeatCheck": _build_heat_check,
 }
 

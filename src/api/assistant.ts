@@ -8,6 +8,8 @@ export const MIN_CATCH_UP_MESSAGE_COUNT = 20;
 export const MAX_NOTE_LENGTH = 200;
 
 export const assistantKeys = {
+  allNotes: ['notes'],
+  allActionCards: ['actionCards'],
   notes: (chatId: string) => ['notes', chatId] as const,
   actionCard: (cardId: string) => ['actionCards', cardId] as const,
 };

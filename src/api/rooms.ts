@@ -5,6 +5,7 @@ export type Case = Schemas['Case'];
 export const MAX_STATEMENT_LENGTH = 1000;
 
 export const roomKeys = {
+  allCases: ['cases'],
   cases: (chatId: string) => ['cases', chatId] as const,
   case: (chatId: string, caseId: string) => ['cases', chatId, caseId] as const,
   openCase: (chatId: string) => ['cases', chatId, 'open'] as const,

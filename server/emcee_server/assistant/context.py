@@ -1,6 +1,5 @@
 """The only code that reads a chat's content for a prompt."""
 
-from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -21,6 +20,7 @@ from emcee_server.messages.author_labels import (
 )
 from emcee_server.messages.models import Message, MessageKind, MessageStatus
 from emcee_server.notes.service import list_notes
+from emcee_server.plans.views import describe_pinned_plan
 
 HISTORY_MESSAGE_COUNT = 40
 
@@ -34,14 +34,16 @@ def load_reply_context(
     )
     quoted_message = request.reply_to
     case = find_case_awaiting_ruling(reply)
+    local_time = get_current_time().astimezone(ZoneInfo(requester.time_zone))
     return ReplyContext(
         room_type=chat.room_type,
-        local_time=_format_local_time(get_current_time(), requester.time_zone),
+        local_time=f"{local_time:%A %Y-%m-%d %H:%M}",
         members=[labels[user_id] for user_id in list_member_ids(chat.id) if user_id in labels],
         messages=[quote_message(message, labels) for message in history],
         request=quote_message(request, labels),
         request_replies_to=quote_message(quoted_message, labels) if quoted_message else None,
         notes=[note.text for note in list_notes(chat.id)],
+        pinned_plan=describe_pinned_plan(chat),
         case=_quote_case(case, labels) if case else None,
     )
 
@@ -81,7 +83,3 @@ def _quote_case(case: Case, labels: dict[UUID, str]) -> CaseContext:
         for side in case.sides
     ]
     return CaseContext(quote_message(case.question_message, labels).text, sides)
-
-
-def _format_local_time(time: datetime, time_zone: str) -> str:
-    return f"{time.astimezone(ZoneInfo(time_zone)):%A %Y-%m-%d %H:%M}"

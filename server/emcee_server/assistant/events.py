@@ -16,7 +16,12 @@ def receive_message(payload: dict[str, Any]) -> Message:
     user_id = get_current_user_id()
     locked_chat = lock_chat_for_member(payload["chat_id"], user_id)
     result = send_message(
-        locked_chat, user_id, payload["client_id"], payload["text"], payload.get("reply_to_id")
+        locked_chat,
+        user_id,
+        payload["client_id"],
+        payload["text"],
+        payload.get("reply_to_id"),
+        payload.get("attachment_id"),
     )
     if not result.is_new:
         return result.message

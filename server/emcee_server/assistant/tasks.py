@@ -12,11 +12,11 @@ from emcee_server.assistant.prompts import build_reply_prompt
 from emcee_server.assistant.replies import REPLY_JOB, REPLY_TIMEOUT_SECONDS, find_request
 from emcee_server.assistant.streaming import relay_output
 from emcee_server.cases.service import close_case, find_case_awaiting_ruling, publish_case_change
-from emcee_server.chats.locking import LockedChat, lock_chat
 from emcee_server.chats.models import Chat
 from emcee_server.database import db
 from emcee_server.jobs.definitions import JobPayload, handle_job
 from emcee_server.messages.models import Message, MessageStatus
+from emcee_server.messages.pending import lock_pending_message
 from emcee_server.messages.service import publish_message_change
 from emcee_server.model_client.interface import ModelError, ModelRefusalError, ModelTimeoutError
 from emcee_server.model_client.slot import model_client_slot
@@ -32,7 +32,7 @@ _DEFAULT_FAILURE_CODE = "assistant_failed"
 
 def fail_reply(payload: JobPayload, code: str = _DEFAULT_FAILURE_CODE) -> None:
     """Mark the reply as failed with the system event `code`, and refund its quota."""
-    if locked_reply := _lock_reply(payload):
+    if locked_reply := lock_pending_message(UUID(payload["message_id"])):
         locked_chat, reply = locked_reply
         reply.status = MessageStatus.FAILED
         reply.system_event = {"code": code, "params": {}}
@@ -68,7 +68,7 @@ def generate_reply(payload: JobPayload) -> None:
 
 
 def _complete_reply(payload: JobPayload, text: str, card: ActionCard | None) -> None:
-    locked_reply = _lock_reply(payload)
+    locked_reply = lock_pending_message(UUID(payload["message_id"]))
     if locked_reply is None or not (text or card):
         return fail_reply(payload)
     locked_chat, reply = locked_reply
@@ -81,14 +81,3 @@ def _complete_reply(payload: JobPayload, text: str, card: ActionCard | None) -> 
     if case := find_case_awaiting_ruling(reply):
         close_case(locked_chat, case, ruling=reply)
     return publish_message_change(locked_chat, reply)
-
-
-def _lock_reply(payload: JobPayload) -> tuple[LockedChat, Message] | None:
-    """Lock the chat and reload the reply. Return None if either was deleted meanwhile."""
-    db.session.expire_all()
-    reply = db.session.get(Message, UUID(payload["message_id"]))
-    if reply is None:
-        return None
-    locked_chat = lock_chat(reply.chat_id)
-    db.session.refresh(reply)
-    return None if reply.is_deleted else (locked_chat, reply)

@@ -9,6 +9,7 @@ from emcee_server.cases.models import CaseStatus
 from emcee_server.chats.locking import LockedChat
 from emcee_server.chats.models import RoomType
 from emcee_server.database import db
+from emcee_server.generated_images.service import is_image_request, request_image
 from emcee_server.messages.models import Message
 from emcee_server.messages.service import post_system_message
 from emcee_server.safety_words import contains_custody_words, contains_emergency_words
@@ -21,6 +22,9 @@ def respond_to_message(locked_chat: LockedChat, message: Message, asks_assistant
     is_emergency = contains_emergency_words(message.text)
     if is_emergency:
         post_system_message(locked_chat, "emergency_notice")
+    elif is_image_request(message):
+        request_image(locked_chat, message)
+        return
     if not (asks_assistant or _HOST_MENTION.search(message.text) or _replies_to_host(message)):
         return
     author = db.session.get_one(User, message.author_id)

@@ -47,6 +47,8 @@ def _format_entry(message: Message, labels: dict[UUID, str], time_zone: ZoneInfo
         heading += f" | in reply to #{message.reply_to.sequence_number}"
     if message.is_deleted:
         heading += " | erased"
+    elif message.attachment is not None:
+        heading += f" | {message.kind} {message.attachment.file_name!r}"
     elif message.kind is not MessageKind.TEXT:
         heading += f" | {message.kind}"
     # Every line of the text is quoted, so a message cannot imitate a heading.

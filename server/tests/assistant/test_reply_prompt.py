@@ -1,4 +1,5 @@
 import pytest
+import time_machine
 
 from emcee_server.assistant.instructions import HOST_INSTRUCTIONS, ROOM_INSTRUCTIONS
 from emcee_server.assistant.prompts import (
@@ -14,6 +15,7 @@ from emcee_server.clock import get_current_time
 from emcee_server.model_client.prompt import DISCLAIMER
 from tests.factories import create_chat, create_message, create_user
 from tests.model_server import get_prompt_data, get_prompt_text
+from tests.plans.factories import answer_plan, create_plan
 from tests.support.assistant import ask_host
 
 
@@ -123,3 +125,19 @@ def test_long_history_is_bounded_without_cutting_short_messages():
 
     assert sum(len(message.text) for message in shortened_messages) <= MAX_HISTORY_CHARACTERS
     assert (len(shortened_messages), shortened_messages[0].text) == (40, "Hello")
+
+
+def test_prompt_holds_the_pinned_plan(model_server, sam, noor):
+    chat = create_chat(sam, noor)
+    answer_plan(noor, create_plan(sam, noor, title="Ramen night", chatId=str(chat.id)), "yes")
+
+    assert capture_prompt_data(model_server, chat, sam)["pinned_plan"]["title"] == "Ramen night"
+
+
+def test_prompt_holds_the_askers_local_date(model_server, sam):
+    sam.time_zone = "Asia/Tokyo"
+
+    with time_machine.travel("2027-03-10T20:00Z", tick=False):
+        data = capture_prompt_data(model_server, create_chat(sam), sam)
+
+    assert data["local_time"] == "Thursday 2027-03-11 05:00"

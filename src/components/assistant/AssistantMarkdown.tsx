@@ -1,7 +1,7 @@
 import Markdown, { MarkdownIt, type RenderRules } from '@ronradtke/react-native-markdown-display';
-import { Linking, Text } from 'react-native';
+import { Text } from 'react-native';
 
-import { showErrorToast } from '../../stores/toastStore';
+import { openExternalUrl } from '../../services/externalLinks';
 import { useMarkdownStyles } from './markdownStyles';
 
 const SAFE_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
@@ -21,7 +21,7 @@ const renderRules: RenderRules = {
     <Text
       key={node.key}
       role="link"
-      onPress={() => Linking.openURL(node.attributes.href).catch(showErrorToast)}
+      onPress={() => openExternalUrl(node.attributes.href)}
     >
       {children}
     </Text>

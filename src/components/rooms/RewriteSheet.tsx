@@ -142,5 +142,5 @@ function DraftComparison({ draft, rewrite }: { draft: string; rewrite: string | 
 const useStyles = createStyles(({ radii, spacing }) => ({
   version: { gap: spacing.xs, borderRadius: radii.md },
   buttonRow: { flexDirection: 'row', gap: spacing.sm },
-  rowButton: { flex: 1 },
+  rowButton: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -10,7 +10,7 @@ import { useExportRecord } from '../../hooks/rooms/useChatRecord';
 import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { roomAppearances } from '../../theme';
+import { createStyles, roomAppearances } from '../../theme';
 
 const FACTS = [
   { key: 'unalterable', icon: 'lock-closed-outline' },
@@ -22,12 +22,14 @@ const FACTS = [
 export function ChatRecordScreen({ route }: ScreenProps<'ChatRecord'>) {
   const { chatId } = route.params;
   const { t } = useTranslation('rooms');
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const { data: chat } = useChatQuery(chatId);
   const exportRecord = useExportRecord(chatId);
   return (
     <Screen
       padded={false}
+      contentStyle={styles.content}
       header={<StackHeader title={t('record.title')} subtitle={chat?.name} />}
       footer={
         <>
@@ -56,3 +58,7 @@ export function ChatRecordScreen({ route }: ScreenProps<'ChatRecord'>) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { flexGrow: 0, paddingVertical: spacing.sm },
+}));
