@@ -8,7 +8,12 @@ import {
   signInDemoUser,
   test,
 } from '../support';
-import { addUnreadMessages, askHostWithRule } from '../support/assistant';
+import {
+  addUnreadMessages,
+  askHostWithRule,
+  buildToolCallRule,
+  getDinnerTime,
+} from '../support/assistant';
 
 const MARKDOWN_REPLY = `## A calmer bedtime
 1. Keep the **same short routine** every night
@@ -25,7 +30,9 @@ const MARKDOWN_REPLY = `## A calmer bedtime
 test('replies in each state', async ({ openApp }) => {
   const [sam, noor] = [await createUser('Sam'), await createUser('Noor')];
   const chat = await createChat(sam, [noor], { roomType: 'parenting', name: 'Bedtime help' });
-  await askHostWithRule(noor, chat.id, 'Bedtime takes two hours. Ideas?', { reply: MARKDOWN_REPLY });
+  await askHostWithRule(noor, chat.id, 'Bedtime takes two hours. Ideas?', {
+    reply: MARKDOWN_REPLY,
+  });
   const page = await openApp(sam, `/chats/${chat.id}`);
   await expect(page.getByRole('button', { name: 'Copy reply' })).toBeVisible();
   await captureScreen(page, 'assistant-markdown');
@@ -35,6 +42,34 @@ test('replies in each state', async ({ openApp }) => {
   await askHostWithRule(noor, chat.id, 'Does this affect custody?', { delay_seconds: 10 });
   await expect(page.getByRole('progressbar', { name: 'Thinking…' })).toBeVisible();
   await captureScreen(page, 'assistant-failed-and-pending');
+});
+
+test('action cards', async ({ openApp }) => {
+  const [sam, noor] = [await createUser('Sam'), await createUser('Noor')];
+  const chat = await createChat(sam, [noor]);
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  const askForCard = async (text: string, tool: string, toolArguments: object, title: string) => {
+    await askHostWithRule(
+      sam,
+      chat.id,
+      text,
+      buildToolCallRule('Here you go.', tool, toolArguments),
+    );
+    await expect(page.getByRole('group', { name: title })).toBeVisible();
+  };
+  const dinner = { category: 'restaurant', local_start_time: getDinnerTime() };
+
+  await askForCard('Find us dinner', 'suggest_places', dinner, 'No places to suggest');
+  await askForCard('In Lyon', 'suggest_places', { ...dinner, city: 'Lyon' }, 'Places in Lyon');
+  await captureScreen(page, 'action-places');
+
+  const poll = { question: 'Which film?', options: ['Paddington', 'Alien', 'Amélie'] };
+  await askForCard('Let’s play', 'suggest_game', { game_type: 'trivia' }, 'Trivia');
+  await askForCard('Can we vote?', 'suggest_poll', poll, poll.question);
+  await askForCard('Remember this', 'suggest_note', { text: 'Noor is vegetarian' }, 'vegetarian');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Saved')).toBeVisible();
+  await captureScreen(page, 'action-cards');
 });
 
 test('catch-up', async ({ openApp }) => {

@@ -454,6 +454,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_weekly_runs")),
     )
     op.create_table(
+        "action_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "places", "poll", "game", "note", name="actiontype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("result_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_action_cards_chat_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_action_cards")),
+    )
+    op.create_index(op.f("ix_action_cards_chat_id"), "action_cards", ["chat_id"], unique=False)
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("chat_id", sa.Uuid(), nullable=True),
@@ -1225,6 +1246,7 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_table("games")
     op.drop_table("attachments")
+    op.drop_table("action_cards")
     op.drop_table("weekly_runs")
     op.drop_table("user_sessions")
     op.drop_table("usages")

@@ -74,7 +74,9 @@ function AcceptButton({ card, type, onAccepted }: AcceptButtonProps) {
       size="small"
       disabled={!isOnline}
       loading={isPending}
-      onPress={() => mutate(undefined, { onSuccess: ({ resultId }) => resultId && onAccepted?.(resultId) })}
+      onPress={() =>
+        mutate(undefined, { onSuccess: ({ resultId }) => resultId && onAccepted?.(resultId) })
+      }
     />
   );
 }

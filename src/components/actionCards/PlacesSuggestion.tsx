@@ -6,6 +6,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { Button } from '../Button';
+import { categoryAppearances } from '../places/categoryAppearances';
+import { OpenStreetMapCredit } from '../places/OpenStreetMapCredit';
+import { formatPlaceSummary } from '../places/placeText';
 import { Text } from '../Text';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -19,7 +22,8 @@ export function PlacesSuggestion({ chatId, proposal }: PlacesSuggestionProps) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  if (places.length === 0) {
+  const [firstPlace] = places;
+  if (!firstPlace) {
     return (
       <SuggestionCard
         icon="location-outline"
@@ -39,31 +43,31 @@ export function PlacesSuggestion({ chatId, proposal }: PlacesSuggestionProps) {
   }
   return (
     <SuggestionCard
-      icon="location-outline"
-      tint="sage"
+      {...categoryAppearances[firstPlace.category]}
       title={t('actionCards.places.title', { city })}
       subtitle={formatDateTime(startsAt, timeZone)}
     >
-      {places.map(({ id, name, address }) => (
-        <View key={id} style={styles.place}>
+      {places.map((place) => (
+        <View key={place.id} style={styles.place}>
           <View style={styles.texts}>
             <Text variant="label" numberOfLines={2}>
-              {name}
+              {place.name}
             </Text>
-            {address ? (
-              <Text variant="caption" color="textMuted" numberOfLines={2}>
-                {address}
-              </Text>
-            ) : null}
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {[formatPlaceSummary(place), place.address].filter(Boolean).join(' · ')}
+            </Text>
           </View>
           <Button
             label={t('actionCards.places.action')}
-            aria-label={t('actionCards.places.actionLabel', { name })}
+            aria-label={t('actionCards.places.actionLabel', { name: place.name })}
             size="small"
-            onPress={() => navigation.navigate('MakePlan', { chatId, placeId: id, startsAt })}
+            onPress={() => navigation.navigate('MakePlan', { chatId, placeId: place.id, startsAt })}
           />
         </View>
       ))}
+      <View style={styles.credit}>
+        <OpenStreetMapCredit />
+      </View>
     </SuggestionCard>
   );
 }
@@ -78,4 +82,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderColor: colors.border,
   },
   texts: { flex: 1 },
+  credit: { marginVertical: -spacing.md },
 }));

@@ -1,14 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { createStyles, type IconName, type Tint } from '../../theme';
+import { createStyles, type Appearance } from '../../theme';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
-import { Text } from '../Text';
+import { CardHeading } from '../places/CardHeading';
 
-interface SuggestionCardProps extends PropsWithChildren {
-  icon: IconName;
-  tint: Tint;
+interface SuggestionCardProps extends Appearance, PropsWithChildren {
   title: string;
   subtitle: string;
   action?: ReactNode;
@@ -20,23 +17,15 @@ export function SuggestionCard(props: SuggestionCardProps) {
   const styles = useStyles();
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon={icon} tint={tint} size={44} />
-        <View style={styles.texts}>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        </View>
-        {action}
-      </View>
+      <CardHeading
+        leading={<IconTile icon={icon} tint={tint} size={44} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={action}
+      />
       {children}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 1 },
-}));
+const useStyles = createStyles(() => ({ card: { gap: 10 } }));

@@ -18,11 +18,7 @@ const renderRules: RenderRules = {
   ),
   // The default rule uses a Pressable, which cannot wrap across lines.
   link: (node, children) => (
-    <Text
-      key={node.key}
-      role="link"
-      onPress={() => openExternalUrl(node.attributes.href)}
-    >
+    <Text key={node.key} role="link" onPress={() => openExternalUrl(node.attributes.href)}>
       {children}
     </Text>
   ),
