@@ -2,6 +2,7 @@ import { createListenerMock, createPermissionMock } from './common';
 
 export const ExpoSpeechRecognitionModule = {
   isRecognitionAvailable: jest.fn(() => true),
+  supportsOnDeviceRecognition: jest.fn(() => false),
   getPermissionsAsync: createPermissionMock(),
   requestPermissionsAsync: createPermissionMock(),
   start: jest.fn(),

@@ -1,5 +1,13 @@
 import type { RouteTable } from '../types';
 
-export type MediaParamList = Record<never, never>;
+export type MediaParamList = {
+  MediaViewer: { chatId: string; messageId: string };
+};
 
-export const mediaRoutes: RouteTable<MediaParamList> = {};
+export const mediaRoutes: RouteTable<MediaParamList> = {
+  MediaViewer: {
+    path: 'chats/:chatId/media/:messageId',
+    presentation: 'fullScreen',
+    load: async () => (await import('../../screens/media/MediaViewerScreen')).MediaViewerScreen,
+  },
+};

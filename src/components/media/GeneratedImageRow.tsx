@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Message } from '../../api/messages';
+import { useRetryImage } from '../../hooks/media/useAttachment';
+import { createStyles } from '../../theme';
+import { AssistantLabel } from '../assistant/AssistantRow';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+import { useThreadContext } from '../thread/ThreadContext';
+import { MediaFrame } from './MediaFrame';
+import { MessageAttachment } from './MessageAttachment';
+
+/** The host's answer to `/image`, while it is drawn, when it has failed and when it is done. */
+export function GeneratedImageRow({ message }: { message: Message }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <AssistantLabel message={message} />
+      <View style={styles.content}>
+        {message.status === 'pending' && <PendingImage />}
+        {message.status === 'failed' && <FailedImage key={message.id} message={message} />}
+        <MessageAttachment message={message} isOwn={false} />
+      </View>
+    </View>
+  );
+}
+
+function PendingImage() {
+  const { t } = useTranslation('media');
+  const styles = useStyles();
+  return (
+    <MediaFrame>
+      <Skeleton style={[StyleSheet.absoluteFill, styles.skeleton]} />
+      <IconTile icon="color-palette-outline" tint="lilac" />
+      <Text role="status" variant="secondary" color="textMuted">
+        {t('generate.pending')}
+      </Text>
+    </MediaFrame>
+  );
+}
+
+function FailedImage({ message }: { message: Message }) {
+  const { t } = useTranslation(['media', 'common']);
+  const styles = useStyles();
+  const { isReadOnly } = useThreadContext();
+  const retryImage = useRetryImage(message);
+  const isRefused = message.systemEvent?.code === 'image_refused';
+  return (
+    <View style={styles.failure}>
+      <Icon name="image-outline" size={20} color="textMuted" />
+      <Text variant="secondary" color="textMuted" style={styles.reason}>
+        {t(isRefused ? 'systemEvents.image_refused' : 'systemEvents.image_failed')}
+      </Text>
+      {!isRefused && !isReadOnly && (
+        <Button
+          label={t('common:actions.retry')}
+          variant="inverse"
+          size="small"
+          loading={retryImage.isPending}
+          onPress={() => retryImage.mutate()}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  row: { gap: spacing.sm },
+  content: { alignItems: 'flex-start' },
+  skeleton: { height: '100%' },
+  failure: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.inset,
+  },
+  reason: { flex: 1 },
+}));
