@@ -65,7 +65,7 @@ export function GamePickerScreen({ navigation, route }: ScreenProps<'GamePicker'
           </Text>
         </Card>
       )}
-      <HostModeToggle value={false} onChange={() => navigation.replace('HostSetup', { chatId })} />
+      <HostModeToggle value={false} onToggle={() => navigation.replace('HostSetup', { chatId })} />
       <View role="radiogroup" aria-label={t('title')} style={styles.tiles}>
         {offeredTypes.map((type) => {
           const { icon, tint, minPlayers, hasExactPlayerCount } = GAME_CATALOG[type];
