@@ -1,3 +1,4 @@
+import re
 from uuid import uuid4
 
 import pytest
@@ -30,6 +31,12 @@ def send_report(reporter, path, **fields):
 def report_message(reporter, message, **fields):
     send_report(reporter, f"/chats/{message.chat_id}/messages/{message.id}", **fields)
     return db.session.scalars(select(Report)).one()
+
+
+def sign_in(user, mailer):
+    ApiClient().post("/auth/codes", {"email": user.email})
+    [code] = re.findall(r"\b\d{6}\b", mailer.mails[-1].body)
+    return ApiClient().post("/auth/sessions", {"email": user.email, "code": code})
 
 
 def test_list_shows_the_reported_message_and_its_author(message, sam, run_command):
@@ -106,6 +113,20 @@ def test_suspension_ends_the_users_sessions(message, sam, noor, run_command):
     run_command("suspend-user", report_message(sam, message).id)
 
     assert client.get("/me").status_code == 401
+
+
+def test_suspended_user_cannot_sign_in(message, sam, noor, mailer, run_command):
+    run_command("suspend-user", report_message(sam, message).id)
+
+    assert sign_in(noor, mailer).json["code"] == "account_suspended"
+
+
+def test_reinstated_user_signs_in_again(message, sam, noor, mailer, run_command):
+    run_command("suspend-user", report_message(sam, message).id)
+
+    run_command("reinstate-user", noor.id)
+
+    assert "token" in sign_in(noor, mailer).json
 
 
 def test_unknown_report_is_an_error(run_command):

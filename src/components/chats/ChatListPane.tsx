@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { OwnRequestList } from '../invites/OwnRequestList';
+import { UpNextTiles } from '../plans/UpNextTiles';
 import { QueryState } from '../QueryState';
 import { RootHeader } from '../RootHeader';
 import { Screen } from '../Screen';
@@ -42,6 +43,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
         {({ chats }) =>
           chats.length === 0 ? (
             <ScrollView contentContainerStyle={styles.emptyContent}>
+              <UpNextTiles />
               <OwnRequestList />
               <EmptyState
                 icon="chatbubbles-outline"
@@ -64,6 +66,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
               header={
                 <View>
                   <SearchButton />
+                  <UpNextTiles />
                   <OwnRequestList />
                   <SectionLabel inset>{t('list.title')}</SectionLabel>
                 </View>

@@ -55,7 +55,8 @@ export function useRefreshJoining() {
 export function useJoinChat(code: string) {
   return useMutation({
     mutationFn: () => api.post('/api/v1/invites/{code}/join', { path: { code } }),
-    onSuccess: useRefreshJoining(),
+    // After a refusal, the refetched state explains why the link no longer works.
+    onSettled: useRefreshJoining(),
   });
 }
 

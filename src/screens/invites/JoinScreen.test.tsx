@@ -25,7 +25,7 @@ it('tells a signed-out invitee that members see the history', async () => {
 
   renderScreen(JoinScreen, { code }, { user: null });
 
-  expect(await screen.findByText(/whole thread, history included/)).toBeOnTheScreen();
+  expect(await screen.findByText(/see the chat’s whole history/)).toBeOnTheScreen();
 });
 
 it.each([
