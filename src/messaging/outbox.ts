@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
+import type { PendingUpload } from '../api/attachments';
 import type { Message, MessageExcerpt, OutgoingContent } from '../api/messages';
 import type { SocketClient } from '../api/socket';
 import type { OutboxStorage } from './outboxStorage';
@@ -19,11 +20,12 @@ export interface OutboxEntry {
   content: OutgoingContent;
   /** The message that `content.replyToId` names, for display. */
   quote?: MessageExcerpt | null;
+  upload?: PendingUpload;
   errorCode?: string;
 }
 
 export type NewOutboxEntry = Pick<OutboxEntry, 'chatId' | 'content'> &
-  Partial<Pick<OutboxEntry, 'clientId' | 'status' | 'quote'>>;
+  Partial<Pick<OutboxEntry, 'clientId' | 'status' | 'quote' | 'upload'>>;
 
 export interface Outbox {
   /** The unsent messages of every chat, oldest first. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Chat, Message } from '../api/messages';
 import { ThreadScreen } from '../screens/thread/ThreadScreen';
@@ -9,6 +9,9 @@ import { createRealtimeSetup } from './messaging';
 import { renderScreen } from './render';
 
 export const CHAT_URL = `/api/v1/chats/${CHAT_ID}`;
+
+/** A file's first render also loads the native components. */
+const FIRST_RENDER_OPTIONS = { timeout: 30_000 };
 
 /** Serves a chat with `messages` over the mocked HTTP client and the in-memory socket. */
 export function createThreadSetup(messages: Partial<Message>[] = [], chat: Partial<Chat> = {}) {
@@ -31,7 +34,11 @@ export function createThreadSetup(messages: Partial<Message>[] = [], chat: Parti
 
   async function renderThread() {
     const result = renderScreen(ThreadScreen, { chatId: CHAT_ID }, renderOptions);
-    await (chat.isReadOnly ? screen.findByText(/no longer in/) : screen.findByLabelText('Message'));
+    await (chat.isReadOnly
+      ? screen.findByText(/no longer in/, {}, FIRST_RENDER_OPTIONS)
+      : screen.findByLabelText('Message', {}, FIRST_RENDER_OPTIONS));
+    // Opening a thread catches up and marks it read, which re-renders it.
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
     return result;
   }
 

@@ -2,6 +2,7 @@ import { useAssistantEvents } from '../../hooks/assistant/useAssistantEvents';
 import { useHostModeSync } from '../../hooks/gameNight/useHostModeSync';
 import { useGameEvents } from '../../hooks/games/useGameEvents';
 import { useInviteEvents } from '../../hooks/invites/useInviteEvents';
+import { useUploader } from '../../hooks/media/useUploader';
 import { usePlanEvents } from '../../hooks/plans/usePlanEvents';
 import { useRoomEvents } from '../../hooks/rooms/useRoomEvents';
 
@@ -13,5 +14,6 @@ export function FeatureListeners() {
   useInviteEvents();
   usePlanEvents();
   useRoomEvents();
+  useUploader();
   return null;
 }

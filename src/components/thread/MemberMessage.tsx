@@ -6,6 +6,7 @@ import { getProfileName } from '../../hooks/thread/useMemberName';
 import { createStyles } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { Avatar } from '../Avatar';
+import { MessageAttachment } from '../media/MessageAttachment';
 import { RewriteNotice } from '../rooms/RewriteNotice';
 import { Text } from '../Text';
 import { Bubble, DeletedBubble } from './Bubble';
@@ -36,18 +37,21 @@ export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageP
   const body = message.isDeleted ? (
     <DeletedBubble label={formatMessagePreview(message, getName)} />
   ) : (
-    <Bubble
-      messageKey={message.id}
-      text={message.text}
-      quote={message.replyTo}
-      mentionedNames={message.mentionedUserIds.map(getName)}
-      isOwn={isOwn}
-      startsGroup={layout.startsGroup}
-      accessible
-      accessibilityHint={`${name}, ${time}`}
-      accessibilityActions={[{ name: 'openActions', label: t('actions.open') }]}
-      onAccessibilityAction={() => openActions(message)}
-    />
+    <>
+      <MessageAttachment message={message} isOwn={isOwn} />
+      <Bubble
+        messageKey={message.id}
+        text={message.text}
+        quote={message.replyTo}
+        mentionedNames={message.mentionedUserIds.map(getName)}
+        isOwn={isOwn}
+        startsGroup={layout.startsGroup}
+        accessible
+        accessibilityHint={`${name}, ${time}`}
+        accessibilityActions={[{ name: 'openActions', label: t('actions.open') }]}
+        onAccessibilityAction={() => openActions(message)}
+      />
+    </>
   );
 
   if (isOwn) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { createStyles } from '../../theme';
 import { Avatar, HostAvatar, type AvatarPerson } from '../Avatar';
@@ -19,7 +19,11 @@ export function MentionSuggestions({ people, onSelect }: MentionSuggestionsProps
   const styles = useStyles();
   if (people.length === 0) return null;
   return (
-    <View style={styles.list}>
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
       {people.map((person) => (
         <Touchable
           key={person.id}
@@ -39,12 +43,19 @@ export function MentionSuggestions({ people, onSelect }: MentionSuggestionsProps
           )}
         </Touchable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
-  list: { padding: spacing.xs, borderBottomWidth: 1, borderColor: colors.border },
+  content: { padding: spacing.xs },
+  // Three and a half rows fit above the keyboard of a small phone.
+  list: {
+    flexGrow: 0,
+    maxHeight: 3.5 * layout.touchTarget,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   row: {
     minHeight: layout.touchTarget,
     flexDirection: 'row',

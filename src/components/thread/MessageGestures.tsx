@@ -83,6 +83,7 @@ export function MessageGestures({ message, isOwn, children }: MessageGesturesPro
             style={[
               styles.button,
               isOwn ? styles.start : styles.end,
+              message.isFromAssistant && styles.besideCopyButton,
               !showsButton && styles.hidden,
             ]}
           />
@@ -92,11 +93,12 @@ export function MessageGestures({ message, isOwn, children }: MessageGesturesPro
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ layout, spacing }) => ({
   content: { gap: 3, paddingHorizontal: spacing.lg, paddingVertical: 1.5, cursor: 'auto' },
   hint: { position: 'absolute', top: 0, bottom: 0, left: spacing.xl, justifyContent: 'center' },
   button: { position: 'absolute', top: -2 },
   start: { start: spacing.sm },
   end: { end: spacing.sm },
+  besideCopyButton: { end: spacing.xs + layout.touchTarget },
   hidden: { opacity: 0, pointerEvents: 'none' },
 }));

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 
 import type { Message } from '../../api/messages';
@@ -8,6 +8,7 @@ import type { OutboxEntry } from '../../messaging/outbox';
 import { createStyles } from '../../theme';
 import { AssistantRow } from '../assistant/AssistantRow';
 import { isSafetyNoticeCode, SafetyNotice } from '../assistant/SafetyNotice';
+import { GeneratedImageRow } from '../media/GeneratedImageRow';
 import { Text } from '../Text';
 import { MemberMessage } from './MemberMessage';
 import { messageCards } from './messageCards';
@@ -18,6 +19,11 @@ import { RowHeader } from './RowHeader';
 import { useThreadContext } from './ThreadContext';
 import { isStoredMessage, type RowLayout } from './threadRows';
 import { UnsentMessage } from './UnsentMessage';
+
+const HOST_ROWS: Partial<Record<Message['kind'], ComponentType<{ message: Message }>>> = {
+  text: AssistantRow,
+  image: GeneratedImageRow,
+};
 
 interface MessageRowProps extends RowLayout {
   source: Message | OutboxEntry;
@@ -52,6 +58,7 @@ interface StoredMessageProps {
 function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
   const styles = useStyles();
   const isOwn = message.authorId === useCurrentUserId();
+  const HostRow = HOST_ROWS[message.kind];
   const eventCode = message.systemEvent?.code;
   const Card = message.card && messageCards[message.card.type];
   // The list recycles rows, and the key keeps one card's state out of the next.
@@ -61,12 +68,12 @@ function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
     </View>
   );
 
-  if (message.isFromAssistant && message.kind === 'text' && !message.isDeleted) {
+  if (message.isFromAssistant && HostRow && !message.isDeleted) {
     return (
       <>
         <MessageGestures message={message} isOwn={false}>
           <View style={styles.assistant}>
-            <AssistantRow message={message} />
+            <HostRow message={message} />
           </View>
           <ReactionBar message={message} />
         </MessageGestures>

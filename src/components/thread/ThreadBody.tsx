@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 
 import type { Chat, Message } from '../../api/messages';
+import { useStopVoiceOnBlur } from '../../hooks/media/useVoicePlayback';
 import { useDraftActions } from '../../hooks/thread/useDraft';
 import { useChatProfiles } from '../../hooks/thread/useMemberName';
 import { useToggleReaction } from '../../hooks/thread/useMessageMutations';
@@ -45,6 +46,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   const inputRef = useRef<TextInput>(null);
   const [actions, setActions] = useState<{ message: Message; isOpen: boolean } | null>(null);
   const [reportedId, setReportedId] = useState<string | null>(null);
+  useStopVoiceOnBlur();
 
   const isLoaded = threadQuery.data !== undefined;
   useEffect(() => {

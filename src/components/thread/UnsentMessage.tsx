@@ -8,6 +8,7 @@ import type { OutboxEntry } from '../../messaging/outbox';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { createStyles } from '../../theme';
 import { Chip } from '../Chip';
+import { UnsentAttachment } from '../media/UnsentAttachment';
 import { Bubble } from './Bubble';
 import { DeliveryStatus } from './DeliveryStatus';
 import { useMessageStyles } from './MemberMessage';
@@ -22,6 +23,7 @@ export function UnsentMessage({ entry, layout }: { entry: OutboxEntry; layout: R
   return (
     <View style={styles.row}>
       <View style={ownColumn}>
+        <UnsentAttachment entry={entry} />
         <Bubble
           isOwn
           messageKey={entry.clientId}
@@ -46,6 +48,8 @@ function FailureActions({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation(['thread', 'common']);
   const styles = useStyles();
   const outbox = useOutbox();
+  // The server deletes an upload that stays unsent, so a retry starts with the file.
+  const retryStatus = entry.upload ? 'uploading' : 'queued';
   const reason = translateServerKey(`errors.${entry.errorCode}`);
 
   async function deleteEntry(): Promise<void> {
@@ -69,7 +73,9 @@ function FailureActions({ entry }: { entry: OutboxEntry }) {
         <Chip
           icon="refresh"
           label={t('common:actions.retry')}
-          onPress={() => outbox.update(entry.clientId, { status: 'queued', errorCode: undefined })}
+          onPress={() =>
+            outbox.update(entry.clientId, { status: retryStatus, errorCode: undefined })
+          }
         />
         <Chip
           icon="trash-outline"

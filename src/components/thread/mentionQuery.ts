@@ -7,7 +7,7 @@ export interface MentionQuery {
   text: string;
 }
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 10;
 
 /** Returns the mention that is being typed before `caretIndex`, if any. */
 export function findMentionQuery(text: string, caretIndex: number): MentionQuery | null {

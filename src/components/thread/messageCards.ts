@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ActionCardView } from '../actionCards/ActionCardView';
 import { HostResultCard } from '../gameNight/HostResultCard';
 import { GameCard, GameResultCard } from '../games/GameCard';
 import { PlanMessageCard } from '../plans/PlanMessageCard';
@@ -12,6 +13,7 @@ export interface MessageCardProps {
 
 /** The component for each `card.type`. A card fetches its data by id and keeps it current. */
 export const messageCards: Record<string, ComponentType<MessageCardProps>> = {
+  action: ActionCardView,
   case: CaseCard,
   game: GameCard,
   gameResult: GameResultCard,

@@ -4,6 +4,8 @@ import type { Chat } from '../../api/messages';
 import { ActiveGameBanner } from '../games/ActiveGameBanner';
 import { GamesButton } from '../games/GamesButton';
 import { JoinRequestsBanner } from '../invites/JoinRequestsBanner';
+import { AttachButton } from '../media/AttachButton';
+import { VoiceButton } from '../media/VoiceButton';
 import { PinnedPlanBanner } from '../plans/PinnedPlanBanner';
 import { HeldDraftBanner } from '../rooms/HeldDraftBanner';
 import { OpenCaseBanner } from '../rooms/OpenCaseBanner';
@@ -26,10 +28,15 @@ export function ThreadBanners({ chat }: SlotProps) {
   );
 }
 
-export function ComposerStartButtons(_props: SlotProps) {
-  return null;
+export function ComposerStartButtons({ chat }: SlotProps) {
+  return <AttachButton chat={chat} />;
 }
 
 export function ComposerEndButtons({ chat }: SlotProps) {
-  return <GamesButton chat={chat} />;
+  return (
+    <>
+      <GamesButton chat={chat} />
+      <VoiceButton chat={chat} />
+    </>
+  );
 }
