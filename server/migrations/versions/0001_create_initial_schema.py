@@ -406,6 +406,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
+        "subscriptions",
+        sa.Column(
+            "store",
+            sa.Enum("appStore", "googlePlay", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subscription_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "plus", "pro", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("purchased_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("store", "subscription_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_expires_at"), "subscriptions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "suspensions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1251,6 +1278,7 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("usages")
     op.drop_table("suspensions")
+    op.drop_table("subscriptions")
     op.drop_table("passkeys")
     op.drop_table("passkey_challenges")
     op.drop_table("friendships")
