@@ -4,9 +4,11 @@ from flask import Flask
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
 
+from emcee_server.accounts.app_association import AppAssociationSettings
 from emcee_server.accounts.mailer import MailSettings, SmtpMailer
 from emcee_server.app import create_app
 from emcee_server.attachments.store import AttachmentSettings, DiskAttachmentStore
+from emcee_server.billing.settings import BillingSettings, create_purchase_verifiers
 from emcee_server.development_marker import is_development_database
 from emcee_server.generated_images.generator import ImageSettings, create_image_generator
 from emcee_server.model_client.settings import ModelSettings, create_model_client
@@ -19,7 +21,16 @@ from emcee_server.structured_logs import configure_logging
 
 def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
     configure_logging()
-    _require_valid_settings([Settings, MailSettings, AttachmentSettings, PushSettings])
+    _require_valid_settings(
+        [
+            Settings,
+            MailSettings,
+            AttachmentSettings,
+            PushSettings,
+            BillingSettings,
+            AppAssociationSettings,
+        ]
+    )
     app = create_app(Settings(), create_production_services(), async_mode=async_mode)
     with app.app_context():
         if is_development_database():
@@ -34,6 +45,7 @@ def create_production_services() -> Services:
         image_generator=create_image_generator(ImageSettings()),
         model_client=create_model_client(ModelSettings()),
         push_sender=create_push_sender(PushSettings()),
+        purchase_verifiers=create_purchase_verifiers(BillingSettings()),
     )
 
 

@@ -1,9 +1,12 @@
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 
 from flask import Flask
 
 from emcee_server.accounts.mailer import Mailer, mailer_slot
 from emcee_server.attachments.store import AttachmentStore, attachment_store_slot
+from emcee_server.billing.models import Store
+from emcee_server.billing.verifier import PurchaseVerifier, purchase_verifiers_slot
 from emcee_server.generated_images.generator import ImageGenerator, image_generator_slot
 from emcee_server.model_client.interface import ModelClient
 from emcee_server.model_client.slot import model_client_slot
@@ -19,6 +22,7 @@ class Services:
     image_generator: ImageGenerator | None = None
     model_client: ModelClient | None = None
     push_sender: PushSender | None = None
+    purchase_verifiers: Mapping[Store, PurchaseVerifier] = field(default_factory=dict)
 
     def install(self, app: Flask) -> None:
         mailer_slot.install(app, self.mailer)
@@ -26,3 +30,4 @@ class Services:
         image_generator_slot.install(app, self.image_generator)
         model_client_slot.install(app, self.model_client)
         push_sender_slot.install(app, self.push_sender)
+        purchase_verifiers_slot.install(app, self.purchase_verifiers)

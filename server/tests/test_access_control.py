@@ -30,6 +30,7 @@ PUBLIC_OPERATIONS = {
     ("get", "/api/v1/downloads"),
     ("get", "/api/v1/avatars/{user_id}/{avatar_id}"),
     ("get", "/api/v1/health"),
+    ("post", "/api/v1/store-notifications"),
     ("get", "/api/v1/invites/{code}"),
     ("get", "/api/v1/plan-invites/{code}"),
     ("get", "/api/v1/readiness"),
