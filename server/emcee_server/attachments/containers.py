@@ -23,7 +23,7 @@ MP4_OUTPUT_OPTIONS = {"movflags": "faststart"}
 def open_container(path: Path) -> Iterator[InputContainer]:
     """FFmpeg's errors inside the block become `UnreadableMediaError`."""
     try:
-        with av.open(str(path), options=_INPUT_OPTIONS, metadata_errors="ignore") as container:
+        with av.open(str(path), options=_INPUT_OPTIONS) as container:
             yield container
     except (av.FFmpegError, ValueError) as error:
         raise UnreadableMediaError from error

@@ -1,5 +1,6 @@
 """Signed download URLs, for the players and image views that cannot send a bearer token."""
 
+import hmac
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -14,8 +15,6 @@ from emcee_server.settings import get_settings
 
 LINK_LIFETIME = timedelta(minutes=15)
 
-# A session token has no audience, so neither kind of token is accepted as the other.
-_AUDIENCE = "download"
 _ALGORITHM = "HS256"
 
 
@@ -29,22 +28,20 @@ class DownloadGrant:
 
 def build_download_url(attachment: Attachment, variant: FileVariant, session_id: UUID) -> str:
     claims = {
-        "aud": _AUDIENCE,
         "exp": get_current_time() + LINK_LIFETIME,
         "session": session_id.hex,
         "chat": str(attachment.chat_id),
         "attachment": attachment.id.hex,
         "variant": variant,
     }
-    token = jwt.encode(claims, get_settings().jwt_secret.get_secret_value(), _ALGORITHM)
+    token = jwt.encode(claims, _load_download_key(), _ALGORITHM)
     return f"{API_PREFIX}/downloads?token={token}"
 
 
 def decode_download_token(token: str) -> DownloadGrant:
-    secret = get_settings().jwt_secret.get_secret_value()
     try:
-        claims = jwt.decode(token, secret, [_ALGORITHM], audience=_AUDIENCE)
-    except jwt.InvalidTokenError as error:
+        claims = jwt.decode(token, _load_download_key(), [_ALGORITHM])
+    except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise ForbiddenError("download_link_expired", "The token is invalid or expired.") from error
     return DownloadGrant(
         UUID(claims["session"]),
@@ -52,3 +49,9 @@ def decode_download_token(token: str) -> DownloadGrant:
         UUID(claims["attachment"]),
         FileVariant(claims["variant"]),
     )
+
+
+def _load_download_key() -> jwt.Key:
+    """It differs from the sessions' key, so neither kind of token is accepted as the other."""
+    secret = get_settings().jwt_secret.get_secret_value().encode()
+    return jwt.Key.load(hmac.new(secret, b"download", "sha256").hexdigest(), _ALGORITHM)

@@ -53,13 +53,12 @@ def _decode_first_frame(source: InputContainer) -> Image.Image:
     frame = next(source.decode(stream), None)
     if frame is None:
         raise UnreadableMediaError
-    poster: Image.Image = frame.to_image()  # type: ignore[no-untyped-call]
-    return poster.rotate(frame.rotation, expand=True)
+    return frame.to_image().rotate(frame.rotation, expand=True)
 
 
 def _copy_streams(source: InputContainer, path: Path, options: dict[str, str]) -> None:
     """Leave out the tags and the data tracks, where cameras write GPS coordinates."""
-    kept_streams = [source.streams.video[0], *source.streams.audio[:1]]
+    kept_streams = (source.streams.video[0], *source.streams.audio[:1])
     with av.open(str(path), "w", options=options) as output:
         copies = {
             stream.index: output.add_stream_from_template(stream, opaque=True)
@@ -68,5 +67,5 @@ def _copy_streams(source: InputContainer, path: Path, options: dict[str, str]) -
         for packet in source.demux(kept_streams):
             # The demuxer ends each stream with an empty packet.
             if packet.size > 0:
-                packet.stream = copies[packet.stream.index]
+                packet.stream = copies[packet.stream_index]
                 output.mux(packet)

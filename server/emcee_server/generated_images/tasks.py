@@ -11,12 +11,12 @@ from emcee_server.attachments.images import process_image
 from emcee_server.attachments.limits import TooManyPixelsError, UnreadableMediaError
 from emcee_server.attachments.models import Attachment
 from emcee_server.attachments.service import save_attachment_files
-from emcee_server.chats.locking import LockedChat, lock_chat
 from emcee_server.database import db
 from emcee_server.generated_images.generator import image_generator_slot
 from emcee_server.generated_images.service import IMAGE_JOB, IMAGE_TIMEOUT_SECONDS, find_prompt
 from emcee_server.jobs.definitions import JobPayload, handle_job
 from emcee_server.messages.models import Message, MessageStatus
+from emcee_server.messages.pending import lock_pending_message
 from emcee_server.messages.service import publish_message_change
 from emcee_server.model_client.interface import ModelError, ModelRefusalError
 from emcee_server.quotas.limits import Quota
@@ -27,7 +27,7 @@ logger = logging.getLogger(__name__)
 
 def fail_image(payload: JobPayload, code: str = "image_failed") -> None:
     """Mark the message as failed with the system event `code`, and refund its quota."""
-    if locked_reply := _lock_reply(payload):
+    if locked_reply := lock_pending_message(UUID(payload["message_id"])):
         locked_chat, reply = locked_reply
         reply.status = MessageStatus.FAILED
         reply.system_event = {"code": code, "params": {}}
@@ -62,7 +62,7 @@ def _save_image(content: bytes, chat_id: UUID) -> Attachment:
 
 
 def _complete_image(payload: JobPayload, attachment: Attachment) -> None:
-    locked_reply = _lock_reply(payload)
+    locked_reply = lock_pending_message(UUID(payload["message_id"]))
     if locked_reply is None:
         enqueue_file_deletion(attachment.file_keys)
         return fail_image(payload)
@@ -71,14 +71,3 @@ def _complete_image(payload: JobPayload, attachment: Attachment) -> None:
     reply.attachment = attachment
     reply.status = MessageStatus.COMPLETE
     return publish_message_change(locked_chat, reply)
-
-
-def _lock_reply(payload: JobPayload) -> tuple[LockedChat, Message] | None:
-    """Lock the chat and reload the reply. Return None if either was deleted meanwhile."""
-    db.session.expire_all()
-    reply = db.session.get(Message, UUID(payload["message_id"]))
-    if reply is None:
-        return None
-    locked_chat = lock_chat(reply.chat_id)
-    db.session.refresh(reply)
-    return None if reply.is_deleted else (locked_chat, reply)
