@@ -75,6 +75,18 @@ test('a passkey that was added in Account signs the user in', async ({ openApp }
   await expect(page.getByRole('button', { name: /^Sam Free/ })).toBeVisible();
 });
 
+test('a picked photo becomes the profile photo', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), '/account/profile');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, 'Add a photo'),
+  ]);
+
+  await chooser.setFiles('assets/icon.png');
+
+  await expect(page.locator('img[src*="/avatars/"]').last()).toHaveJSProperty('naturalWidth', 384);
+});
+
 test('a revoked session returns to Sign-in', async ({ openApp }) => {
   const sam = await createUser('Sam');
   await runSql('DELETE FROM user_sessions WHERE user_id = $1', [sam.id]);

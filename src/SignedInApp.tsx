@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { UpgradeSheet } from './components/account/UpgradeSheet';
 import { PushManager } from './components/push/PushManager';
 import { RealtimeProvider } from './components/realtime/RealtimeProvider';
+import { useBillingSync } from './hooks/billing/useBillingSync';
 import { AppNavigation } from './navigation/AppNavigation';
 import { resolveConfirmation } from './stores/confirmationStore';
 import { closeUpgradeSheet } from './stores/upgradeSheetStore';
@@ -12,6 +13,11 @@ function closeAccountOverlays(): void {
   closeUpgradeSheet();
 }
 
+function BillingSync() {
+  useBillingSync();
+  return null;
+}
+
 /** Everything that is mounted for as long as an onboarded user is signed in. */
 export function SignedInApp() {
   // A session can end at any moment, and its dialogs must not outlive it.
@@ -19,6 +25,7 @@ export function SignedInApp() {
   return (
     <RealtimeProvider>
       <AppNavigation phase="signedIn">
+        <BillingSync />
         <PushManager />
         <UpgradeSheet />
       </AppNavigation>

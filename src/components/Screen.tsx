@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
+import { scrollViewProps } from './scrollViewProps';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -63,7 +64,7 @@ export function Screen({
         {!hideOfflineBanner && <OfflineBanner />}
         {scroll ? (
           <ScrollView
-            keyboardShouldPersistTaps="handled"
+            {...scrollViewProps}
             contentContainerStyle={[styles.scrollContent, columnStyle]}
             refreshControl={
               onRefresh && (

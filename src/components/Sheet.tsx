@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createStyles, motion, spacing } from '../theme';
 import { Overlay } from './Overlay';
+import { scrollViewProps } from './scrollViewProps';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
@@ -118,7 +119,7 @@ function SheetPanel({
               </View>
             </GestureDetector>
             <ScrollView
-              keyboardShouldPersistTaps="handled"
+              {...scrollViewProps}
               contentContainerStyle={padded && [styles.gutter, styles.content]}
             >
               {children}

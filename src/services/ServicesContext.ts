@@ -1,9 +1,12 @@
 import { createContext, useContext } from 'react';
 
 import type { createSocketIoTransport } from '../api/socketTransport';
+import type { Billing } from './billing';
 
 /** The implementations that an entry point passes to `App`. */
 export interface Services {
+  /** Null where no store sells subscriptions, as on the web. */
+  billing: Billing | null;
   createSocketTransport: typeof createSocketIoTransport;
 }
 

@@ -3,16 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../api/ApiError';
 import { apiMock } from '../../testing/apiMock';
-import { renderWithProviders } from '../../testing/render';
+import { getCurrentRoute, renderWithProviders } from '../../testing/render';
+import { TIER_TABLE } from '../../testing/tiers';
 import { buildUser } from '../../testing/users';
 import { Button } from '../Button';
 import { UpgradeSheet } from './UpgradeSheet';
-
-const TIERS = [
-  { tier: 'free', aiReplies: 30, images: 2, weeklyIdeas: 1 },
-  { tier: 'plus', aiReplies: null, images: 20, weeklyIdeas: 3 },
-  { tier: 'pro', aiReplies: null, images: 50, weeklyIdeas: 7 },
-];
 
 function RefusedRequestButton() {
   const details = { quota: 'images', resetsAt: '2027-02-01T00:00:00Z' };
@@ -22,7 +17,7 @@ function RefusedRequestButton() {
 }
 
 async function exceedQuota(tier: 'free' | 'plus') {
-  apiMock.onGet('/api/v1/tiers').reply(200, { tiers: TIERS });
+  apiMock.onGet('/api/v1/tiers').reply(200, TIER_TABLE);
   renderWithProviders(
     <>
       <RefusedRequestButton />
@@ -44,4 +39,12 @@ it('offers only the tiers above the user’s', async () => {
   await exceedQuota('plus');
 
   expect(screen.queryByText('20 images a month')).toBeNull();
+});
+
+it('leads to the plans', async () => {
+  await exceedQuota('free');
+
+  fireEvent.press(screen.getByRole('button', { name: 'See plans' }));
+
+  expect(getCurrentRoute().name).toBe('Upgrade');
 });

@@ -7,13 +7,14 @@ import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useUsageQuery } from '../../hooks/account/useUsage';
 import { createStyles } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
 import { QueryState } from '../QueryState';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 
-export function UsageCard() {
+export function UsageCard({ onOpenPlans }: { onOpenPlans: () => void }) {
   const { t } = useTranslation(['account', 'common']);
   const styles = useStyles();
   const { tier } = useCurrentUser();
@@ -24,6 +25,12 @@ export function UsageCard() {
         <Text role="heading" variant="heading" style={styles.label}>
           {t('usage.plan', { tier: t(`common:tiers.${tier}`) })}
         </Text>
+        <Button
+          size="small"
+          variant={tier === 'free' ? 'primary' : 'secondary'}
+          label={t(tier === 'free' ? 'usage.upgrade' : 'usage.manage')}
+          onPress={onOpenPlans}
+        />
       </View>
       <QueryState
         query={usageQuery}
@@ -67,7 +74,7 @@ function QuotaMeter({ quota, status }: { quota: Quota; status: Schemas['QuotaSta
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md, marginHorizontal: spacing.lg },
+  card: { gap: spacing.md, marginHorizontal: spacing.lg, paddingTop: spacing.sm },
   meter: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },

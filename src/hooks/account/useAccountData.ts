@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../api/client';
+import { deleteAllPendingFiles } from '../../services/media/localFiles';
 import { saveTextFile } from '../../services/textFiles';
 import { endSession } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
@@ -26,7 +27,7 @@ export function useDeleteAccount() {
     onSuccess: () => {
       endSession();
       showToast(t('deletion.done'));
-      return removeAccountStorage(userId);
+      return Promise.allSettled([removeAccountStorage(userId), deleteAllPendingFiles(userId)]);
     },
   });
 }

@@ -1,5 +1,10 @@
 import type { RouteTable } from '../types';
 
-export type BillingParamList = Record<never, never>;
+export type BillingParamList = { Upgrade: undefined };
 
-export const billingRoutes: RouteTable<BillingParamList> = {};
+export const billingRoutes: RouteTable<BillingParamList> = {
+  Upgrade: {
+    path: 'account/plan',
+    load: async () => (await import('../../screens/billing/UpgradeScreen')).UpgradeScreen,
+  },
+};

@@ -59,7 +59,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         </View>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </Touchable>
-      <UsageCard />
+      <UsageCard onOpenPlans={() => navigation.navigate('Upgrade')} />
 
       <SectionLabel inset>{t('account.suggestions')}</SectionLabel>
       <ListRow

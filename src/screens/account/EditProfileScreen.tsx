@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '../../components/account/DisplayNameField';
+import { PhotoEditor } from '../../components/account/PhotoEditor';
 import { ProfileForm } from '../../components/account/ProfileForm';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
@@ -13,6 +14,7 @@ export function EditProfileScreen() {
   const displayName = name.trim();
   return (
     <ProfileForm title={t('profile.title')} update={{ displayName }} isValid={displayName !== ''}>
+      <PhotoEditor />
       <DisplayNameField
         value={name}
         error={displayName === '' ? t('profile.nameRequired') : null}
