@@ -10,12 +10,17 @@ interface RequestOptions {
   timeout?: number;
 }
 
-function createRequester<Method extends HttpMethod>(httpClient: AxiosInstance, method: Method) {
-  return async <Path extends PathWithMethod<Method>>(
-    pathTemplate: Path,
-    ...[options]: RequestArguments<Path, Method>
-  ): Promise<ResponseBody<Path, Method>> => {
-    const { path, query, body, ...axiosOptions } = (options ?? {}) as RequestOptions;
+type Requester<Method extends HttpMethod> = <Path extends PathWithMethod<Method>>(
+  pathTemplate: Path,
+  ...options: RequestArguments<Path, Method>
+) => Promise<ResponseBody<Path, Method>>;
+
+function createRequester<Method extends HttpMethod>(
+  httpClient: AxiosInstance,
+  method: Method,
+): Requester<Method> {
+  async function sendRequest(pathTemplate: string, options: RequestOptions = {}): Promise<unknown> {
+    const { path, query, body, ...axiosOptions } = options;
     const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
       encodeURIComponent(String(path?.[name])),
     );
@@ -26,8 +31,10 @@ function createRequester<Method extends HttpMethod>(httpClient: AxiosInstance, m
       params: query,
       data: body,
     });
-    return response.data as ResponseBody<Path, Method>;
-  };
+    return response.data;
+  }
+  // Checking the body against every operation exceeds the compiler's limit on union size.
+  return sendRequest as unknown as Requester<Method>;
 }
 
 /** Wraps `httpClient` in one function per HTTP method, typed from the OpenAPI file. */
