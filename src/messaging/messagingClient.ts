@@ -55,7 +55,7 @@ export function createMessagingClient(dependencies: MessagingDependencies): Mess
       await api.markRead(chatId, lastReadSequenceNumber);
       chatCache.applyReadState({ chatId, userId, lastReadSequenceNumber });
     },
-    (error) => logger.debug('markRead failed', error),
+    (error) => logger.warn('markRead failed', error),
   );
 
   function markRead(chatId: string, sequenceNumber: number): Promise<void> {
