@@ -54,7 +54,7 @@ CLIENT_EVENTS: dict[str, ClientEvent] = {}
 def emit_to_rooms(name: str, data: object, rooms: list[str]) -> None:
     # Socket.IO treats an empty list of rooms as a broadcast to every client.
     if rooms:
-        socketio.emit(name, data, to=rooms)
+        socketio.emit(name, data, to=rooms)  # type: ignore[arg-type]
 
 
 def define_server_event(name: str, schema: type[Schema]) -> ServerEvent:

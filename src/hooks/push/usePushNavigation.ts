@@ -20,9 +20,9 @@ function openRoute(route: string): void {
 }
 
 function isRouteOpen(route: string): boolean {
-  if (!navigationRef.isReady()) return false;
-  const openPath = getPathFromState(navigationRef.getRootState(), buildLinking('signedIn').config);
-  return openPath.split('?')[0] === route;
+  const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+  if (!state) return false;
+  return getPathFromState(state, buildLinking('signedIn').config).split('?')[0] === route;
 }
 
 /** Opens the screen of a tapped push, and hides a push about the screen that is open. */
