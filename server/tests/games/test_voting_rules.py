@@ -2,6 +2,7 @@
 
 import pytest
 
+from emcee_server.games.rules import engine
 from emcee_server.games.rules.state import GameType, Phase, RuleViolationError
 from tests.games.simulation import start_answering
 
@@ -121,6 +122,16 @@ def test_two_truths_scores_finder_and_author():
     game.submit("cy", option_index=texts.index("true 1"))
 
     assert game.state.get_scores() == {"ann": 50, "bo": 100, "cy": 0}
+
+
+def test_two_truths_ended_between_authors_keeps_its_result():
+    game = submit_statements()
+    game.submit("bo", option_index=0)
+    game.expire_steps(2)
+
+    engine.end_game(game.state, game.context)
+
+    assert game.state.phase is Phase.FINISHED
 
 
 def test_two_truths_presents_each_author_within_round():

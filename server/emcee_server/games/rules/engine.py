@@ -104,10 +104,10 @@ def submit_action(
 
 
 def end_game(state: GameState, context: StepContext) -> None:
-    """Stop early. The game has a result only if a score has changed or a round has ended."""
+    """Stop early. The game has a result only once a reveal has happened."""
     if state.is_over:
         return
-    has_result = state.round > 1 or state.is_revealed or bool(state.round_points)
+    has_result = state.round > 1 or state.is_revealed or len(set(state.get_scores().values())) > 1
     state.enter_phase(Phase.FINISHED if has_result else Phase.ABANDONED, context.now, None, [])
 
 

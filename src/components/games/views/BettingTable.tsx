@@ -105,6 +105,7 @@ export function BettingTable({ chipCount, increment, children }: BettingTablePro
         {chipCount > increment && (
           <Slider
             accessibilityLabel={t('betOnMe.wager')}
+            aria-valuenow={wager}
             minimumValue={increment}
             maximumValue={chipCount}
             step={increment}
