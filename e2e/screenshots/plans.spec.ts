@@ -23,7 +23,7 @@ test('hub', async ({ openApp }) => {
   await captureScreen(page, 'plans-time-picker');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: /change date/ }).click();
-  await expect(page.getByText('Pick a date')).toBeVisible();
+  await expect(page.getByText('Pick a date', { exact: true })).toBeVisible();
   await captureScreen(page, 'plans-date-picker');
 });
 

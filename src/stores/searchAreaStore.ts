@@ -5,7 +5,7 @@ import { onSignOut } from './sessionStore';
 
 export interface SearchArea extends Coordinates {
   cityName: string | null;
-  /** False when the coordinates are the centre of a typed city. */
+  /** False for a city that the user typed in order to browse it. */
   isUserLocation: boolean;
 }
 

@@ -44,7 +44,8 @@ def answer_by_link(typed_code: str, user_id: UUID, answer: PlanAnswer) -> Plan:
         if has_blocked(plan.creator_id, user_id):
             raise invite_service.InviteNotFoundError
         invite_service.record_invite_use(invite)
-    record_answer(locked_plan, user_id, answer)
+    if user_id != plan.creator_id:
+        record_answer(locked_plan, user_id, answer)
     return plan
 
 

@@ -53,6 +53,10 @@ def test_stranger_joins_with_code_in_lower_case(sam, noor):
     assert (plan["state"], plan["address"]) == ("on", "3 Rue Secrète")
 
 
+def test_host_who_opens_own_link_gets_plan_unchanged(sam):
+    assert accept_link(sam, create_link_path(sam, create_plan(sam))).json["state"] == "invited"
+
+
 def test_link_does_not_open_source_chat(sam, noor):
     chat = create_chat(sam)
     path = create_link_path(sam, create_plan(sam, chatId=str(chat.id)))

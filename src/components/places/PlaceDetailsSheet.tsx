@@ -6,7 +6,7 @@ import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { ContactRows } from './ContactRows';
 import { OpenStreetMapCredit } from './OpenStreetMapCredit';
-import { formatPlaceSummary } from './placeText';
+import { formatOpeningHours, formatPlaceSummary } from './placeText';
 
 interface PlaceDetailsSheetProps {
   place: Place;
@@ -34,7 +34,7 @@ export function PlaceDetailsSheet({ place, visible, onClose, onMakePlan }: Place
       <ListRow
         icon="time-outline"
         title={t(place.openingHours ? 'places.hours' : 'places.hoursUnknown')}
-        subtitle={place.openingHours?.replace(/\s*;\s*/g, '\n').trim()}
+        subtitle={place.openingHours ? formatOpeningHours(place.openingHours) : undefined}
       />
       <OpenStreetMapCredit />
     </Sheet>

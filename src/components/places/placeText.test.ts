@@ -1,4 +1,4 @@
-import { formatReason, formatWebsite } from './placeText';
+import { formatOpeningHours, formatReason, formatWebsite } from './placeText';
 
 const FRIDAY_EVENING = '2027-03-12T18:30:00Z';
 
@@ -23,6 +23,12 @@ describe('formatReason', () => {
 
     expect(formatReason(reason, 'Asia/Tokyo')).toBe('You’re free on Saturday morning.');
   });
+});
+
+it('spells out opening hours', () => {
+  expect(formatOpeningHours('Tu-Su 12:00-14:30,19:30-23:00; PH off')).toBe(
+    'Tue–Sun 12:00–14:30, 19:30–23:00\nPublic holidays closed',
+  );
 });
 
 it('shortens a website to its host', () => {

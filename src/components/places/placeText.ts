@@ -3,9 +3,11 @@ import { getLocales } from 'expo-localization';
 import type { Place, PlaceReason } from '../../api/places';
 import { i18n } from '../../i18n';
 import { formatDate, getLocale } from '../../utils/dates';
-import { convertToWallTime } from '../../utils/wallTime';
+import { addDays, convertToWallTime } from '../../utils/wallTime';
 
 const METERS_PER_MILE = 1609.344;
+const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+const REFERENCE_MONDAY = '2024-01-01';
 
 export function formatDistance(meters: number): string {
   const formatNumber = (value: number) =>
@@ -49,6 +51,23 @@ function getPartOfDay(hour: number) {
   if (hour < 12) return 'morning';
   if (hour < 17) return 'afternoon';
   return hour < 22 ? 'evening' : 'night';
+}
+
+/** Spells out OpenStreetMap's syntax, one rule a line: "Tue–Sun 12:00–14:30, 19:30–23:00". */
+export function formatOpeningHours(expression: string): string {
+  const formatWeekday = (code: string) =>
+    formatDate(addDays(REFERENCE_MONDAY, WEEKDAY_CODES.indexOf(code)), {
+      weekday: 'short',
+      timeZone: 'UTC',
+    });
+  return expression
+    .replace(/\s*;\s*/g, '\n')
+    .replace(/\s*,\s*/g, ', ')
+    .replaceAll('-', '–')
+    .replace(/\b(Mo|Tu|We|Th|Fr|Sa|Su)\b/g, formatWeekday)
+    .replace(/\bPH\b/g, i18n.t('plans:places.publicHolidays'))
+    .replace(/\boff\b/g, i18n.t('plans:places.closed'))
+    .trim();
 }
 
 /** Example: "nori.example" for "https://www.nori.example/menu". */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { PlanAnswer } from '../../api/plans';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -8,6 +8,8 @@ import { createStyles } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 
 const ANSWERS = ['yes', 'maybe', 'no'] as const;
+const MIN_WIDTH_FOR_ICON = 360;
+const MAX_FONT_SCALE_FOR_ROW = 1.4;
 
 interface AnswerButtonsProps {
   value: PlanAnswer | null;
@@ -20,13 +22,20 @@ interface AnswerButtonsProps {
 export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerButtonsProps) {
   const { t } = useTranslation('plans');
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const isRow = fontScale < MAX_FONT_SCALE_FOR_ROW;
   const isOnline = useIsOnline();
   const getVariant = (answer: PlanAnswer) => {
     if (answer === value) return 'inverse';
     return value === null && answer === 'yes' ? 'primary' : 'secondary';
   };
   return (
-    <View role="radiogroup" aria-label={t('plan.question')} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={t('plan.question')}
+      style={[styles.group, isRow && styles.row]}
+    >
       {ANSWERS.map((answer) => (
         <Button
           key={answer}
@@ -34,7 +43,7 @@ export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerBut
           aria-checked={answer === value}
           size={size}
           variant={getVariant(answer)}
-          icon={answer === value ? 'checkmark' : undefined}
+          icon={answer === value && hasRoomForIcon ? 'checkmark' : undefined}
           label={t(`answers.${answer}`)}
           loading={answer === pendingValue}
           disabled={!isOnline || pendingValue !== undefined}
@@ -42,7 +51,7 @@ export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerBut
             playHaptic('selection');
             onAnswer(answer);
           }}
-          style={styles.button}
+          style={isRow && styles.button}
         />
       ))}
     </View>
@@ -50,6 +59,7 @@ export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerBut
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '30%' },
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  button: { flex: 1 },
 }));

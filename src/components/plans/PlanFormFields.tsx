@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TITLE_LENGTH } from '../../hooks/plans/planForm';
 import type { PlanForm } from '../../hooks/plans/usePlanForm';
 import { createStyles } from '../../theme';
+import { SectionLabel } from '../SectionLabel';
 import { TextField } from '../TextField';
 import { StartField } from './StartField';
 import { VenueField } from './VenueField';
@@ -19,6 +20,7 @@ export function PlanFormFields({ form, defaultTitle }: PlanFormFieldsProps) {
   const styles = useStyles();
   return (
     <>
+      <SectionLabel inset>{t('form.where')}</SectionLabel>
       <VenueField form={form} />
       <StartField form={form} />
       <TextField

@@ -62,5 +62,5 @@ export function VenueField({ form }: { form: PlanForm }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  container: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  container: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

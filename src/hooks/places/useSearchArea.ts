@@ -22,7 +22,7 @@ export function useSearchArea() {
 
   const deviceArea = deviceQuery.data && { ...deviceQuery.data, isUserLocation: true };
   const homeArea =
-    lat === null || lng === null ? null : { lat, lng, cityName: homeCity, isUserLocation: false };
+    lat === null || lng === null ? null : { lat, lng, cityName: homeCity, isUserLocation: true };
   const area: SearchArea | null = chosenArea ?? deviceArea ?? homeArea;
 
   const selectArea = (selectedArea: SearchArea) => {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Plan, PlanPreview } from '../../api/plans';
 import { Button } from '../../components/Button';
@@ -6,11 +7,13 @@ import { JoinLayout } from '../../components/invites/JoinLayout';
 import { OpenStreetMapCredit } from '../../components/places/OpenStreetMapCredit';
 import { AnswerButtons } from '../../components/plans/AnswerButtons';
 import { PlanHero } from '../../components/plans/PlanHero';
+import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { useAnswerPlanInvite } from '../../hooks/plans/usePlanActions';
 import { usePlanPreviewQuery } from '../../hooks/plans/usePlanQueries';
 import type { ScreenProps } from '../../navigation/types';
 import { useSessionStore } from '../../stores/sessionStore';
+import { createStyles } from '../../theme';
 
 /** The preview behind a plan's link. It is shown signed out too. */
 export function PlanInviteScreen({ navigation, route }: ScreenProps<'PlanInvite'>) {
@@ -41,6 +44,7 @@ export function PlanInviteScreen({ navigation, route }: ScreenProps<'PlanInvite'
       <Text variant="message" color="textMuted" align="center">
         {t('preview.hint')}
       </Text>
+      {!isSignedIn && <AboutEmcee />}
       {preview.category && <OpenStreetMapCredit />}
     </>
   );
@@ -55,3 +59,20 @@ export function PlanInviteScreen({ navigation, route }: ScreenProps<'PlanInvite'
     </JoinLayout>
   );
 }
+
+function AboutEmcee() {
+  const { t } = useTranslation('plans');
+  const styles = useStyles();
+  return (
+    <View style={styles.about}>
+      <Logo />
+      <Text variant="secondary" color="textMuted" align="center">
+        {t('preview.about')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  about: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+}));
