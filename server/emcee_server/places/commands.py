@@ -1,7 +1,6 @@
 """The importers. Records go to standard output, and progress and totals to standard error."""
 
 import json
-import sys
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from datetime import datetime
@@ -116,11 +115,10 @@ def _store_records(
 ) -> None:
     """Store all records in one transaction."""
     new_count = 0
-    with click.progressbar(length=len(records), label="Storing", file=sys.stderr) as progress:
-        for start in range(0, len(records), BATCH_SIZE):
-            batch = records[start : start + BATCH_SIZE]
-            new_count += store_batch(batch)
-            progress.update(len(batch))
+    for start in range(0, len(records), BATCH_SIZE):
+        batch = records[start : start + BATCH_SIZE]
+        new_count += store_batch(batch)
+        _report(f"Storing {start + len(batch)} of {len(records)}")
     db.session.commit()
     _report(f"Added {new_count}, updated {len(records) - new_count}")
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, time
 from functools import lru_cache
 from typing import Protocol
 from zoneinfo import ZoneInfo
@@ -59,14 +59,12 @@ class Preferences:
         """Return the free intervals that fall at a time of day that suits `category`."""
         key = (category, time_zone)
         if self.free_intervals and key not in self._visiting_intervals:
-            visiting_times = [
-                {"day": day, "start": start, "end": end}
-                for day in range(7)
-                for start, end in VISITING_HOURS_BY_CATEGORY[category]
-            ]
-            window = Interval(self.free_intervals[0].start, self.free_intervals[-1].end)
+            first_date, last_date = (
+                self.free_intervals[0].start.date(),
+                self.free_intervals[-1].end.date(),
+            )
             self._visiting_intervals[key] = intersect_intervals(
-                self.free_intervals, expand_free_times(visiting_times, time_zone, window)
+                self.free_intervals, _expand_visiting_hours(*key, first_date, last_date)
             )
         return self._visiting_intervals.get(key, [])
 
@@ -79,6 +77,22 @@ def build_reason(venue: Venue, preferences: Preferences) -> Reason:
         free_at=free_at,
         is_open=free_at is not None and venue.opening_hours is not None,
     )
+
+
+@lru_cache(maxsize=10_000)
+def _expand_visiting_hours(
+    category: PlaceCategory, time_zone: str, first_date: date, last_date: date
+) -> list[Interval]:
+    """Cover whole UTC dates, so that all of a day's requests share the cached result."""
+    visiting_times = [
+        {"day": day, "start": start, "end": end}
+        for day in range(7)
+        for start, end in VISITING_HOURS_BY_CATEGORY[category]
+    ]
+    window = Interval(
+        datetime.combine(first_date, time.min, UTC), datetime.combine(last_date, time.max, UTC)
+    )
+    return expand_free_times(visiting_times, time_zone, window)
 
 
 def _find_visit_start(venue: Venue, preferences: Preferences) -> datetime | None:

@@ -27,7 +27,7 @@ from emcee_server.places.search_text import normalize_search_text
 SEARCH_RADIUS_METERS = 25_000
 SUGGESTION_COUNT = 30
 # The nearest places of each category are ranked. A single category gets more of them.
-CANDIDATES_PER_CATEGORY = 10
+CANDIDATES_PER_CATEGORY = 8
 CANDIDATES_FOR_SINGLE_CATEGORY = 60
 MIN_NOTICE = timedelta(hours=1)
 # Shorter than a week, so that a weekday in a reason names exactly one date.

@@ -104,6 +104,14 @@ def test_folded_and_escaped_location_is_decoded():
     assert result.records[0].venue == "Salle Été, Lyon"
 
 
+def test_trailing_space_is_ignored():
+    assert list_starts(parse(build_event(f"{START}  "))) == ["2027-05-12 18:00"]
+
+
+def test_space_before_line_fold_is_kept():
+    assert parse(build_event(START, "LOCATION:Le ", " Club")).records[0].venue == "Le Club"
+
+
 def test_event_without_location_uses_default_venue():
     assert parse(build_event(START)).records[0].venue == "Le Caveau"
 

@@ -1,6 +1,7 @@
 """Parses the events of an iCalendar file into shows."""
 
 import math
+import re
 from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, time, timedelta
@@ -22,6 +23,8 @@ MAX_DAILY_COUNT = 24
 MAX_UID_LENGTH = 500
 MIN_YEAR, MAX_YEAR = 1900, 2200
 
+# Space before a folded line's continuation is part of the value, so it does not match.
+_TRAILING_SPACE = re.compile(r"(?<![ \t])[ \t]+(?=\n\S)")
 _RECURRENCE_PROPERTIES = ("RRULE", "RDATE", "RECURRENCE-ID")
 _TIME_OF_DAY_RULE_PARTS = ("BYHOUR", "BYMINUTE", "BYSECOND")
 _SUBDAILY_FREQUENCIES = {"SECONDLY", "MINUTELY", "HOURLY"}
@@ -62,7 +65,9 @@ def read_calendars(text: str) -> list[Calendar]:
     if not text.rstrip().upper().endswith("END:VCALENDAR"):
         raise UnreadableFileError("expected iCalendar data that ends with END:VCALENDAR")
     try:
-        components = Calendar.from_ical(text.strip().encode(), multiple=True)
+        components = Calendar.from_ical(
+            _TRAILING_SPACE.sub("", text.strip()).encode(), multiple=True
+        )
     except ValueError as error:
         raise UnreadableFileError(f"invalid iCalendar data: {error}") from error
     calendars = [component for component in components if isinstance(component, Calendar)]
