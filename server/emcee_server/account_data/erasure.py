@@ -13,7 +13,8 @@ from emcee_server.database import db
 from emcee_server.jobs.definitions import JobType
 from emcee_server.jobs.service import enqueue_job
 from emcee_server.messages.editing import erase_message
-from emcee_server.messages.models import Message
+from emcee_server.messages.models import Message, Reaction
+from emcee_server.messages.reactions import remove_reaction
 
 # Gives a co-parent time to export the record, and leaves 16 of the promised 30 days for retries.
 ERASURE_DELAY = timedelta(days=14)
@@ -39,6 +40,7 @@ def erase_account(user_id: UUID) -> None:
         _erase_message_batch(chat_id, user_id)
         # Releases the chat's lock, which every send in that chat waits for.
         db.session.commit()
+    _remove_reactions(user_id)
     account_erasing.send(user)
     db.session.execute(delete(User).filter_by(id=user_id))
 
@@ -51,3 +53,15 @@ def _erase_message_batch(chat_id: UUID, author_id: UUID) -> None:
     for message in db.session.scalars(batch).all():
         message.author_id = None
         erase_message(locked_chat, message)
+
+
+def _remove_reactions(user_id: UUID) -> None:
+    """Remove them one by one, because the foreign key would not update the threads' versions."""
+    reactions = (
+        select(Message.chat_id, Reaction.message_id, Reaction.emoji)
+        .join_from(Reaction, Message)
+        .where(Reaction.user_id == user_id)
+    )
+    for chat_id, message_id, emoji in db.session.execute(reactions).all():
+        remove_reaction(lock_chat(chat_id), user_id, message_id, emoji)
+        db.session.commit()

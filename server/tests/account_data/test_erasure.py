@@ -6,8 +6,10 @@ from sqlalchemy import Text, Uuid, cast, func, inspect, select
 from dev.seed import seed_database
 from emcee_server.account_data import erasure
 from emcee_server.accounts.models import User
+from emcee_server.chats.locking import lock_chat
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
+from emcee_server.messages.reactions import add_reaction
 from tests.factories import create_chat, create_message
 from tests.support.clients import ApiClient
 from tests.support.jobs import run_due_jobs, run_periodic_task
@@ -91,6 +93,17 @@ def test_synced_client_receives_a_placeholder_for_each_message(sam, noor, monkey
         item["id"]: item["authorId"] for item in changes["messages"] if item["isDeleted"]
     }
     assert placeholders == dict.fromkeys(message_ids)
+
+
+def test_synced_client_learns_that_the_reactions_are_gone(sam, noor):
+    chat = create_chat(noor, sam)
+    message = create_message(chat, noor)
+    add_reaction(lock_chat(chat.id), sam.id, message.id, "🎉")
+    synced_version = message.thread_version
+
+    delete_account(sam)
+
+    assert (message.reactions, message.thread_version > synced_version) == ([], True)
 
 
 def test_other_members_messages_are_kept(sam, noor):

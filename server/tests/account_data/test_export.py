@@ -1,3 +1,9 @@
+from sqlalchemy import select
+
+from dev.seed import seed_database
+from emcee_server.accounts.models import User
+from emcee_server.database import db
+from emcee_server.friends.models import Block
 from tests.factories import create_chat, create_message
 from tests.support.clients import ApiClient
 
@@ -23,3 +29,19 @@ def test_sixth_export_in_an_hour_is_refused(sam):
     statuses = [client.get("/me/export").status_code for _ in range(6)]
 
     assert statuses == [200] * 5 + [429]
+
+
+def test_export_does_not_reveal_who_blocked_the_caller(sam, noor):
+    db.session.add(Block(blocker_id=noor.id, blocked_id=sam.id))
+
+    assert "Noor" not in ApiClient(sam).get("/me/export").text
+
+
+def test_export_of_a_demo_account_covers_its_activity(app):
+    seed_database()
+    user = db.session.scalars(select(User).filter_by(display_name="Sam")).one()
+
+    sections = ApiClient(user).get("/me/export").json["sections"]
+
+    filled_sections = {name for name, rows in sections.items() if rows}
+    assert filled_sections >= {"chats", "messages", "friends", "planAnswers"}
