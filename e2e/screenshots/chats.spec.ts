@@ -38,3 +38,12 @@ test('chat settings', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await captureScreen(page, 'report');
 });
+
+test('chats list that fails to load', async ({ openApp }) => {
+  // The app must not start, and cache the list, before the route is in place.
+  const page = await openApp(await createUser(), 'about:blank');
+  await page.route('**/api/v1/chats', (route) => route.fulfill({ status: 500 }));
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'chats-error');
+});

@@ -1,5 +1,8 @@
+import path from 'node:path';
+
 import { captureScreen, createChat, createUser, expect, runSql, test } from '../support';
 import { createFriendship, getInviteLink } from '../support/invites';
+import { SCREENSHOT_DIRECTORY } from '../support/paths';
 
 async function createPrivateChat() {
   const sam = await createUser('Sam');
@@ -14,6 +17,10 @@ test('invite', async ({ openApp }) => {
   await page.getByRole('checkbox', { name: 'Ines' }).click();
   await page.getByRole('checkbox', { name: 'Noor' }).click();
   await captureScreen(page, 'invite');
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share card' }).click();
+  await (await download).saveAs(path.join(SCREENSHOT_DIRECTORY, 'invite-shared-card.png'));
 
   await page.getByRole('button', { name: 'Invite links' }).click();
   await expect(page.getByRole('button', { name: /^Revoke link/ })).toBeVisible();

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { composeEmail } from '../../services/email';
 import { createStyles, roomAppearances } from '../../theme';
 import { ChatBadges } from '../chats/ChatBadges';
+import { Text } from '../Text';
 import { ShareActions, type ShareAction } from './ShareActions';
 import { ShareCard } from './ShareCard';
 
@@ -46,6 +47,9 @@ export function ChatShareSection({ invitation }: { invitation: ChatInvitation })
         cardRef={cardRef}
         extraAction={addressBookAction}
       />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('historyNotice')}
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createStyles, useTheme, type Tint } from '../../theme';
@@ -10,6 +10,9 @@ import { Logo } from '../Logo';
 import { Text } from '../Text';
 
 const QR_CODE_SIZE = 132;
+/** Leaves room for the share buttons in a window lower than `MIN_REGULAR_WINDOW_HEIGHT`. */
+const COMPACT_QR_CODE_SIZE = 96;
+const MIN_REGULAR_WINDOW_HEIGHT = 640;
 
 const GRADIENT_END_TINTS: Record<Tint, Tint> = {
   amber: 'coral',
@@ -34,6 +37,7 @@ export function ShareCard({ title, tint, link, caption, ref, children }: ShareCa
   const { t } = useTranslation('invites');
   const { colors, tints } = useTheme();
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <View ref={ref} collapsable={false}>
       <LinearGradient
@@ -51,7 +55,7 @@ export function ShareCard({ title, tint, link, caption, ref, children }: ShareCa
           <View accessible role="img" aria-label={t('qrCode')}>
             <QRCode
               value={link.url}
-              size={QR_CODE_SIZE}
+              size={isCompact ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE}
               color={colors.onTint}
               backgroundColor={colors.white}
             />

@@ -11,7 +11,6 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
-import { Text } from '../../components/Text';
 import { useInvitation } from '../../hooks/invites/useInvitation';
 import { useInviteFriends } from '../../hooks/invites/useInviteLinks';
 import type { ScreenProps } from '../../navigation/types';
@@ -33,22 +32,16 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
     navigation.goBack();
   };
 
-  const footer = (
-    <>
-      <Text variant="caption" color="textMuted" align="center">
-        {t('historyNotice')}
-      </Text>
-      {selectedIds.length === 0 ? (
-        <Button variant="secondary" label={t('common:actions.done')} onPress={navigation.goBack} />
-      ) : (
-        <Button
-          label={t('friends.invite', { count: selectedIds.length })}
-          loading={inviteFriends.isPending}
-          onPress={() => inviteFriends.mutate(selectedIds, { onSuccess: confirmInvites })}
-        />
-      )}
-    </>
-  );
+  const footer =
+    selectedIds.length === 0 ? (
+      <Button variant="secondary" label={t('common:actions.done')} onPress={navigation.goBack} />
+    ) : (
+      <Button
+        label={t('friends.invite', { count: selectedIds.length })}
+        loading={inviteFriends.isPending}
+        onPress={() => inviteFriends.mutate(selectedIds, { onSuccess: confirmInvites })}
+      />
+    );
 
   return (
     <Screen
