@@ -60,6 +60,14 @@ test('a pending link survives a reload during sign-up', async ({ openApp }) => {
   await expect(page.getByRole('heading', { name: 'Interests' })).toBeVisible();
 });
 
+test('a nested link keeps its address', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), '/account/interests');
+
+  await expect(page.getByRole('heading', { name: 'Interests' })).toBeVisible();
+
+  expect(new URL(page.url()).pathname).toBe('/account/interests');
+});
+
 test('a passkey that was added in Account signs the user in', async ({ openApp }) => {
   const page = await openApp(await createUser('Sam'), '/account');
   await addVirtualAuthenticator(page);

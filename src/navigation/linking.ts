@@ -18,7 +18,10 @@ export function buildLinking(phase: SessionPhase): LinkingOptions<ParamListBase>
     screens: { [STACK_ROUTE_NAME]: { initialRouteName: HOME_ROUTE_NAMES[phase], screens } },
   };
   // The system opens the app only for the scheme and the host in app.config.ts.
-  return { prefixes: ['emcee://', 'https://*'], config: config as LinkingOptions<ParamListBase>['config'] };
+  return {
+    prefixes: ['emcee://', 'https://*'],
+    config: config as LinkingOptions<ParamListBase>['config'],
+  };
 }
 
 /** Returns `join/ABC` for both `emcee://join/ABC` and `https://host/join/ABC`. */
@@ -28,7 +31,8 @@ export function getLinkPath(url: string): string {
 
 /** Returns the navigation state for `path`, or undefined if `phase` has no such screen. */
 export function resolveLinkPath(path: string, phase: SessionPhase): InitialState | undefined {
-  return getStateFromPath(path, buildLinking(phase).config);
+  // The route keeps this path for the address bar, where it must be absolute.
+  return getStateFromPath(`/${path.replace(/^\/+/, '')}`, buildLinking(phase).config);
 }
 
 export function buildInitialState(path: string | null, phase: SessionPhase): InitialState {
