@@ -1,6 +1,7 @@
 """A loopback OpenAI-compatible image service, for pytest and for the end-to-end server."""
 
 import base64
+import time
 
 from dev.illustrations import SUNSET, draw_landscape
 
@@ -10,10 +11,12 @@ def build_image_response(content):
 
 
 def respond_to_image_request(request):
-    """For `serve_http`. A prompt containing "forbidden" is refused, and "broken" fails."""
+    """For `serve_http`. A prompt with "forbidden" is refused, "broken" fails, "slow" waits."""
     prompt = request.json["prompt"]
     if "forbidden" in prompt:
         return 400, {"error": {"code": "moderation_blocked", "message": "Blocked."}}
+    if "slow" in prompt:
+        time.sleep(15)
     if "broken" in prompt:
         return 500, {"error": {"message": "The model is unavailable."}}
     return build_image_response(draw_landscape(SUNSET, 512, 512))
