@@ -5,7 +5,6 @@ import { MAX_IMAGE_PROMPT_LENGTH } from '../../api/attachments';
 import { useUsageQuery } from '../../hooks/account/useUsage';
 import { useSendMessage } from '../../hooks/thread/useSendMessage';
 import { openUpgradeSheet } from '../../stores/upgradeSheetStore';
-import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -20,7 +19,6 @@ interface ImagePromptSheetProps {
 /** Sends the same `/image` message that the user could type. Closing keeps the description. */
 export function ImagePromptSheet({ chatId, visible, onClose }: ImagePromptSheetProps) {
   const { t } = useTranslation('media');
-  const styles = useStyles();
   const [prompt, setPrompt] = useState('');
   const sendMessage = useSendMessage(chatId);
   const { data: usage, isFetching, refetch } = useUsageQuery({ enabled: false });
@@ -68,10 +66,7 @@ export function ImagePromptSheet({ chatId, visible, onClose }: ImagePromptSheetP
         maxLength={MAX_IMAGE_PROMPT_LENGTH}
         value={prompt}
         onChangeText={setPrompt}
-        style={styles.input}
       />
     </Sheet>
   );
 }
-
-const useStyles = createStyles(() => ({ input: { minHeight: 96, textAlignVertical: 'top' } }));

@@ -51,7 +51,7 @@ export function MediaThumbnail({ message, attachment, onLongPress }: MediaThumbn
           </>
         ) : (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={image.source}
             placeholder={previewUri}
             placeholderContentFit="cover"

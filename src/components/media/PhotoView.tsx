@@ -26,14 +26,14 @@ export function PhotoView({ chatId, attachment, onSwipe }: PhotoViewProps) {
   return (
     <ZoomableView contentSize={contentSize} onSwipe={onSwipe}>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={thumbnail.source}
         contentFit="contain"
         onError={thumbnail.reportFailure}
         style={StyleSheet.absoluteFill}
       />
       <Image
-        alt={t('photo.label')}
+        accessibilityLabel={t('photo.label')}
         source={original.source}
         contentFit="contain"
         allowDownscaling={false}

@@ -59,13 +59,11 @@ export function ReviewSheet({ chat, files, visible, onRemove, onClose }: ReviewS
         <>
           <TextField
             hideLabel
-            multiline
             label={t('review.captionField')}
             placeholder={t('review.captionField')}
             maxLength={MAX_MESSAGE_LENGTH}
             value={caption}
             onChangeText={setCaption}
-            style={styles.caption}
           />
           <Button
             icon="arrow-up"
@@ -106,7 +104,9 @@ export function ReviewSheet({ chat, files, visible, onRemove, onClose }: ReviewS
 function FilePreview({ file }: { file: PickedFile }) {
   // A browser reports no size for a photo that it cannot decode.
   if (file.kind === 'image' && file.width) {
-    return <Image alt={file.fileName} source={file.uri} style={StyleSheet.absoluteFill} />;
+    return (
+      <Image accessibilityLabel={file.fileName} source={file.uri} style={StyleSheet.absoluteFill} />
+    );
   }
   return (
     <>
@@ -137,5 +137,4 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   onlyPreview: { flexGrow: 1, minHeight: 220 },
   removeButton: { position: 'absolute', top: 0, end: 0 },
-  caption: { maxHeight: 112 },
 }));

@@ -53,7 +53,7 @@ function PendingPhoto({ clientId }: { clientId: string }) {
   const storedUri = usePendingFileUri(clientId);
   return (
     <Image
-      alt={t('photo.label')}
+      accessibilityLabel={t('photo.label')}
       source={previewUri ?? storedUri}
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}

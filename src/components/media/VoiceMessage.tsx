@@ -79,6 +79,7 @@ export function VoiceMessage({ chatId, attachment, isOwn, onLongPress }: VoiceMe
           <Waveform
             levels={attachment.waveform}
             height={26}
+            barWidth={2}
             color={contentColor}
             progress={playback ? positionMs / durationMs : 1}
           />

@@ -70,7 +70,7 @@ export function VoiceRecorder({ chat, onClose, ref }: VoiceRecorderProps) {
           </Text>
         </View>
       </View>
-      <Waveform levels={levels} height={64} color="accent" />
+      <Waveform levels={levels} height={64} barWidth={4} color="accent" />
       <View style={styles.buttons}>
         <Button
           variant="secondary"
