@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference: the headless shell takes less CPU than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Keeps Chromium on the loopback interface. */
 export const CHROMIUM_ARGUMENTS = [
@@ -17,10 +23,9 @@ export function findChromium(): string {
   const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    searchPath
-      .split(path.delimiter)
-      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-      .find((candidate) => existsSync(candidate));
+    EXECUTABLE_NAMES.flatMap((name) =>
+      searchPath.split(path.delimiter).map((directory) => path.join(directory, name)),
+    ).find((candidate) => existsSync(candidate));
   if (executablePath === undefined) {
     throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Set CHROMIUM_PATH.`);
   }
