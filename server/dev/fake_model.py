@@ -6,7 +6,13 @@ from datetime import datetime, time, timedelta
 from time import sleep
 from typing import Any
 
-from emcee_server.action_cards.tools import SuggestGame, SuggestNote, SuggestPlaces, SuggestPoll
+from emcee_server.action_cards.tools import (
+    SuggestGame,
+    SuggestNote,
+    SuggestPlaces,
+    SuggestPoll,
+    SuggestTimeSearch,
+)
 from emcee_server.clock import get_current_time
 from emcee_server.games.rules.state import GameType
 from emcee_server.model_client.interface import ModelError, OutputT, ToolCall
@@ -62,6 +68,8 @@ def _choose_tool_call(data: Mapping[str, Any]) -> ToolCall | None:
         return SuggestPlaces(category=PlaceCategory.RESTAURANT, local_start_time=start_time)
     if re.search(r"\b(play|game)\b", text, re.I):
         return SuggestGame(game_type=GameType.TRIVIA)
+    if re.search(r"\bfree\b", text, re.I):
+        return SuggestTimeSearch()
     if re.search(r"\b(poll|vote|pick)\b", text, re.I):
         return SuggestPoll(question="What shall we watch?", options=["A comedy", "A thriller"])
     return None

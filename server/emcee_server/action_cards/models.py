@@ -11,6 +11,7 @@ from emcee_server.database import Model, UuidPrimaryKey
 class ActionType(StrEnum):
     PLACES = "places"
     POLL = "poll"
+    TIME_SEARCH = "time_search"
     GAME = "game"
     NOTE = "note"
 
@@ -23,5 +24,5 @@ class ActionCard(Model):
     type: Mapped[ActionType]
     # The validated proposal. Its keys are those of the schema for `type`.
     content: Mapped[dict[str, Any]]
-    # The poll, game or note that accepting the card created.
+    # The poll, time search, game or note that accepting the card created.
     result_id: Mapped[UUID | None]

@@ -8,7 +8,13 @@ from zoneinfo import ZoneInfo
 
 from emcee_server.accounts.models import User
 from emcee_server.action_cards.models import ActionCard, ActionType
-from emcee_server.action_cards.tools import SuggestGame, SuggestNote, SuggestPlaces, SuggestPoll
+from emcee_server.action_cards.tools import (
+    SuggestGame,
+    SuggestNote,
+    SuggestPlaces,
+    SuggestPoll,
+    SuggestTimeSearch,
+)
 from emcee_server.chats.models import Chat, RoomType
 from emcee_server.clock import get_current_time
 from emcee_server.games.rules.state import GameType
@@ -31,9 +37,9 @@ def list_offered_tools(room_type: RoomType) -> list[type[ToolCall]]:
         case RoomType.SETTLE:
             return []
         case RoomType.COPARENTING | RoomType.PARENTING:
-            return [SuggestPlaces, SuggestPoll, SuggestNote]
+            return [SuggestPlaces, SuggestPoll, SuggestTimeSearch, SuggestNote]
         case _:
-            return [SuggestPlaces, SuggestPoll, SuggestGame, SuggestNote]
+            return [SuggestPlaces, SuggestPoll, SuggestTimeSearch, SuggestGame, SuggestNote]
 
 
 def build_action_card(chat: Chat, requester: User, calls: Iterable[ToolCall]) -> ActionCard | None:
@@ -47,6 +53,8 @@ def build_action_card(chat: Chat, requester: User, calls: Iterable[ToolCall]) ->
                 action_type, content = ActionType.GAME, _propose_game(call, chat)
             case SuggestPoll():
                 action_type, content = ActionType.POLL, call.model_dump()
+            case SuggestTimeSearch():
+                action_type, content = ActionType.TIME_SEARCH, {}
             case SuggestNote():
                 action_type, content = ActionType.NOTE, call.model_dump()
             case _:

@@ -22,7 +22,7 @@ def get_action_card(chat_id: UUID, card_id: UUID) -> dict[str, Any]:
 @blueprint.post("/chats/<uuid:chat_id>/action-cards/<uuid:card_id>/accept")
 @blueprint.response(200, ActionCardSchema)
 def accept_action_card(chat_id: UUID, card_id: UUID) -> dict[str, Any]:
-    """Create the proposed poll, game or note. A place goes through Make plan instead."""
+    """Create what the card proposes. For places, that is a poll between them."""
     user_id = get_current_user_id()
     locked_chat = lock_chat_for_member(chat_id, user_id)
     card = service.get_action_card(chat_id, card_id)

@@ -1,5 +1,6 @@
 from marshmallow import fields
 
+from emcee_server.action_cards.models import ActionType
 from emcee_server.games.rules.state import GameType
 from emcee_server.places.schemas import PlaceSchema
 from emcee_server.schemas import ResponseSchema
@@ -27,10 +28,11 @@ class NoteProposalSchema(ResponseSchema):
 
 
 class ActionCardSchema(ResponseSchema):
-    """Exactly one of `places`, `poll`, `game` and `note` is not null."""
+    """The field named by `type` holds the proposal. A time search has none."""
 
     id = fields.UUID()
     chat_id = fields.UUID()
+    type = fields.Enum(ActionType, by_value=True)
     result_id = fields.UUID(allow_none=True)
     places = fields.Nested(PlacesProposalSchema, allow_none=True)
     poll = fields.Nested(PollProposalSchema, allow_none=True)

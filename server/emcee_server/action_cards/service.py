@@ -1,5 +1,6 @@
 """Reading a card, and accepting it through the same services as the screens."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -12,9 +13,14 @@ from emcee_server.games.rules.state import GameType
 from emcee_server.games.service import create_game
 from emcee_server.notes.service import add_note
 from emcee_server.places.models import Place
+from emcee_server.polls.models import PollOption
+from emcee_server.polls.schemas import MIN_OPTION_COUNT
+from emcee_server.polls.service import create_poll
+from emcee_server.polls.time_search_service import create_time_search
 from emcee_server.realtime import define_server_event
 
 GAME_ROUND_COUNT = 3
+PLACE_POLL_QUESTION = "Where shall we go?"
 
 ACTION_CARD_UPDATE = define_server_event("actionCard:update", ActionCardSchema)
 
@@ -29,12 +35,17 @@ def get_action_card(chat_id: UUID, card_id: UUID) -> ActionCard:
 def build_card_view(card: ActionCard) -> dict[str, Any]:
     content = dict(card.content)
     if card.type is ActionType.PLACES:
-        places = (db.session.get(Place, UUID(place_id)) for place_id in content["place_ids"])
-        content["places"] = [place for place in places if place is not None]
+        content["places"] = _load_places(card)
     elif card.type is ActionType.GAME:
         content["game_type"] = GameType(content["game_type"])
     proposals = {str(type_): content if type_ is card.type else None for type_ in ActionType}
-    return {"id": card.id, "chat_id": card.chat_id, "result_id": card.result_id, **proposals}
+    return {
+        "id": card.id,
+        "chat_id": card.chat_id,
+        "type": card.type,
+        "result_id": card.result_id,
+        **proposals,
+    }
 
 
 def accept_action_card(locked_chat: LockedChat, card: ActionCard, user_id: UUID) -> None:
@@ -55,5 +66,24 @@ def _create_result(locked_chat: LockedChat, card: ActionCard, user_id: UUID) -> 
                 locked_chat, user_id, card.id, game_type, GAME_ROUND_COUNT, topic=content["topic"]
             )
             return UUID(str(snapshot["id"]))
-        case _:
-            raise ConflictError("validation_failed", f"A {card.type} card cannot be accepted.")
+        case ActionType.TIME_SEARCH:
+            return create_time_search(locked_chat, user_id, card.id).id
+        case ActionType.POLL:
+            options = [PollOption(text=text) for text in content["options"]]
+            return create_poll(locked_chat, user_id, card.id, content["question"], options).id
+        case ActionType.PLACES:
+            options = _build_place_options(card)
+            return create_poll(locked_chat, user_id, card.id, PLACE_POLL_QUESTION, options).id
+
+
+def _load_places(card: ActionCard) -> list[Place]:
+    places = (db.session.get(Place, UUID(place_id)) for place_id in card.content["place_ids"])
+    return [place for place in places if place is not None]
+
+
+def _build_place_options(card: ActionCard) -> list[PollOption]:
+    places = _load_places(card)
+    if len(places) < MIN_OPTION_COUNT:
+        raise ConflictError("validation_failed", f"A poll needs {MIN_OPTION_COUNT} places.")
+    starts_at = datetime.fromisoformat(card.content["starts_at"])
+    return [PollOption(text=place.name, place_id=place.id, starts_at=starts_at) for place in places]

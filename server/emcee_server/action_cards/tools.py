@@ -44,6 +44,12 @@ class SuggestPoll(ToolCall):
         return options
 
 
+class SuggestTimeSearch(ToolCall):
+    """Offer to find when most members are free. You cannot see their free times yourself."""
+
+    tool_name = "suggest_time_search"
+
+
 class SuggestGame(ToolCall):
     """Offer a party game. Trivia suits any group; most others need three or more members."""
 

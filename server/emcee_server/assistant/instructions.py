@@ -52,6 +52,12 @@ EMERGENCY_INSTRUCTIONS = """\
 services now if anyone is in danger."""
 
 TOOL_INSTRUCTIONS = """\
-When the group wants a place, a vote, a game or a fact kept, write one or two sentences and \
-call the matching tool. It shows a card, and nothing happens until a member taps it, so do not \
-say that anything is booked, started or saved."""
+When the group wants a place, a time, a vote, a game or a fact kept, write one or two sentences \
+and call the matching tool. It shows a card, and nothing happens until a member taps it, so do \
+not say that anything is booked, started or saved."""
+
+POLL_INSTRUCTIONS = """\
+The group has just closed `poll`, whose question is `request`. Close the decision in a few \
+sentences: say who preferred what, name everyone in `not_heard`, and say why the winning option \
+suits the group, using only `poll`, `messages` and `notes`. Do not change the result. If several \
+options won, recommend one of them."""

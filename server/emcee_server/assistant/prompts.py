@@ -5,6 +5,7 @@ from dataclasses import asdict, dataclass, field
 from emcee_server.assistant.instructions import (
     EMERGENCY_INSTRUCTIONS,
     HOST_INSTRUCTIONS,
+    POLL_INSTRUCTIONS,
     ROOM_INSTRUCTIONS,
     TOOL_INSTRUCTIONS,
 )
@@ -29,6 +30,19 @@ class CaseContext:
 
 
 @dataclass(frozen=True)
+class PollOptionContext:
+    option: str
+    voters: list[str]
+    has_won: bool
+
+
+@dataclass(frozen=True)
+class PollContext:
+    options: list[PollOptionContext]
+    not_heard: list[str]
+
+
+@dataclass(frozen=True)
 class ReplyContext:
     """Everything that a reply's prompt can contain. All of it is visible to every member."""
 
@@ -41,10 +55,13 @@ class ReplyContext:
     notes: list[str] = field(default_factory=list)
     pinned_plan: dict[str, str] | None = None
     case: CaseContext | None = None
+    poll: PollContext | None = None
 
 
 def build_reply_prompt(context: ReplyContext, *, has_tools: bool) -> Prompt:
     sections = [HOST_INSTRUCTIONS, ROOM_INSTRUCTIONS[context.room_type]]
+    if context.poll is not None:
+        sections.append(POLL_INSTRUCTIONS)
     if has_tools:
         sections.append(TOOL_INSTRUCTIONS)
     if contains_emergency_words(context.request.text):

@@ -53,8 +53,8 @@ def generate_reply(payload: JobPayload) -> None:
     if reply is None or requester is None or (request := find_request(reply)) is None:
         return fail_reply(payload)
     chat = db.session.get_one(Chat, reply.chat_id)
-    tools = list_offered_tools(chat.room_type)
     context = load_reply_context(chat, reply, request, requester)
+    tools = [] if context.poll else list_offered_tools(chat.room_type)
     prompt = build_reply_prompt(context, has_tools=bool(tools))
     db.session.commit()
     try:

@@ -487,7 +487,14 @@ def upgrade() -> None:
         sa.Column(
             "type",
             sa.Enum(
-                "places", "poll", "game", "note", name="actiontype", native_enum=False, length=32
+                "places",
+                "poll",
+                "time_search",
+                "game",
+                "note",
+                name="actiontype",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),
@@ -1138,6 +1145,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "polls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("allows_multiple", sa.Boolean(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_polls_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_polls_message_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_polls")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_polls_message_id")),
+    )
+    op.create_index(op.f("ix_polls_chat_id"), "polls", ["chat_id"], unique=False)
+    op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1249,13 +1274,96 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("case_id", "user_id", name=op.f("pk_case_sides")),
     )
     op.create_index(op.f("ix_case_sides_user_id"), "case_sides", ["user_id"], unique=False)
+    op.create_table(
+        "poll_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_poll_options_place_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_poll_options_poll_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_poll_options")),
+    )
+    op.create_index(op.f("ix_poll_options_place_id"), "poll_options", ["place_id"], unique=False)
+    op.create_index(op.f("ix_poll_options_poll_id"), "poll_options", ["poll_id"], unique=False)
+    op.create_table(
+        "time_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("poll_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_time_searches_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["poll_id"], ["polls.id"], name=op.f("fk_time_searches_poll_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_searches")),
+    )
+    op.create_index(op.f("ix_time_searches_chat_id"), "time_searches", ["chat_id"], unique=False)
+    op.create_index(op.f("ix_time_searches_poll_id"), "time_searches", ["poll_id"], unique=False)
+    op.create_table(
+        "poll_votes",
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["option_id"],
+            ["poll_options.id"],
+            name=op.f("fk_poll_votes_option_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_poll_votes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("option_id", "user_id", name=op.f("pk_poll_votes")),
+    )
+    op.create_index(op.f("ix_poll_votes_user_id"), "poll_votes", ["user_id"], unique=False)
+    op.create_table(
+        "time_search_participants",
+        sa.Column("time_search_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["time_search_id"],
+            ["time_searches.id"],
+            name=op.f("fk_time_search_participants_time_search_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_time_search_participants_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "time_search_id", "user_id", name=op.f("pk_time_search_participants")
+        ),
+    )
+    op.create_index(
+        op.f("ix_time_search_participants_user_id"),
+        "time_search_participants",
+        ["user_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("time_search_participants")
+    op.drop_table("poll_votes")
+    op.drop_table("time_searches")
+    op.drop_table("poll_options")
     op.drop_table("case_sides")
     op.drop_table("weekly_answers")
     op.drop_table("reports")
     op.drop_table("reactions")
+    op.drop_table("polls")
     op.drop_table("message_rewrites")
     op.drop_table("host_mode_results")
     op.drop_table("cases")

@@ -161,3 +161,32 @@ def test_tool_call_without_text_is_a_complete_reply(model_server, chat, sam):
     reply = ask_host(chat, sam)
 
     assert (reply["status"], reply["card"]["type"]) == ("complete", "action")
+
+
+def fetch_result(card_path, user, chat, collection):
+    result_id = accept_card(card_path, user).json["resultId"]
+    return ApiClient(user).get(f"/chats/{chat.id}/{collection}/{result_id}").json
+
+
+def test_poll_card_starts_a_poll_of_the_member_who_accepts_it(call_tool, chat, noor):
+    card_path = call_tool(chat, "suggest_poll", {"question": "Film?", "options": ["Up", "Alien"]})
+
+    poll = fetch_result(card_path, noor, chat, "polls")
+
+    assert (poll["question"], poll["creatorId"]) == ("Film?", str(noor.id))
+    assert [option["text"] for option in poll["options"]] == ["Up", "Alien"]
+
+
+def test_places_card_becomes_a_poll_with_each_place_and_the_time(call_tool, chat, noor):
+    place_ids = {str(create_place(name).id) for name in ("Nori", "Luna")}
+
+    poll = fetch_result(call_tool(chat, "suggest_places", DINNER), noor, chat, "polls")
+
+    assert {option["placeId"] for option in poll["options"]} == place_ids
+    assert {option["startsAt"] for option in poll["options"]} == {"2027-03-12T18:30:00+00:00"}
+
+
+def test_time_search_card_opts_nobody_in(call_tool, chat, noor):
+    card_path = call_tool(chat, "suggest_time_search", {})
+
+    assert fetch_result(card_path, noor, chat, "time-searches")["participantIds"] == []

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ActionCard } from '../../api/assistant';
+import { MIN_OPTION_COUNT } from '../../api/polls';
 import { useAcceptActionCard, useActionCardQuery } from '../../hooks/assistant/useActionCard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -18,7 +19,24 @@ export function ActionCardView({ chatId, cardId }: { chatId: string; cardId: str
   const query = useActionCardQuery(chatId, cardId);
   const card = query.data;
 
-  if (card?.places) return <PlacesSuggestion chatId={chatId} proposal={card.places} />;
+  if (card?.places) {
+    return (
+      <PlacesSuggestion chatId={chatId} proposal={card.places}>
+        {card.places.places.length >= MIN_OPTION_COUNT && <AcceptButton card={card} />}
+      </PlacesSuggestion>
+    );
+  }
+  if (card?.type === 'time_search') {
+    return (
+      <SuggestionCard
+        icon="time-outline"
+        tint="sage"
+        title={t('actionCards.time_search.title')}
+        subtitle={t('actionCards.time_search.caption')}
+        action={<AcceptButton card={card} />}
+      />
+    );
+  }
   if (card?.game) {
     const { gameType, topic } = card.game;
     const openGame = (gameId: string) => navigation.navigate('Game', { chatId, gameId });
@@ -28,7 +46,7 @@ export function ActionCardView({ chatId, cardId }: { chatId: string; cardId: str
         tint={GAME_CATALOG[gameType].tint}
         title={getGameName(gameType)}
         subtitle={topic ? formatTopic(topic) : t(`games:catalog.${gameType}.tagline`)}
-        action={<AcceptButton card={card} type="game" onAccepted={openGame} />}
+        action={<AcceptButton card={card} onAccepted={openGame} />}
       />
     );
   }
@@ -39,7 +57,7 @@ export function ActionCardView({ chatId, cardId }: { chatId: string; cardId: str
         tint="sky"
         title={card.poll.question}
         subtitle={card.poll.options.join(' · ')}
-        action={<AcceptButton card={card} type="poll" />}
+        action={<AcceptButton card={card} />}
       />
     );
   }
@@ -50,7 +68,7 @@ export function ActionCardView({ chatId, cardId }: { chatId: string; cardId: str
         tint="amber"
         title={card.note.text}
         subtitle={t('actionCards.note.caption')}
-        action={<AcceptButton card={card} type="note" />}
+        action={<AcceptButton card={card} />}
       />
     );
   }
@@ -59,18 +77,18 @@ export function ActionCardView({ chatId, cardId }: { chatId: string; cardId: str
 
 interface AcceptButtonProps {
   card: ActionCard;
-  type: 'game' | 'note' | 'poll';
   onAccepted?: (resultId: string) => void;
 }
 
-function AcceptButton({ card, type, onAccepted }: AcceptButtonProps) {
+function AcceptButton({ card, onAccepted }: AcceptButtonProps) {
   const { t } = useTranslation('assistant');
   const isOnline = useIsOnline();
   const { mutate, isPending } = useAcceptActionCard(card);
-  if (card.resultId) return <Badge label={t(`actionCards.${type}.done`)} tone="success" />;
+  if (card.resultId) return <Badge label={t(`actionCards.${card.type}.done`)} tone="success" />;
   return (
     <Button
-      label={t(`actionCards.${type}.action`)}
+      label={t(`actionCards.${card.type}.action`)}
+      variant={card.type === 'places' ? 'secondary' : 'primary'}
       size="small"
       disabled={!isOnline}
       loading={isPending}

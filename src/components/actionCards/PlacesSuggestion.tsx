@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,15 +10,16 @@ import { Button } from '../Button';
 import { categoryAppearances } from '../places/categoryAppearances';
 import { OpenStreetMapCredit } from '../places/OpenStreetMapCredit';
 import { formatPlaceSummary } from '../places/placeText';
-import { Text } from '../Text';
 import { SuggestionCard } from './SuggestionCard';
+import { SuggestionRow } from './SuggestionRow';
 
-interface PlacesSuggestionProps {
+interface PlacesSuggestionProps extends PropsWithChildren {
   chatId: string;
   proposal: Schemas['PlacesProposal'];
 }
 
-export function PlacesSuggestion({ chatId, proposal }: PlacesSuggestionProps) {
+/** `children` go below the places. */
+export function PlacesSuggestion({ chatId, proposal, children }: PlacesSuggestionProps) {
   const { city, places, startsAt, timeZone } = proposal;
   const { t } = useTranslation('assistant');
   const styles = useStyles();
@@ -48,23 +50,18 @@ export function PlacesSuggestion({ chatId, proposal }: PlacesSuggestionProps) {
       subtitle={formatDateTime(startsAt, timeZone)}
     >
       {places.map((place) => (
-        <View key={place.id} style={styles.place}>
-          <View style={styles.texts}>
-            <Text variant="label" numberOfLines={2}>
-              {place.name}
-            </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {[formatPlaceSummary(place), place.address].filter(Boolean).join(' · ')}
-            </Text>
-          </View>
-          <Button
-            label={t('actionCards.places.action')}
-            aria-label={t('actionCards.places.actionLabel', { name: place.name })}
-            size="small"
-            onPress={() => navigation.navigate('MakePlan', { chatId, placeId: place.id, startsAt })}
-          />
-        </View>
+        <SuggestionRow
+          key={place.id}
+          title={place.name}
+          subtitle={[formatPlaceSummary(place), place.address].filter(Boolean).join(' · ')}
+          action={{
+            label: t('actionCards.places.makePlan'),
+            'aria-label': t('actionCards.places.makePlanLabel', { name: place.name }),
+            onPress: () => navigation.navigate('MakePlan', { chatId, placeId: place.id, startsAt }),
+          }}
+        />
       ))}
+      {children}
       <View style={styles.credit}>
         <OpenStreetMapCredit />
       </View>
@@ -72,15 +69,4 @@ export function PlacesSuggestion({ chatId, proposal }: PlacesSuggestionProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  place: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: 10,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  texts: { flex: 1 },
-  credit: { marginVertical: -spacing.md },
-}));
+const useStyles = createStyles(({ spacing }) => ({ credit: { marginVertical: -spacing.sm } }));

@@ -1,5 +1,13 @@
 import type { RouteTable } from '../types';
 
-export type ActionsParamList = Record<never, never>;
+export type ActionsParamList = {
+  NewPoll: { chatId: string };
+};
 
-export const actionsRoutes: RouteTable<ActionsParamList> = {};
+export const actionsRoutes: RouteTable<ActionsParamList> = {
+  NewPoll: {
+    path: 'chats/:chatId/polls/new',
+    presentation: 'modal',
+    load: async () => (await import('../../screens/polls/NewPollScreen')).NewPollScreen,
+  },
+};

@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from emcee_server.accounts.models import User
+from emcee_server.assistant.replies import request_reply
+from emcee_server.chats.locking import LockedChat
+from emcee_server.chats.models import RoomType
+from emcee_server.database import db
+from emcee_server.polls.models import Poll
+from emcee_server.polls.signals import poll_closed
+
+
+@poll_closed.connect
+def explain_decision(locked_chat: LockedChat, poll: Poll, closed_by_id: UUID) -> None:
+    """In a Friend Groups chat, the host's reasoning is a reply to the poll's message."""
+    if locked_chat.chat.room_type is RoomType.FRIENDS and poll.winning_option_ids:
+        request_reply(locked_chat, poll.message, db.session.get_one(User, closed_by_id))

@@ -1,0 +1,1 @@
+"""Polls in a chat, with votes that every member sees."""
