@@ -1,5 +1,9 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { matchSpokenAnswer } from './spokenAnswer';
 
+const PACK_DIRECTORY = path.join(__dirname, '../../server/emcee_server/games/packs/host_trivia');
 const OPTIONS = ['Neil Armstrong', 'Pelé', 'Clownfish', 'Soybeans'];
 
 describe('matchSpokenAnswer', () => {
@@ -46,5 +50,17 @@ describe('matchSpokenAnswer', () => {
 
   it('prefers an option named like a label to the label', () => {
     expect(matchSpokenAnswer('bee', ['Ant', 'Moth', 'Bee', 'Fly'])).toBe(2);
+  });
+
+  it.each(readdirSync(PACK_DIRECTORY))('tells apart the options of each question in %s', (name) => {
+    const questions: { answer: string; wrongAnswers: string[] }[] = JSON.parse(
+      readFileSync(path.join(PACK_DIRECTORY, name), 'utf8'),
+    );
+
+    for (const { answer, wrongAnswers } of questions) {
+      const options = [answer, ...wrongAnswers];
+      const matches = options.map((option) => options[matchSpokenAnswer(option, options) ?? -1]);
+      expect(matches).toEqual(options);
+    }
   });
 });

@@ -26,7 +26,7 @@ export function AnswerTile(props: AnswerTileProps) {
   const { text, letter, tint, emphasis = 'normal', icon, isFullWidth, onPress } = props;
   const { colors } = useTheme();
   const styles = useStyles();
-  const font = useStageFont(isFullWidth ? 24 : 21);
+  const font = useStageFont(isFullWidth ? 24 : 20);
   const isMuted = emphasis === 'muted';
   const color = isMuted ? 'textMuted' : 'onTint';
   const chooseAnswer = () => {
@@ -79,7 +79,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingVertical: 20,
     borderWidth: 3,
     borderColor: colors.transparent,

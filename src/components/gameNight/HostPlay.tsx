@@ -42,25 +42,15 @@ export function HostPlay({ game }: { game: HostGame }) {
       hideOfflineBanner
       contentStyle={styles.content}
       footer={
-        <>
-          {game.phase === 'reveal' && (
-            <ScoreStrip
-              players={game.players.map((player) => ({
-                ...player,
-                scoreChange: game.turnPoints[player.id],
-              }))}
-            />
-          )}
-          {recipient ? (
-            <HandoverControls
-              key={recipient.id}
-              player={recipient}
-              isVoter={game.phase === 'voterHandover'}
-            />
-          ) : (
-            <TurnControls game={game} />
-          )}
-        </>
+        recipient ? (
+          <HandoverControls
+            key={recipient.id}
+            player={recipient}
+            isVoter={game.phase === 'voterHandover'}
+          />
+        ) : (
+          <TurnControls game={game} />
+        )
       }
     >
       <View style={styles.hostRow}>
@@ -72,6 +62,14 @@ export function HostPlay({ game }: { game: HostGame }) {
         )}
       </View>
       {recipient ? <HandoverStage player={recipient} /> : <TurnContent game={game} />}
+      {game.phase === 'reveal' && (
+        <ScoreStrip
+          players={game.players.map((player) => ({
+            ...player,
+            scoreChange: game.turnPoints[player.id],
+          }))}
+        />
+      )}
     </Screen>
   );
 }

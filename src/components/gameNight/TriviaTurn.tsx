@@ -29,6 +29,7 @@ export function TriviaTurn({ game }: { game: TriviaGame }) {
         {options.map((option, optionIndex) => {
           const revealedIndex = isReveal ? correctIndex : null;
           const status = getOptionStatus(optionIndex, game.selectedIndex, revealedIndex);
+          const isOtherSelected = status === 'idle' && game.selectedIndex !== null;
           return (
             <AnswerTile
               key={option}
@@ -36,6 +37,7 @@ export function TriviaTurn({ game }: { game: TriviaGame }) {
               letter={getOptionLetter(optionIndex)}
               tint={status === 'correct' ? 'sage' : getCyclicItem(tintNames, optionIndex)}
               {...TILE_APPEARANCES[status]}
+              emphasis={isOtherSelected ? 'muted' : TILE_APPEARANCES[status].emphasis}
               description={
                 status === 'correct' || status === 'wrong' ? t(`round.${status}`) : undefined
               }

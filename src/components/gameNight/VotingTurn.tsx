@@ -73,6 +73,7 @@ function VotingOption({ game, text, optionIndex }: VotingOptionProps) {
   }
 
   const voters = getOptionVoters(game, optionIndex);
+  if (type === 'mostlikely' && voters.length === 0) return null;
   const isLie = type === 'twotruths' && optionIndex === getLieOptionIndex(game);
   const isLeading = type !== 'twotruths' && getLeadingOptionIndexes(game).includes(optionIndex);
   const descriptions = [

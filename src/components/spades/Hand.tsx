@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyles, layout, motion, spacing } from '../../theme';
+import { createStyles, layout, motion } from '../../theme';
 import { Touchable } from '../Touchable';
 import { CARD_ASPECT_RATIO, formatCardName } from './cards';
 import { getCardOffsets } from './handLayout';
@@ -26,7 +26,9 @@ interface HandProps {
 export function Hand({ cards, playableCards, selectedCard, cardWidth, onPressCard }: HandProps) {
   const { t } = useTranslation('spades');
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width, layout.maxContentWidth) - 2 * spacing.md;
+  // The margin holds the corners that the tilt pushes outwards.
+  const margin = cardWidth * 0.3;
+  const width = Math.min(useWindowDimensions().width, layout.maxContentWidth) - 2 * margin;
   const height = cardWidth * CARD_ASPECT_RATIO + SELECTED_LIFT + ARC_DEPTH;
   const isPlayableByIndex = cards.map((card) => playableCards.includes(card));
   const offsets = getCardOffsets(isPlayableByIndex, width, cardWidth);
@@ -42,6 +44,7 @@ export function Hand({ cards, playableCards, selectedCard, cardWidth, onPressCar
           maxOffset={width - cardWidth}
           isPlayable={playableCards.includes(card)}
           isDimmed={playableCards.length > 0 && !playableCards.includes(card)}
+          isOverlapped={index < cards.length - 1}
           isSelected={card === selectedCard}
           onPress={() => onPressCard(card)}
         />
@@ -57,12 +60,13 @@ interface HandCardProps {
   maxOffset: number;
   isPlayable: boolean;
   isDimmed: boolean;
+  isOverlapped: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
 function HandCard({ card, width, offset, maxOffset, ...props }: HandCardProps) {
-  const { isPlayable, isDimmed, isSelected, onPress } = props;
+  const { isPlayable, isDimmed, isOverlapped, isSelected, onPress } = props;
   const styles = useStyles();
   // From -1 at the left end of the fan to 1 at the right end.
   const position = (2 * offset) / maxOffset - 1;
@@ -86,7 +90,13 @@ function HandCard({ card, width, offset, maxOffset, ...props }: HandCardProps) {
         onPress={onPress}
         style={styles.opaque}
       >
-        <PlayingCard card={card} width={width} isDimmed={isDimmed} isHighlighted={isSelected} />
+        <PlayingCard
+          card={card}
+          width={width}
+          isOverlapped={isOverlapped}
+          isDimmed={isDimmed}
+          isHighlighted={isSelected}
+        />
       </Touchable>
     </Animated.View>
   );

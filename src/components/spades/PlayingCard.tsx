@@ -25,12 +25,20 @@ export function SuitIcon({ suit, size, color }: { suit: Suit; size: number; colo
 interface PlayingCardProps {
   card: string;
   width: number;
+  /** Omits the large suit symbol, of which an overlapping card would leave a sliver. */
+  isOverlapped?: boolean;
   isDimmed?: boolean;
   isHighlighted?: boolean;
 }
 
 /** A card's face. Its container supplies the accessible name. */
-export function PlayingCard({ card, width, isDimmed, isHighlighted }: PlayingCardProps) {
+export function PlayingCard({
+  card,
+  width,
+  isOverlapped,
+  isDimmed,
+  isHighlighted,
+}: PlayingCardProps) {
   const styles = useStyles();
   const suit = getSuit(card);
   const color = suit === 'H' || suit === 'D' ? 'suitRed' : 'onTint';
@@ -49,9 +57,11 @@ export function PlayingCard({ card, width, isDimmed, isHighlighted }: PlayingCar
         </Text>
         <SuitIcon suit={suit} size={width * 0.24} color={color} />
       </View>
-      <View style={styles.pip}>
-        <SuitIcon suit={suit} size={width * 0.44} color={color} />
-      </View>
+      {!isOverlapped && (
+        <View style={styles.pip}>
+          <SuitIcon suit={suit} size={width * 0.44} color={color} />
+        </View>
+      )}
       {isDimmed && <View style={[styles.overlay, styles.dimmed]} />}
       {isHighlighted && <View style={[styles.overlay, styles.highlighted]} />}
     </View>

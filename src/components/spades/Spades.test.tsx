@@ -129,7 +129,10 @@ it('shows the bag penalty on the score sheet after a hand', async () => {
 });
 
 it('names the winning team on the podium', async () => {
-  await renderSpades({ stage: 'hand_scored' }, { state: 'finished' });
+  const players = PLAYERS.map((player, index) => ({ ...player, score: index % 2 ? -60 : 311 }));
+
+  await renderSpades({ stage: 'hand_scored' }, { state: 'finished', players });
 
   expect(screen.getByRole('heading', { name: 'You and Theo win!' })).toBeTruthy();
+  expect(screen.getAllByLabelText(/^Place 1/)).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,16 +8,15 @@ import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { GameHeader } from '../games/GameHeader';
 import { RoundNotice } from '../games/round/RoundNotice';
-import { RoundScreen } from '../games/round/RoundScreen';
-import { Appear } from '../games/scoreboard/Appear';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { Sheet } from '../Sheet';
 import { BidPanel } from './BidPanel';
 import { formatCardName } from './cards';
 import { Hand } from './Hand';
+import { HandSummary } from './HandSummary';
 import { LastTrickSheet } from './LastTrickSheet';
-import { HandScore, ScoreSheet } from './ScoreSheet';
+import { ScoreSheet } from './ScoreSheet';
 import type { SpadesView } from './table';
 import { TableSeat } from './TableSeat';
 import { TeamScores } from './TeamScores';
@@ -26,17 +25,10 @@ import { TurnStatus } from './TurnStatus';
 
 const MIN_REGULAR_HEIGHT = 740;
 const MIN_REGULAR_WIDTH = 360;
-const CARD_WIDTHS = { regular: { hand: 62, trick: 58 }, compact: { hand: 50, trick: 46 } };
+const CARD_WIDTHS = { regular: { hand: 62, trick: 64 }, compact: { hand: 50, trick: 46 } };
 
 export function SpadesPlay({ view }: { view: SpadesView }) {
-  if (view.stage !== 'hand_scored') return <SpadesTable view={view} />;
-  return (
-    <RoundScreen>
-      <Appear>
-        <HandScore view={view} handIndex={view.handResults.length - 1} />
-      </Appear>
-    </RoundScreen>
-  );
+  return view.stage === 'hand_scored' ? <HandSummary view={view} /> : <SpadesTable view={view} />;
 }
 
 function SpadesTable({ view }: { view: SpadesView }) {
@@ -51,7 +43,11 @@ function SpadesTable({ view }: { view: SpadesView }) {
   const playableCards = canAct ? view.legalCards : [];
   const selectedCard = playableCards.find((card) => card === pressedCard) ?? null;
   const isBidding = view.stage === 'bidding';
-  const isMyBid = isBidding && view.mySeat !== null && view.turnSeat === view.mySeat;
+  const isMyTurn = view.mySeat !== null && view.turnSeat === view.mySeat;
+
+  useEffect(() => {
+    if (isMyTurn) playHaptic('light');
+  }, [isMyTurn]);
 
   // Overlapping cards are narrow, so the first tap only selects.
   const pressCard = (card: string) => {
@@ -61,7 +57,7 @@ function SpadesTable({ view }: { view: SpadesView }) {
   };
 
   const renderTurnControl = () => {
-    if (isMyBid) return <BidPanel suggestedBid={view.suggestedBid ?? 1} />;
+    if (isBidding && isMyTurn) return <BidPanel suggestedBid={view.suggestedBid ?? 1} />;
     if (!selectedCard) return <TurnStatus view={view} />;
     return (
       <Button

@@ -7,6 +7,7 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
   withDelay,
+  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -92,9 +93,9 @@ function TrickCard({ card, label, width, position, winnerPosition }: TrickCardPr
   useEffect(() => {
     const timing = { duration: motion.normalMs };
     progress.set(
-      withTiming(1, timing, () => {
-        if (isCollected) progress.set(withDelay(COLLECT_DELAY_MS, withTiming(2, timing)));
-      }),
+      isCollected
+        ? withSequence(withTiming(1, timing), withDelay(COLLECT_DELAY_MS, withTiming(2, timing)))
+        : withTiming(1, timing),
     );
   }, [isCollected, progress]);
 
