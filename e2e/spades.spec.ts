@@ -15,18 +15,18 @@ test('acceptance 5: player 1’s device receives only player 1’s 13 cards', as
     socket.on('framereceived', ({ payload }) => frames.push(payload.toString())),
   );
   page.on('response', (response) => {
-    // A body is unreadable only if a reload aborted it, and the page did not receive it either.
+    // A body is unreadable only if a navigation aborted it, and the page did not receive it either.
     if (response.url().includes('/api/')) responseBodies.push(response.text().catch(() => ''));
   });
   const findReceivedCards = async () =>
     new Set([...frames, ...(await Promise.all(responseBodies))].join().match(CARD_PATTERN));
   const handCards = page.getByRole('group', { name: 'Your hand' }).getByRole('radio');
 
-  await page.reload();
+  await page.goto(lobby.path);
   await pressButton(page, 'Start game');
   await expect(handCards).toHaveCount(13);
   await findReceivedCards();
-  await page.reload();
+  await page.goto(lobby.path);
   await expect(handCards).toHaveCount(13);
 
   const { hand } = await readSpadesView(lobby, sam);

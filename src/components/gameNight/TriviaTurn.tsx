@@ -12,8 +12,8 @@ import { Stage } from './Stage';
 const TILE_APPEARANCES = {
   idle: { emphasis: 'normal' },
   muted: { emphasis: 'muted' },
-  selected: { emphasis: 'strong', icon: 'mic' },
-  correct: { emphasis: 'strong', icon: 'checkmark-circle' },
+  selected: { emphasis: 'strong', icon: 'mic', tint: 'amber' },
+  correct: { emphasis: 'strong', icon: 'checkmark-circle', tint: 'sage' },
   wrong: { emphasis: 'muted', icon: 'close-circle' },
 } as const;
 
@@ -35,7 +35,7 @@ export function TriviaTurn({ game }: { game: TriviaGame }) {
               key={option}
               text={option}
               letter={getOptionLetter(optionIndex)}
-              tint={status === 'correct' ? 'sage' : getCyclicItem(tintNames, optionIndex)}
+              tint={getCyclicItem(tintNames, optionIndex)}
               {...TILE_APPEARANCES[status]}
               emphasis={isOtherSelected ? 'muted' : TILE_APPEARANCES[status].emphasis}
               description={

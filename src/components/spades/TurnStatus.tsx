@@ -35,7 +35,13 @@ export function TurnStatus({ view }: { view: SpadesView }) {
 
   return (
     <View role="status" aria-live="polite" style={[styles.status, isMyTurn && styles.myTurn]}>
-      <Text variant="label" weight="semibold" color={isMyTurn ? 'onTint' : 'white'} align="center">
+      <Text
+        variant="label"
+        weight="semibold"
+        color={isMyTurn ? 'onTint' : 'white'}
+        align="center"
+        style={styles.text}
+      >
         {getStatusText()}
       </Text>
     </View>
@@ -51,5 +57,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
+  // A right-to-left name at the start would otherwise reverse the sentence.
+  text: { writingDirection: 'ltr' },
   myTurn: { backgroundColor: colors.accent },
 }));
