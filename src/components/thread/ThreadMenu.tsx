@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { Chat } from '../../api/messages';
 import { useSetMuted } from '../../hooks/chats/useChatMutations';
+import { useStartTimeSearch } from '../../hooks/polls/useTimeSearch';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { IconName } from '../../theme';
 import { IconButton } from '../IconButton';
@@ -18,8 +19,9 @@ interface MenuEntry {
 }
 
 function useMenuEntries(chat: Chat): MenuEntry[] {
-  const { t } = useTranslation(['thread', 'assistant', 'rooms', 'chats', 'plans']);
+  const { t } = useTranslation(['thread', 'actions', 'assistant', 'rooms', 'chats', 'plans']);
   const setMuted = useSetMuted(chat.id);
+  const startTimeSearch = useStartTimeSearch(chat.id);
   const navigation = useAppNavigation();
   const params = { chatId: chat.id };
   return [
@@ -40,6 +42,18 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
       title: t('plans:hostEvent'),
       isVisible: !chat.isReadOnly && ['general', 'friends', 'parenting'].includes(chat.roomType),
       onPress: () => navigation.navigate('HostEvent', params),
+    },
+    {
+      icon: 'stats-chart-outline',
+      title: t('actions:poll.menu'),
+      isVisible: !chat.isReadOnly,
+      onPress: () => navigation.navigate('NewPoll', params),
+    },
+    {
+      icon: 'time-outline',
+      title: t('actions:timeSearch.title'),
+      isVisible: !chat.isReadOnly,
+      onPress: startTimeSearch,
     },
     {
       icon: 'person-add-outline',

@@ -4,6 +4,8 @@ import { ActionCardView } from '../actionCards/ActionCardView';
 import { HostResultCard } from '../gameNight/HostResultCard';
 import { GameCard, GameResultCard } from '../games/GameCard';
 import { PlanMessageCard } from '../plans/PlanMessageCard';
+import { PollCard } from '../polls/PollCard';
+import { TimeSearchCard } from '../polls/TimeSearchCard';
 import { CaseCard } from '../rooms/CaseCard';
 
 export interface MessageCardProps {
@@ -19,4 +21,6 @@ export const messageCards: Record<string, ComponentType<MessageCardProps>> = {
   gameResult: GameResultCard,
   hostResult: HostResultCard,
   plan: PlanMessageCard,
+  poll: PollCard,
+  timeSearch: TimeSearchCard,
 };
