@@ -1,6 +1,7 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { addModelRule, createUser, expect, test } from './support';
+import { addModelRule, createChat, createUser, expect, test } from './support';
 import {
   befriendUsers,
   createPlace,
@@ -12,6 +13,12 @@ import {
 
 const ANNECY = { lat: 45.9, lng: 6.13 };
 const DIJON = { lat: 47.32, lng: 5.04 };
+
+async function chooseTypedVenue(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Choose a place' }).click();
+  await page.getByRole('textbox', { name: 'Search or type a place' }).fill(name);
+  await page.getByRole('button', { name: `Use “${name}”` }).click();
+}
 
 test('acceptance 7: one Yes opens a chat with the place, address, website, phone and time pinned', async ({
   openApp,
@@ -76,9 +83,7 @@ test('a guest claims an item from the checklist that the AI drafted', async ({ o
   await addModelRule({ marker: title, reply: { invite_text: 'Join us!', checklist: ['Ice'] } });
   const samPage = await openApp(sam, '/plans/host');
 
-  await samPage.getByRole('button', { name: 'Choose a place' }).click();
-  await samPage.getByRole('textbox', { name: 'Search or type a place' }).fill('My flat');
-  await samPage.getByRole('button', { name: 'Use “My flat”' }).click();
+  await chooseTypedVenue(samPage, 'My flat');
   await samPage.getByRole('textbox', { name: 'Name (optional)' }).fill(title);
   await samPage.getByRole('checkbox', { name: 'Noor' }).click();
   await samPage.getByRole('button', { name: 'Draft the invite' }).click();
@@ -89,6 +94,21 @@ test('a guest claims an item from the checklist that the AI drafted', async ({ o
   await noorPage.getByRole('checkbox', { name: 'Claim Ice' }).click();
 
   await expect(samPage.getByRole('checkbox', { name: 'Ice', exact: true })).toContainText('Noor');
+});
+
+test('a plan made from a chat is pinned there and turns on live', async ({ openApp }) => {
+  const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
+  const chat = await createChat(sam, [noor]);
+  const samPage = await openApp(sam, `/chats/${chat.id}`);
+  const noorPage = await openApp(noor, `/chats/${chat.id}`);
+
+  await samPage.getByRole('button', { name: 'Chat menu' }).click();
+  await samPage.getByRole('button', { name: 'Make a plan' }).click();
+  await chooseTypedVenue(samPage, 'The park');
+  await samPage.getByRole('button', { name: 'Invite 1 person' }).click();
+  await noorPage.getByRole('radio', { name: 'Yes' }).click();
+
+  await expect(samPage.getByRole('group', { name: 'Pinned plan' })).toContainText('2 going');
 });
 
 test('a link shows the address only after its holder has answered', async ({ openApp }) => {

@@ -96,7 +96,7 @@ const useStyles = createStyles(({ colors, layout, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingTop: 2,
+    paddingTop: spacing.xs,
   },
   links: {
     flexDirection: 'row',

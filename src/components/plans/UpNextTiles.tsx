@@ -73,10 +73,10 @@ export function UpNextTiles() {
           <Card key={id} tint={tint} onPress={onPress} style={styles.tile}>
             <Icon name={icon} size={20} color="onTint" />
             <View>
-              <Text color="onTint" weight="semibold" numberOfLines={2}>
+              <Text color="onTint" weight="semibold" numberOfLines={1}>
                 {title}
               </Text>
-              <Text variant="caption" color="onTint" numberOfLines={2}>
+              <Text variant="caption" color="onTint" numberOfLines={1}>
                 {subtitle}
               </Text>
             </View>
@@ -92,7 +92,8 @@ const useStyles = createStyles(({ spacing }) => ({
   tiles: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.lg },
   tile: {
     flexGrow: 1,
-    width: 168,
+    minWidth: 164,
+    maxWidth: 280,
     minHeight: 100,
     justifyContent: 'space-between',
     gap: spacing.sm,
