@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { addModelRule, createChat, createUser, expect, test } from './support';
+import { createFriendship } from './support/invites';
 import {
-  befriendUsers,
   createPlace,
   createPlan,
   createPlanLinkPath,
@@ -28,7 +28,8 @@ test('acceptance 7: one Yes opens a chat with the place, address, website, phone
     createUser('Noor'),
     createUser('Theo'),
   ]);
-  await befriendUsers(sam, noor, theo);
+  await createFriendship(sam, noor);
+  await createFriendship(sam, theo);
   await createPlace('Nori', ANNECY);
   const samPage = await openApp(sam, '/plans');
   const noorPage = await openApp(noor, '/plans?tab=yours');
@@ -49,7 +50,7 @@ test('acceptance 7: one Yes opens a chat with the place, address, website, phone
 
 test('acceptance 8: a friend’s screen shows nothing of Not this week', async ({ openApp }) => {
   const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
-  await befriendUsers(sam, noor);
+  await createFriendship(sam, noor);
   await createWeeklyIdea([sam, noor], await createPlace('Nori', DIJON));
   const samPage = await openApp(sam, '/plans?tab=weekly');
   const noorPage = await openApp(noor, '/plans?tab=weekly');
@@ -78,7 +79,7 @@ test('acceptance 11: with location denied, typing Lyon lists its places', async 
 
 test('a guest claims an item from the checklist that the AI drafted', async ({ openApp }) => {
   const [sam, noor] = await Promise.all([createUser('Sam', LYON_RESIDENT), createUser('Noor')]);
-  await befriendUsers(sam, noor);
+  await createFriendship(sam, noor);
   const title = `Party ${randomUUID()}`;
   await addModelRule({ marker: title, reply: { invite_text: 'Join us!', checklist: ['Ice'] } });
   const samPage = await openApp(sam, '/plans/host');

@@ -1,6 +1,6 @@
 import { captureScreen, createUser, expect, findChatId, signInDemoUser, test } from '../support';
+import { createFriendship } from '../support/invites';
 import {
-  befriendUsers,
   createPlace,
   createPlan,
   createPlanLinkPath,
@@ -68,7 +68,7 @@ test('hosting', async ({ openApp }) => {
     createUser('Kit', LYON_RESIDENT),
     createUser('Maximiliana Wolfeschlegelsteinhausenberg'),
   ]);
-  await befriendUsers(kit, friend);
+  await createFriendship(kit, friend);
   const page = await openApp(kit, '/plans/host');
   await expect(page.getByRole('button', { name: 'Choose a place' })).toBeVisible();
   await captureScreen(page, 'plans-host');
@@ -91,7 +91,7 @@ test('hosting', async ({ openApp }) => {
 
 test('match', async ({ openApp }) => {
   const [kit, noor] = await Promise.all([createUser('Kit', LYON_RESIDENT), createUser('Noor')]);
-  await befriendUsers(kit, noor);
+  await createFriendship(kit, noor);
   await createWeeklyIdea([kit, noor], await createPlace('Forno Sole', { lat: 47.32, lng: 5.04 }));
   const page = await openApp(kit, '/plans?tab=weekly');
   await page.getByRole('radio', { name: 'Yes' }).click();

@@ -23,15 +23,6 @@ export async function createPlace(name: string, { lat, lng } = LYON): Promise<st
   return id;
 }
 
-export async function befriendUsers(user: TestUser, ...friends: TestUser[]): Promise<void> {
-  for (const friend of friends) {
-    await runSql(
-      'INSERT INTO friendships (user_id, friend_id, created_at) VALUES ($1, $2, now()), ($2, $1, now())',
-      [user.id, friend.id],
-    );
-  }
-}
-
 export async function createWeeklyIdea(pair: [TestUser, TestUser], placeId: string): Promise<void> {
   await runSql(
     `INSERT INTO weekly_ideas (id, week_start, first_user_id, second_user_id, place_id, suggested_at)

@@ -5,7 +5,6 @@ import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useUsageQuery } from '../../hooks/account/useUsage';
 import { useFriendsQuery } from '../../hooks/friends/useFriends';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { openUpgradeSheet } from '../../stores/upgradeSheetStore';
 import { createStyles } from '../../theme';
 import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
@@ -68,7 +67,7 @@ export function WeeklySettings() {
           title={t('weekly.limit', { count: ideaLimit })}
           value={canUpgrade ? t('weekly.upgrade') : undefined}
           chevron={canUpgrade}
-          onPress={canUpgrade ? () => openUpgradeSheet({ quota: 'weeklyIdeas' }) : undefined}
+          onPress={canUpgrade ? () => navigation.navigate('Upgrade') : undefined}
         />
       ) : null}
     </View>
