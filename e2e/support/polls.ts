@@ -5,9 +5,7 @@ import type { TestUser } from './users';
 
 /** User columns for someone who is free from 18:00 to 22:00 every day. */
 export const EVERY_EVENING = {
-  free_times: JSON.stringify(
-    Array.from({ length: 7 }, (_, day) => ({ day, start: '18:00', end: '22:00' })),
-  ),
+  free_times: Array.from({ length: 7 }, (_, day) => ({ day, start: '18:00', end: '22:00' })),
 };
 
 export function createPoll(creator: TestUser, chatId: string, question: string, options: string[]) {

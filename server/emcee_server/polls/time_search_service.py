@@ -23,6 +23,7 @@ from emcee_server.realtime import define_server_event
 MIN_NOTICE = timedelta(hours=2)
 # Also the duration of a participant's consent.
 SEARCH_PERIOD = timedelta(days=7)
+CARD_TITLE = "Find a time"
 TIME_POLL_QUESTION = "When shall we meet?"
 
 TIME_SEARCH_UPDATE = define_server_event("timeSearch:update", TimeSearchReferenceSchema)
@@ -45,7 +46,8 @@ def create_time_search(locked_chat: LockedChat, creator_id: UUID, client_id: UUI
     search = TimeSearch(id=uuid4(), chat_id=chat_id)
     db.session.add(search)
     card = {"type": "timeSearch", "id": str(search.id)}
-    post_message(locked_chat, Message(author_id=creator_id, client_id=client_id, card=card))
+    message = Message(author_id=creator_id, client_id=client_id, text=CARD_TITLE, card=card)
+    post_message(locked_chat, message)
     return search
 
 

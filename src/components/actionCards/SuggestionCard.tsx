@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyles, type Appearance } from '../../theme';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
-import { CardHeading } from '../places/CardHeading';
+import { Text } from '../Text';
 
 interface SuggestionCardProps extends Appearance, PropsWithChildren {
   title: string;
@@ -11,21 +12,29 @@ interface SuggestionCardProps extends Appearance, PropsWithChildren {
   action?: ReactNode;
 }
 
-/** The frame that every action card shares. */
+/** The frame of action cards and polls. Its texts are never cut, since members act on them. */
 export function SuggestionCard(props: SuggestionCardProps) {
   const { icon, tint, title, subtitle, action, children } = props;
   const styles = useStyles();
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <CardHeading
-        leading={<IconTile icon={icon} tint={tint} size={44} />}
-        title={title}
-        subtitle={subtitle}
-        trailing={action}
-      />
+      <View style={styles.header}>
+        <IconTile icon={icon} tint={tint} size={44} />
+        <View style={styles.texts}>
+          <Text weight="semibold">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        </View>
+        {action}
+      </View>
       {children}
     </Card>
   );
 }
 
-const useStyles = createStyles(() => ({ card: { gap: 10 } }));
+const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -23,6 +23,7 @@ interface SearchProps {
 export function TimeSearchCard({ chatId, cardId }: { chatId: string; cardId: string }) {
   const { t } = useTranslation('actions');
   const query = useTimeSearchQuery(chatId, cardId);
+  const profiles = useChatProfiles(chatId);
   const search = query.data;
   if (!search) {
     return <CardPlaceholder query={query} height={180} errorText={t('timeSearch.unavailable')} />;
@@ -38,6 +39,9 @@ export function TimeSearchCard({ chatId, cardId }: { chatId: string; cardId: str
           : t('timeSearch.participants', { count: search.participantIds.length })
       }
     >
+      {!search.isExpired && search.participantIds.length > 0 && (
+        <FaceRow people={search.participantIds.map((id) => profiles[id])} />
+      )}
       {!search.isExpired && <SlotList search={search} />}
       {!search.isExpired && <SearchActions search={search} />}
     </SuggestionCard>
@@ -61,7 +65,7 @@ function SlotList({ search }: SearchProps) {
       title={formatDateTime(startsAt)}
       subtitle={
         freeCount === total
-          ? t('timeSearch.everyoneFree')
+          ? t('timeSearch.everyoneFree', { total })
           : t('timeSearch.freeCount', { freeCount, total })
       }
       action={{
@@ -80,14 +84,10 @@ function SearchActions({ search }: SearchProps) {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const profiles = useChatProfiles(search.chatId);
   const { setParticipation, startPoll } = useTimeSearchMutations(search);
   const isParticipating = search.participantIds.includes(user.id);
   return (
     <View style={styles.actions}>
-      <View style={styles.faces}>
-        <FaceRow people={search.participantIds.map((id) => profiles[id])} />
-      </View>
       {search.pollId === null && search.slots.length >= MIN_OPTION_COUNT && (
         <Button
           label={t('timeSearch.vote')}
@@ -121,5 +121,4 @@ function SearchActions({ search }: SearchProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  faces: { flexGrow: 1 },
 }));
