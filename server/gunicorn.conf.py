@@ -1,3 +1,5 @@
+import gc
+
 # The gevent worker patches the standard library before it imports the application. With
 # `preload_app`, psycopg would be imported first and each query would block the whole process.
 worker_class = "gevent"
@@ -6,3 +8,8 @@ worker_connections = 10_000
 # Open WebSockets never finish by themselves, and clients reconnect.
 graceful_timeout = 5
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    # Otherwise each full garbage collection pauses every request to visit the imported modules.
+    gc.freeze()

@@ -1,8 +1,10 @@
 """The Socket.IO boundary: the handshake, and one authenticated transaction per client event."""
 
+from collections.abc import Iterable
 from functools import partial
 from threading import BoundedSemaphore
 from typing import Any, Literal
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, session
 from flask_socketio import join_room
@@ -58,9 +60,20 @@ def init_socket_server(
         transports=["websocket"],
         cors_allowed_origins=settings.browser_origins,
     )
+    app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
     socketio.on_event("connect", _accept_connection)
     for name, client_event in CLIENT_EVENTS.items():
         socketio.on_event(name, partial(_acknowledge_event, client_event))
+
+
+def _decline_compression(application: WSGIApplication) -> WSGIApplication:
+    """simple-websocket accepts compression if it is offered, which doubles a socket's memory."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return handle_request
 
 
 def _accept_connection(auth: object) -> None:

@@ -12,7 +12,7 @@ from emcee_server.errors import ForbiddenError, NotFoundError
 IS_ACTIVE = Membership.status == MembershipStatus.ACTIVE
 CAN_READ = or_(IS_ACTIVE, Membership.last_readable_sequence_number.is_not(None))
 
-_SELECT_MEMBER_IDS = (
+SELECT_MEMBER_IDS = (
     select(Membership.user_id)
     .where(Membership.chat_id == bindparam("chat_id"), IS_ACTIVE)
     .order_by(Membership.joined_at)
@@ -50,4 +50,4 @@ def require_owner(chat: Chat, user_id: UUID) -> None:
 
 def list_member_ids(chat_id: UUID) -> list[UUID]:
     """Return the current members, longest-standing first."""
-    return list(db.session.scalars(_SELECT_MEMBER_IDS, {"chat_id": chat_id}))
+    return list(db.session.scalars(SELECT_MEMBER_IDS, {"chat_id": chat_id}))

@@ -7,9 +7,11 @@ event as a gap. Take this lock before any other row lock that belongs to the cha
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Uuid, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import aliased
 
-from emcee_server.chats.access import ChatNotFoundError, list_member_ids, require_owner
+from emcee_server.chats.access import SELECT_MEMBER_IDS, ChatNotFoundError, list_member_ids, require_owner
 from emcee_server.chats.models import Chat
 from emcee_server.chats.schemas import ChatVersionSchema
 from emcee_server.database import db
@@ -17,8 +19,16 @@ from emcee_server.realtime import define_server_event
 
 CHAT_UPDATE = define_server_event("chat:update", ChatVersionSchema)
 
+_snapshot_chat = aliased(Chat)
+# The subqueries see the database as it was before the wait for the lock.
 _LOCK_CHAT = (
-    select(Chat)
+    select(
+        Chat,
+        func.array(SELECT_MEMBER_IDS.scalar_subquery(), type_=ARRAY(Uuid)),
+        select(_snapshot_chat.thread_version)
+        .where(_snapshot_chat.id == bindparam("chat_id"))
+        .scalar_subquery(),
+    )
     .where(Chat.id == bindparam("chat_id"))
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
@@ -39,10 +49,14 @@ class LockedChat:
 
 def lock_chat(chat_id: UUID) -> LockedChat:
     """Lock a chat without authorization, for jobs and for users who are about to join."""
-    chat = db.session.scalar(_LOCK_CHAT, {"chat_id": chat_id})
-    if chat is None:
+    row = db.session.execute(_LOCK_CHAT, {"chat_id": chat_id}).first()
+    if row is None:
         raise ChatNotFoundError(chat_id)
-    return LockedChat(chat, list_member_ids(chat_id))
+    chat, member_ids, snapshot_version = row
+    # Every change of members increments the version, so an equal version proves them current.
+    if chat.thread_version != snapshot_version:
+        member_ids = list_member_ids(chat_id)
+    return LockedChat(chat, member_ids)
 
 
 def lock_chat_for_member(chat_id: UUID, user_id: UUID) -> LockedChat:

@@ -1,6 +1,8 @@
+import gc
 from uuid import UUID
 
 from celery import Celery
+from celery.signals import worker_ready
 from flask import Flask
 
 from emcee_server.database import db
@@ -10,6 +12,12 @@ from emcee_server.jobs.service import RUN_JOB_TASK_NAME, get_queue_name
 from emcee_server.settings import Settings
 
 RUN_PERIODIC_TASK_NAME = "run_periodic_task"
+
+
+@worker_ready.connect
+def _freeze_imported_objects(**_arguments: object) -> None:
+    # Otherwise each full garbage collection pauses every job to visit the imported modules.
+    gc.freeze()
 
 
 def create_celery_app(app: Flask, settings: Settings) -> Celery:

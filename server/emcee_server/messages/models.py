@@ -89,6 +89,7 @@ class Message(Model):
         UniqueConstraint("chat_id", "sequence_number"),
         UniqueConstraint("chat_id", "thread_version"),
         UniqueConstraint("author_id", "chat_id", "client_id"),
+        Index(None, "created_at"),
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "attachment_id", postgresql_where="attachment_id IS NOT NULL"),
         Index(None, "reply_to_id", postgresql_where="reply_to_id IS NOT NULL"),

@@ -7,9 +7,9 @@ from sqlalchemy import bindparam, select
 
 from emcee_server.attachments.service import lock_unsent_attachment
 from emcee_server.chats.locking import LockedChat
-from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError
+from emcee_server.messages.appending import append_message
 from emcee_server.messages.mentions import find_mentioned_user_ids
 from emcee_server.messages.models import Message, MessageKind
 from emcee_server.messages.schemas import MessageSchema
@@ -18,7 +18,7 @@ from emcee_server.realtime import define_server_event
 MESSAGE_NEW = define_server_event("message:new", MessageSchema)
 MESSAGE_UPDATE = define_server_event("message:update", MessageSchema)
 
-_SELECT_BY_CLIENT_ID = select(Message).where(
+_SELECT_ID_BY_CLIENT_ID = select(Message.id).where(
     Message.author_id == bindparam("author_id"),
     Message.chat_id == bindparam("chat_id"),
     Message.client_id == bindparam("client_id"),
@@ -59,21 +59,11 @@ def send_message(
 
 def post_message(locked_chat: LockedChat, message: Message) -> Message:
     """Append `message` to the thread and deliver it to the members."""
-    chat = locked_chat.chat
     if message.author_id is not None and message.text:
         message.mentioned_user_ids = find_mentioned_user_ids(message.text, locked_chat.member_ids)
-    # An assigned collection is serialized without a query.
-    message.reactions = []
-    chat.last_sequence_number += 1
-    chat.last_message_at = get_current_time()
-    message.chat_id = chat.id
-    message.sequence_number = chat.last_sequence_number
+    append_message(locked_chat.chat, message)
     if message.attachment is not None:
         message.attachment.sequence_number = message.sequence_number
-    message.created_at = chat.last_message_at
-    message.thread_version = locked_chat.increment_version()
-    db.session.add(message)
-    db.session.flush()
     MESSAGE_NEW.emit_after_commit(locked_chat.member_ids, message)
     return message
 
@@ -99,4 +89,5 @@ def get_message(chat_id: UUID, message_id: UUID) -> Message:
 
 def find_message_by_client_id(chat_id: UUID, author_id: UUID, client_id: UUID) -> Message | None:
     parameters = {"author_id": author_id, "chat_id": chat_id, "client_id": client_id}
-    return db.session.scalar(_SELECT_BY_CLIENT_ID, parameters)
+    message_id = db.session.connection().scalar(_SELECT_ID_BY_CLIENT_ID, parameters)
+    return db.session.get(Message, message_id) if message_id else None
