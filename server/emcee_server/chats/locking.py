@@ -11,7 +11,12 @@ from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
-from emcee_server.chats.access import SELECT_MEMBER_IDS, ChatNotFoundError, list_member_ids, require_owner
+from emcee_server.chats.access import (
+    SELECT_MEMBER_IDS,
+    ChatNotFoundError,
+    list_member_ids,
+    require_owner,
+)
 from emcee_server.chats.models import Chat
 from emcee_server.chats.schemas import ChatVersionSchema
 from emcee_server.database import db

@@ -954,6 +954,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="attachment_id IS NOT NULL",
     )
+    op.create_index(op.f("ix_messages_created_at"), "messages", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_messages_reply_to_id"),
         "messages",
