@@ -58,6 +58,14 @@ def _build_event_draft(data: Mapping[str, Any]) -> dict[str, Any]:
     }
 
 
+def _build_gift_candidates(data: Mapping[str, Any]) -> dict[str, Any]:
+    titles = [*data["wishlist"][:2], "Dinner for two", "Framed photo of the group"]
+    reason = "A fixed suggestion from the development stand-in."
+    price = float(data["budget"]) * 0.8
+    gifts = [{"title": title, "reason": reason, "estimated_price": price} for title in titles]
+    return {"gifts": gifts}
+
+
 def _choose_tool_call(data: Mapping[str, Any]) -> ToolCall | None:
     """Pick a card by keyword, so that each one can be tried without a model."""
     text = data["request"]["text"]
@@ -79,6 +87,7 @@ def _choose_tool_call(data: Mapping[str, Any]) -> ToolCall | None:
 _OUTPUT_BUILDERS: dict[str, Callable[[Mapping[str, Any]], dict[str, Any]]] = {
     "CatchUpOutput": _build_catch_up,
     "EventDraft": _build_event_draft,
+    "GiftCandidates": _build_gift_candidates,
     "HeatCheck": _build_heat_check,
 }
 

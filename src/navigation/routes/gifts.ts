@@ -1,5 +1,39 @@
 import type { RouteTable } from '../types';
 
-export type GiftsParamList = Record<never, never>;
+const GIFT_TABS = ['ideas', 'wishlists', 'splits'] as const;
 
-export const giftsRoutes: RouteTable<GiftsParamList> = {};
+export type GiftTab = (typeof GIFT_TABS)[number];
+
+export type GiftsParamList = {
+  Gifts: { chatId: string; tab?: GiftTab };
+  GiftIdeaForm: { chatId: string; ideaId?: string };
+  WishForm: { chatId: string; wishId?: string };
+  /** `itemId` is the idea or wish that prefills a new split. */
+  GiftSplitForm: { chatId: string; splitId?: string; itemId?: string };
+  GiftSuggestions: { chatId: string };
+};
+
+export const giftsRoutes: RouteTable<GiftsParamList> = {
+  Gifts: {
+    path: 'chats/:chatId/gifts',
+    parse: { tab: (value: string) => GIFT_TABS.find((tab) => tab === value) },
+    load: async () => (await import('../../screens/gifts/GiftsScreen')).GiftsScreen,
+  },
+  GiftIdeaForm: {
+    path: 'chats/:chatId/gifts/idea',
+    load: async () => (await import('../../screens/gifts/GiftIdeaFormScreen')).GiftIdeaFormScreen,
+  },
+  WishForm: {
+    path: 'chats/:chatId/gifts/wish',
+    load: async () => (await import('../../screens/gifts/WishFormScreen')).WishFormScreen,
+  },
+  GiftSplitForm: {
+    path: 'chats/:chatId/gifts/split',
+    load: async () => (await import('../../screens/gifts/GiftSplitFormScreen')).GiftSplitFormScreen,
+  },
+  GiftSuggestions: {
+    path: 'chats/:chatId/gifts/suggestions',
+    load: async () =>
+      (await import('../../screens/gifts/GiftSuggestionsScreen')).GiftSuggestionsScreen,
+  },
+};
