@@ -610,6 +610,87 @@ def upgrade() -> None:
         postgresql_where="ended_at IS NULL",
     )
     op.create_table(
+        "gift_ideas",
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("price", sa.BigInteger(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("currency_code", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_gift_ideas_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_gift_ideas_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_gift_ideas_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gift_ideas")),
+        sa.UniqueConstraint(
+            "author_id",
+            "chat_id",
+            "client_id",
+            name=op.f("uq_gift_ideas_author_id_chat_id_client_id"),
+        ),
+    )
+    op.create_index(op.f("ix_gift_ideas_chat_id"), "gift_ideas", ["chat_id"], unique=False)
+    op.create_index(
+        op.f("ix_gift_ideas_recipient_id"), "gift_ideas", ["recipient_id"], unique=False
+    )
+    op.create_table(
+        "gift_splits",
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("collector_id", sa.Uuid(), nullable=True),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("currency_code", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_gift_splits_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_gift_splits_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["collector_id"],
+            ["users.id"],
+            name=op.f("fk_gift_splits_collector_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_gift_splits_recipient_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gift_splits")),
+        sa.UniqueConstraint(
+            "author_id",
+            "chat_id",
+            "client_id",
+            name=op.f("uq_gift_splits_author_id_chat_id_client_id"),
+        ),
+    )
+    op.create_index(op.f("ix_gift_splits_chat_id"), "gift_splits", ["chat_id"], unique=False)
+    op.create_index(
+        op.f("ix_gift_splits_collector_id"), "gift_splits", ["collector_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_gift_splits_recipient_id"), "gift_splits", ["recipient_id"], unique=False
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
@@ -816,6 +897,37 @@ def upgrade() -> None:
     op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
     op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
     op.create_table(
+        "wishes",
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("claimed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("chat_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("currency_code", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_wishes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_wishes_chat_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["claimed_by_id"],
+            ["users.id"],
+            name=op.f("fk_wishes_claimed_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wishes")),
+        sa.UniqueConstraint(
+            "author_id", "chat_id", "client_id", name=op.f("uq_wishes_author_id_chat_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_wishes_chat_id"), "wishes", ["chat_id"], unique=False)
+    op.create_index(op.f("ix_wishes_claimed_by_id"), "wishes", ["claimed_by_id"], unique=False)
+    op.create_table(
         "checklist_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
@@ -855,6 +967,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("game_id", "user_id", name=op.f("pk_game_results")),
     )
     op.create_index(op.f("ix_game_results_user_id"), "game_results", ["user_id"], unique=False)
+    op.create_table(
+        "gift_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("split_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("payer_index", sa.Integer(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("paid_amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["split_id"],
+            ["gift_splits.id"],
+            name=op.f("fk_gift_shares_split_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_gift_shares_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gift_shares")),
+        sa.UniqueConstraint("split_id", "user_id", name=op.f("uq_gift_shares_split_id_user_id")),
+    )
+    op.create_index(op.f("ix_gift_shares_user_id"), "gift_shares", ["user_id"], unique=False)
+    op.create_table(
+        "gift_votes",
+        sa.Column("idea_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["idea_id"], ["gift_ideas.id"], name=op.f("fk_gift_votes_idea_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_gift_votes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("idea_id", "user_id", name=op.f("pk_gift_votes")),
+    )
+    op.create_index(op.f("ix_gift_votes_user_id"), "gift_votes", ["user_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1371,8 +1517,11 @@ def downgrade() -> None:
     op.drop_table("weekly_ideas")
     op.drop_table("plan_responses")
     op.drop_table("messages")
+    op.drop_table("gift_votes")
+    op.drop_table("gift_shares")
     op.drop_table("game_results")
     op.drop_table("checklist_items")
+    op.drop_table("wishes")
     op.drop_table("push_tokens")
     op.drop_table("plans")
     op.drop_table("notification_cursors")
@@ -1380,6 +1529,8 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_table("join_requests")
     op.drop_table("invites")
+    op.drop_table("gift_splits")
+    op.drop_table("gift_ideas")
     op.drop_table("games")
     op.drop_table("attachments")
     op.drop_table("action_cards")
