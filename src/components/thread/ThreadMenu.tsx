@@ -19,7 +19,15 @@ interface MenuEntry {
 }
 
 function useMenuEntries(chat: Chat): MenuEntry[] {
-  const { t } = useTranslation(['thread', 'actions', 'assistant', 'rooms', 'chats', 'plans']);
+  const { t } = useTranslation([
+    'thread',
+    'actions',
+    'assistant',
+    'rooms',
+    'chats',
+    'plans',
+    'gifts',
+  ]);
   const setMuted = useSetMuted(chat.id);
   const startTimeSearch = useStartTimeSearch(chat.id);
   const navigation = useAppNavigation();
@@ -42,6 +50,12 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
       title: t('plans:hostEvent'),
       isVisible: !chat.isReadOnly && ['general', 'friends', 'parenting'].includes(chat.roomType),
       onPress: () => navigation.navigate('HostEvent', params),
+    },
+    {
+      icon: 'gift-outline',
+      title: t('gifts:title'),
+      isVisible: !chat.isReadOnly && chat.roomType === 'friends',
+      onPress: () => navigation.navigate('Gifts', params),
     },
     {
       icon: 'stats-chart-outline',
