@@ -19,6 +19,7 @@ export interface MessagingDependencies {
   queryClient: QueryClient;
   createClientId(): string;
   onSendRefused?(error: ApiError): void;
+  onChatDiscarded?(chatId: string): void;
 }
 
 export interface MessagingClient {
@@ -37,8 +38,18 @@ const logger = createLogger('messaging');
 export function createMessagingClient(dependencies: MessagingDependencies): MessagingClient {
   const { userId, socket, api, queryClient } = dependencies;
   const chatCache = createChatCache(queryClient, userId);
-  const sync = createThreadSync(api, queryClient, chatCache);
-  const outbox = createOutbox({
+  const sync = createThreadSync({
+    userId,
+    api,
+    queryClient,
+    chatCache,
+    listUnsentChatIds: () => outbox.store.getState().entries.map(({ chatId }) => chatId),
+    onChatDiscarded: (chatId) => {
+      outbox.removeChat(chatId);
+      dependencies.onChatDiscarded?.(chatId);
+    },
+  });
+  const outbox: Outbox = createOutbox({
     socket,
     storage: createOutboxStorage(dependencies.storage, userId),
     createClientId: dependencies.createClientId,

@@ -129,6 +129,30 @@ it.each(['checking', 'held', 'uploading'] as const)(
   },
 );
 
+it('drops the entries of a chat that is deleted', async () => {
+  const { socketServer, storage, launchApp } = createMessagingSetup();
+  const { outbox } = await launchApp();
+  outbox.add({ chatId: CHAT_ID, content: { text: 'A' }, status: 'failed' });
+
+  socketServer.emit('chat:removed', { chatId: CHAT_ID });
+  await advanceTime();
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+it('drops only the entries of a chat that was deleted while offline', async () => {
+  const { socketServer, launchApp } = createMessagingSetup();
+  socketServer.setReachable(false);
+  const { outbox } = await launchApp();
+  outbox.add({ chatId: 'deleted-chat', content: { text: 'A' }, status: 'failed' });
+  outbox.add({ chatId: CHAT_ID, content: { text: 'B' }, status: 'failed' });
+
+  socketServer.setReachable(true);
+  await advanceTime();
+
+  expect(getEntries(outbox)).toMatchObject([{ chatId: CHAT_ID }]);
+});
+
 it("keeps an account's entries from the next account on the device", async () => {
   const { socketServer, launchApp } = createMessagingSetup();
   socketServer.setReachable(false);

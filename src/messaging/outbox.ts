@@ -37,6 +37,7 @@ export interface Outbox {
   add(entry: NewOutboxEntry): string;
   update(clientId: string, changes: Partial<Omit<OutboxEntry, 'clientId' | 'chatId'>>): void;
   remove(clientId: string): void;
+  removeChat(chatId: string): void;
 }
 
 export interface OutboxDependencies {
@@ -108,6 +109,12 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     store.setState({ entries: getEntries().filter((item) => item.clientId !== clientId) });
   }
 
+  function removeChat(chatId: string): void {
+    for (const entry of getEntries()) {
+      if (entry.chatId === chatId) remove(entry.clientId);
+    }
+  }
+
   /** Rejects if `entry` must be sent again. */
   async function sendEntry({ chatId, clientId, content }: OutboxEntry): Promise<void> {
     try {
@@ -176,5 +183,5 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     cancelRetries();
   }
 
-  return { store, start, stop, add, update, remove };
+  return { store, start, stop, add, update, remove, removeChat };
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { chatKeys } from '../api/chatKeys';
+import type { Message } from '../api/messages';
 import { CHAT_ID } from '../testing/messages';
 import { advanceTime, createMessagingSetup } from '../testing/messagingClient';
 import { VERSION_CHECK_INTERVAL_MS } from './messagingClient';
@@ -15,6 +16,10 @@ async function openThread(messageCount: number) {
   const getThread = () => app.queryClient.getQueryData<ThreadState>(queryKey);
   const getTexts = () => getThread()?.messages.map(({ text }) => text);
   return { ...setup, ...app, getThread, getTexts };
+}
+
+function buildJoin(userId: string): Partial<Message> {
+  return { authorId: null, systemEvent: { code: 'member_joined', params: { userId } } };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -94,6 +99,32 @@ it('discards the thread of a chat that the user was removed from while offline',
   await advanceTime();
 
   expect(getThread()).toBeUndefined();
+});
+
+it('loads the messages that a former parent could not read once they are back', async () => {
+  const { socketServer, server, sync, getThread } = await openThread(1);
+  socketServer.setReachable(false);
+  server.postMessages(2);
+  // The server gives the reader of a kept record the current version without the later messages.
+  sync.updateThread(CHAT_ID, (thread) => ({ ...thread, version: server.state.version }));
+  server.postMessage(buildJoin('user-sam'));
+
+  socketServer.setReachable(true);
+  await advanceTime();
+
+  expect(getThread()?.messages).toEqual(server.state.messages);
+});
+
+it('shows that a member joined only together with their profile', async () => {
+  const { server, getThread } = await openThread(0);
+  // The change of members takes a version of its own.
+  server.state.version += 1;
+
+  server.postMessage(buildJoin('user-ines'));
+  expect(getThread()?.messages).toEqual([]);
+  await advanceTime();
+
+  expect(getThread()?.messages).toEqual(server.state.messages);
 });
 
 it('clears the quote of a deleted message that is outside the loaded range', async () => {

@@ -16,6 +16,17 @@ export interface SyncApi {
   markRead(chatId: string, sequenceNumber: number): Promise<unknown>;
 }
 
+export interface ThreadSyncDependencies {
+  userId: string;
+  api: SyncApi;
+  queryClient: QueryClient;
+  chatCache: ChatCache;
+  /** The chats for which the device holds unsent messages. */
+  listUnsentChatIds(): string[];
+  /** Called when the user can no longer read a chat. */
+  onChatDiscarded(chatId: string): void;
+}
+
 export type ThreadSync = ReturnType<typeof createThreadSync>;
 
 /** Beyond this many missed changes, the latest page is cheaper than the changes. */
@@ -23,8 +34,13 @@ const MAX_CATCH_UP_VERSIONS = 1000;
 
 const logger = createLogger('sync');
 
+function isJoinOf(userId: string, { systemEvent }: Message): boolean {
+  return systemEvent?.code === 'member_joined' && systemEvent.params.userId === userId;
+}
+
 /** Keeps the cached threads equal to the server's. docs/messages.md describes the protocol. */
-export function createThreadSync(api: SyncApi, queryClient: QueryClient, chatCache: ChatCache) {
+export function createThreadSync(dependencies: ThreadSyncDependencies) {
+  const { userId, api, queryClient, chatCache, listUnsentChatIds, onChatDiscarded } = dependencies;
   const getThread = (chatId: string) =>
     queryClient.getQueryData<ThreadState>(chatKeys.thread(chatId));
 
@@ -38,11 +54,12 @@ export function createThreadSync(api: SyncApi, queryClient: QueryClient, chatCac
     void catchUp(chatId);
   }
 
-  /** Drops the chat's data. An open screen refetches it, and gets a refusal or a kept record. */
+  /** Drops the chat's data. An open screen refetches it and gets the refusal. */
   function discardChat(chatId: string): void {
     void queryClient.resetQueries({ queryKey: chatKeys.thread(chatId) });
     void queryClient.resetQueries({ queryKey: chatKeys.detail(chatId) });
     void chatCache.refreshList();
+    onChatDiscarded(chatId);
   }
 
   // The next connection, foreground or periodic check repeats a failed step.
@@ -97,6 +114,8 @@ export function createThreadSync(api: SyncApi, queryClient: QueryClient, chatCac
       return loadLatest(chatId);
     }
     if (changes.chat.threadVersion - cursor > MAX_CATCH_UP_VERSIONS) return loadLatest(chatId);
+    // While the user read a kept record, `cursor` passed messages that they can read again now.
+    if (changes.messages.some((message) => isJoinOf(userId, message))) return loadLatest(chatId);
     // A version that went back meanwhile has changes before `cursor` left to fetch.
     const version =
       thread.version < cursor ? thread.version : Math.max(thread.version, changes.threadVersion);
@@ -111,8 +130,11 @@ export function createThreadSync(api: SyncApi, queryClient: QueryClient, chatCac
     const thread = getThread(chatId);
     if (!thread) return;
     const version = threadVersion === thread.version + 1 ? threadVersion : thread.version;
+    const followsGap = threadVersion > version;
+    if (followsGap) void catchUp(chatId);
+    // A system message can name a new member, whose profile arrives only with the changes.
+    if (followsGap && message.systemEvent) return;
     updateThread(chatId, () => ({ ...applyChanges(thread, [message]), version }));
-    if (threadVersion > version) void catchUp(chatId);
   }
 
   function applyChatUpdate(chatId: string): void {
@@ -122,8 +144,13 @@ export function createThreadSync(api: SyncApi, queryClient: QueryClient, chatCac
 
   /** Compares every cached chat with the server's version, which finds a lost last event. */
   const checkVersions = coalesceCalls(async () => {
+    // Read before the request, whose response lacks any chat that is created meanwhile.
+    const unsentChatIds = new Set(listUnsentChatIds());
     const { versions, syncEpoch } = await api.fetchVersions();
     const versionsByChatId = new Map(versions.map((item) => [item.chatId, item.threadVersion]));
+    for (const chatId of unsentChatIds) {
+      if (!versionsByChatId.has(chatId)) discardChat(chatId);
+    }
     const staleChatIds = queryClient
       .getQueriesData<ThreadState>({ queryKey: chatKeys.threads })
       .map(([queryKey, thread]) => ({ chatId: String(queryKey[1]), thread }))

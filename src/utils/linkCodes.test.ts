@@ -4,6 +4,7 @@ it.each([
   'k7qm2xwd',
   ' K7QM 2XWD ',
   'K7QM-2XWD',
+  'https://emcee.test/p/K7QM2XWD',
   'https://emcee.test/join/K7QM2XWD?from=sms',
   'Join “Friday crew” on Emcee: https://emcee.test/join/K7QM2XWD',
 ])('reads the code in %j', (text) => {

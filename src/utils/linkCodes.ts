@@ -2,7 +2,7 @@ const CODE_LENGTH = 8;
 
 /** Returns the code in a typed code or a pasted link or invitation, or null if there is none. */
 export function parseLinkCode(text: string): string | null {
-  const codeInLink = /\/(?:join|friend)\/(\w+)/i.exec(text)?.[1];
+  const codeInLink = /\/(?:join|friend|p)\/(\w+)/i.exec(text)?.[1];
   const code = (codeInLink ?? text).toUpperCase().replace(/[\s-]/g, '');
   return code.length === CODE_LENGTH && /^[A-Z0-9]+$/.test(code) ? code : null;
 }

@@ -46,6 +46,7 @@ def add_member(locked_chat: LockedChat, user_id: UUID) -> None:
             left_at=None,
             last_read_sequence_number=locked_chat.chat.last_sequence_number,
             last_readable_sequence_number=None,
+            kept_chat_name=None,
         )
     )
     locked_chat.member_ids.append(user_id)
@@ -97,6 +98,7 @@ def end_membership(locked_chat: LockedChat, user_id: UUID, status: MembershipSta
     membership = db.session.get_one(Membership, (chat.id, user_id))
     membership.status = status
     membership.left_at = get_current_time()
+    membership.kept_chat_name = chat.name
     locked_chat.member_ids.remove(user_id)
     if is_record_kept(chat):
         membership.last_readable_sequence_number = chat.last_sequence_number

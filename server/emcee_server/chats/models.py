@@ -70,6 +70,8 @@ class Membership(Model):
     last_read_sequence_number: Mapped[int] = mapped_column(default=0)
     # Set for a former member of a Co-Parenting chat, who can still read up to this message.
     last_readable_sequence_number: Mapped[int | None]
+    # The chat's name when the membership ended, so that a later rename stays private.
+    kept_chat_name: Mapped[str | None]
     is_muted: Mapped[bool] = mapped_column(default=False)
 
     chat: Mapped[Chat] = relationship()
@@ -78,6 +80,10 @@ class Membership(Model):
     @property
     def is_active(self) -> bool:
         return self.status is MembershipStatus.ACTIVE
+
+    @property
+    def chat_name(self) -> str:
+        return self.kept_chat_name or self.chat.name
 
 
 class SyncEpoch(Model):

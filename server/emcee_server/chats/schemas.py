@@ -34,7 +34,7 @@ class ChatBaseSchema(ResponseSchema):
     """Serializes the viewer's `Membership` with its chat."""
 
     id = fields.UUID(attribute="membership.chat_id")
-    name = fields.String(attribute="membership.chat.name")
+    name = fields.String(attribute="membership.chat_name")
     room_type = fields.Enum(RoomType, by_value=True, attribute="membership.chat.room_type")
     visibility = fields.Enum(Visibility, by_value=True, attribute="membership.chat.visibility")
     owner_id = fields.UUID(allow_none=True, attribute="membership.chat.owner_id")

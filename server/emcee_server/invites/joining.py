@@ -9,7 +9,7 @@ from emcee_server.chats.locking import lock_chat, lock_chat_for_member
 from emcee_server.chats.members import add_member
 from emcee_server.chats.models import Chat, Membership, MembershipStatus, RoomType, Visibility
 from emcee_server.database import db
-from emcee_server.errors import ForbiddenError
+from emcee_server.errors import ForbiddenError, NotFoundError
 from emcee_server.friends.service import list_friend_ids
 from emcee_server.invites import notifications
 from emcee_server.invites.join_requests import add_join_request
@@ -98,7 +98,9 @@ def invite_friends(chat_id: UUID, inviter_id: UUID, friend_ids: list[UUID]) -> F
 
 def _get_chat_invite(typed_code: str) -> tuple[Invite, Chat]:
     invite = get_invite(typed_code)
-    chat = db.session.get(Chat, invite.chat_id) if invite.chat_id else None
+    if invite.plan_id is not None:
+        raise NotFoundError("invite_is_for_plan", "The code belongs to a plan, not to a chat.")
+    chat = db.session.get(Chat, invite.chat_id)
     # A chat without an owner is a closed Co-Parenting record.
     if chat is None or chat.owner_id is None:
         raise InviteNotFoundError

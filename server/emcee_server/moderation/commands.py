@@ -5,7 +5,9 @@ import click
 from flask.cli import AppGroup
 
 from emcee_server.accounts.models import User
+from emcee_server.attachments.models import FileVariant
 from emcee_server.database import db
+from emcee_server.messages.models import Message
 from emcee_server.moderation import review
 from emcee_server.moderation.models import Report
 
@@ -65,8 +67,17 @@ def _format_report(report: Report) -> str:
         f"  reporter: {_format_user(report.reporter_id)}\n"
         f"  reported: {_format_user(report.reported_user_id)}\n"
         f"  message:  {report.message_text!r}\n"
+        f"  file:     {_format_attachment(report.message_id)}\n"
         f"  details:  {report.details!r}"
     )
+
+
+def _format_attachment(message_id: UUID | None) -> str:
+    """Return the kind of the message's attachment and its key in the attachment store."""
+    attachment = db.session.get_one(Message, message_id).attachment if message_id else None
+    if attachment is None:
+        return "None"
+    return f"{attachment.kind} {attachment.get_file_key(FileVariant.ORIGINAL)}"
 
 
 def _format_user(user_id: UUID | None) -> str:

@@ -9,7 +9,7 @@ from emcee_server.accounts.models import User
 from emcee_server.chats.access import get_readable_membership
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError
-from emcee_server.messages.service import get_message
+from emcee_server.messages.history import get_readable_message
 from emcee_server.moderation.models import Report, ReportReason
 from emcee_server.rate_limits import enforce_rate_limit
 
@@ -25,8 +25,8 @@ class Complaint:
 
 
 def report_message(complaint: Complaint, chat_id: UUID, message_id: UUID) -> None:
-    get_readable_membership(chat_id, complaint.reporter_id)
-    message = get_message(chat_id, message_id)
+    reporter = get_readable_membership(chat_id, complaint.reporter_id)
+    message = get_readable_message(reporter, message_id)
     _store_report(
         complaint,
         reported_user_id=message.author_id,

@@ -763,6 +763,7 @@ def upgrade() -> None:
         sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
         sa.Column("last_readable_sequence_number", sa.Integer(), nullable=True),
+        sa.Column("kept_chat_name", sa.Text(), nullable=True),
         sa.Column("is_muted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["chat_id"], ["chats.id"], name=op.f("fk_memberships_chat_id"), ondelete="CASCADE"

@@ -85,6 +85,38 @@ def test_removed_parent_reads_the_record_up_to_the_removal(sam, noor):
     assert list_texts(noor, chat) == ["Before"]
 
 
+def test_removed_parent_does_not_see_a_later_rename(sam, noor):
+    chat = create_chat(sam, noor, name="Mia", room_type=RoomType.COPARENTING)
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"name": "For my lawyer"})
+
+    assert ApiClient(noor).get(f"/chats/{chat.id}").json["name"] == "Mia"
+    assert [item["name"] for item in ApiClient(noor).get("/chats").json["chats"]] == ["Mia"]
+
+
+def test_returning_parent_sees_the_current_name(sam, noor):
+    chat = create_chat(sam, noor, name="Mia", room_type=RoomType.COPARENTING)
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"name": "Mia and Leo"})
+
+    members.add_member(lock_chat(chat.id), noor.id)
+
+    assert ApiClient(noor).get(f"/chats/{chat.id}").json["name"] == "Mia and Leo"
+
+
+def test_removed_parent_catches_up_to_the_listed_version_after_a_profile_change(sam, noor):
+    chat = create_chat(sam, noor, room_type=RoomType.COPARENTING)
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+    cursor = ApiClient(noor).get(f"/chats/{chat.id}/messages").json["threadVersion"]
+
+    ApiClient(noor).patch("/me", {"displayName": "Nour"})
+
+    [listed] = ApiClient(noor).get("/chats/versions").json["versions"]
+    changes = ApiClient(noor).get(f"/chats/{chat.id}/changes?after={cursor}").json
+    assert cursor < listed["threadVersion"] == changes["threadVersion"]
+
+
 def test_removed_parent_cannot_send(sam, noor):
     chat = create_chat(sam, noor, room_type=RoomType.COPARENTING)
 

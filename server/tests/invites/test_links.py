@@ -176,7 +176,7 @@ def test_used_up_plan_invite_is_not_live(sam):
         get_live_invite(invite.code)
 
 
-def test_chat_routes_do_not_find_a_plans_code(sam, noor):
+def test_chat_routes_identify_a_plans_code(sam, noor):
     link = {"code": create_plan_invite(uuid4(), sam.id).code}
 
-    assert preview_link(link)["code"] == join_by_link(noor, link)["code"] == "invite_not_found"
+    assert preview_link(link)["code"] == join_by_link(noor, link)["code"] == "invite_is_for_plan"

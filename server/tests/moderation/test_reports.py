@@ -4,6 +4,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from emcee_server.attachments.models import Attachment, AttachmentKind, FileVariant
+from emcee_server.chats.models import RoomType
 from emcee_server.database import db
 from emcee_server.moderation.models import Report
 from tests.factories import create_chat, create_message
@@ -70,6 +72,28 @@ def test_message_of_another_chat_cannot_be_reported(message, theo):
     response = send_report(theo, f"/chats/{create_chat(theo).id}/messages/{message.id}")
 
     assert response.json["code"] == "message_not_found"
+
+
+def test_removed_parent_cannot_report_a_message_after_the_kept_record(sam, noor):
+    chat = create_chat(sam, noor, room_type=RoomType.COPARENTING)
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+    message = create_message(chat, sam, "After")
+
+    response = send_report(noor, f"/chats/{chat.id}/messages/{message.id}")
+
+    assert response.json["code"] == "message_not_found"
+
+
+def test_list_names_the_file_of_a_reported_photo(sam, message, run_command):
+    message.attachment = Attachment(
+        kind=AttachmentKind.IMAGE, file_name="photo.jpg", content_type="image/jpeg", byte_count=1
+    )
+    db.session.commit()
+    file_key = message.attachment.get_file_key(FileVariant.ORIGINAL)
+
+    report_message(sam, message)
+
+    assert f"image {file_key}" in run_command("list").output
 
 
 def test_user_is_reported_without_a_message(sam, noor, run_command):

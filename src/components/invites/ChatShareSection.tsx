@@ -12,13 +12,21 @@ import { Text } from '../Text';
 import { ShareActions, type ShareAction } from './ShareActions';
 import { ShareCard } from './ShareCard';
 
+/** Above this many remaining uses, the limit is not worth a mention on the card. */
+const MAX_SHOWN_USE_COUNT = 25;
+
 export function ChatShareSection({ invitation }: { invitation: ChatInvitation }) {
   const { t } = useTranslation(['invites', 'chats']);
   const styles = useStyles();
   const navigation = useAppNavigation();
   const cardRef = useRef<View>(null);
   const { chat, link, message } = invitation;
-  const expiryText = useExpiryText(link.expiresAt);
+  const remainingUseCount = link.maxUses - link.useCount;
+  const captionParts = [
+    t(`chats:visibilityDescriptions.${chat.visibility}`),
+    remainingUseCount <= MAX_SHOWN_USE_COUNT && t('usesLeft', { count: remainingUseCount }),
+    useExpiryText(link.expiresAt),
+  ];
 
   // A browser has no address book, so it offers the mail app's.
   const addressBookAction = Platform.select<ShareAction>({
@@ -37,7 +45,7 @@ export function ChatShareSection({ invitation }: { invitation: ChatInvitation })
         title={chat.name}
         tint={roomAppearances[chat.roomType].tint}
         link={link}
-        caption={`${t(`chats:visibilityDescriptions.${chat.visibility}`)} · ${expiryText}`}
+        caption={captionParts.filter(Boolean).join(' · ')}
       >
         <ChatBadges chat={chat} isOnTint />
       </ShareCard>

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useOpenChat } from '../../hooks/chats/useOpenChat';
 import { useJoinChat, useJoinStateQuery, useWithdrawRequest } from '../../hooks/invites/useJoining';
+import { usePlanCodeRedirect } from '../../hooks/invites/usePlanCodeRedirect';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { takeJoinIntent } from '../../stores/joinIntentStore';
 import { createStyles, useTheme } from '../../theme';
@@ -19,6 +20,7 @@ export function SignedInJoin({ code }: { code: string }) {
   const isFocused = useIsFocused();
   const openChat = useOpenChat();
   const query = useJoinStateQuery(code);
+  usePlanCodeRedirect(code, query.error);
   const { mutate: joinChat, isPending: isJoining } = useJoinChat(code);
   const withdrawRequest = useWithdrawRequest();
   const { status, chatId } = query.data ?? {};

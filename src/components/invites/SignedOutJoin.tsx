@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChatPreviewQuery } from '../../hooks/invites/useJoining';
+import { usePlanCodeRedirect } from '../../hooks/invites/usePlanCodeRedirect';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { saveJoinIntent } from '../../stores/joinIntentStore';
 import { Button } from '../Button';
@@ -11,6 +12,7 @@ export function SignedOutJoin({ code }: { code: string }) {
   const { t } = useTranslation(['invites', 'common']);
   const navigation = useAppNavigation();
   const query = useChatPreviewQuery(code);
+  usePlanCodeRedirect(code, query.error);
 
   const signInToJoin = () => {
     saveJoinIntent(code);

@@ -11,6 +11,7 @@ import { SocketContext } from '../../hooks/realtime/useSocket';
 import { MessagingContext } from '../../hooks/thread/useMessaging';
 import { createMessagingClient, type MessagingClient } from '../../messaging/messagingClient';
 import { useServices } from '../../services/ServicesContext';
+import { EMPTY_DRAFT, getDraftKey, writeDraft } from '../../stores/draftStore';
 import { endSession, useSessionStore } from '../../stores/sessionStore';
 import { openUpgradeSheet } from '../../stores/upgradeSheetStore';
 import { FeatureListeners } from './FeatureListeners';
@@ -39,6 +40,7 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
       onSendRefused: ({ code, details }) => {
         if (code === 'quota_exceeded') openUpgradeSheet(details);
       },
+      onChatDiscarded: (chatId) => writeDraft(getDraftKey(userId, chatId), EMPTY_DRAFT),
     }),
   );
   useEffect(() => startRealtime(socket, messaging), [socket, messaging]);

@@ -19,10 +19,21 @@ interface BubbleProps extends ViewProps {
   startsGroup: boolean;
   quote?: MessageExcerpt | null;
   mentionedNames?: string[];
+  /** For the links and the quote, which take a press before the row does. */
+  onLongPress?(): void;
 }
 
 export function Bubble(props: BubbleProps) {
-  const { messageKey, text, isOwn, startsGroup, quote, mentionedNames = [], ...viewProps } = props;
+  const {
+    messageKey,
+    text,
+    isOwn,
+    startsGroup,
+    quote,
+    mentionedNames = [],
+    onLongPress,
+    ...viewProps
+  } = props;
   const styles = useStyles();
   if (!text && !quote) return null;
   if (!quote && isEmojiOnly(text)) {
@@ -33,7 +44,14 @@ export function Bubble(props: BubbleProps) {
     );
   }
 
-  const richText = <RichText text={text} mentionedNames={mentionedNames} isInverted={isOwn} />;
+  const richText = (
+    <RichText
+      text={text}
+      mentionedNames={mentionedNames}
+      isInverted={isOwn}
+      onLongPress={onLongPress}
+    />
+  );
   return (
     <View
       {...viewProps}
@@ -43,7 +61,7 @@ export function Bubble(props: BubbleProps) {
         !startsGroup && (isOwn ? styles.ownContinued : styles.otherContinued),
       ]}
     >
-      {quote && <Quote message={quote} isInverted={isOwn} />}
+      {quote && <Quote message={quote} isInverted={isOwn} onLongPress={onLongPress} />}
       {text.length >= MIN_FOLDABLE_LENGTH ? (
         <FoldedContent key={messageKey} color={isOwn ? 'onInverse' : 'accentText'}>
           {richText}

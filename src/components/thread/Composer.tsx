@@ -27,8 +27,8 @@ export function Composer({ chat, inputRef }: ComposerProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const userId = useCurrentUserId();
-  const { draft, text, excessLength, canSubmit, changeText, submitText, updateDraft } =
-    useComposer(chat);
+  const composer = useComposer(chat);
+  const { draft, text, excessLength, canSubmit, changeText, submitText, updateDraft } = composer;
   // Counted from the end, the caret's position holds while the user types.
   const [lengthAfterCaret, setLengthAfterCaret] = useState(0);
   const asksAssistant = draft.asksAssistant && !draft.edit;
@@ -43,6 +43,11 @@ export function Composer({ chat, inputRef }: ComposerProps) {
   function mentionPerson({ displayName }: AvatarPerson): void {
     if (mentionQuery) changeText(insertMention(text, mentionQuery, displayName));
     inputRef.current?.focus();
+  }
+
+  // A phone reports a keystroke's text and selection together, with no render between them.
+  function moveCaret(caretIndex: number): void {
+    setLengthAfterCaret(Math.max(0, composer.getCurrentText().length - caretIndex));
   }
 
   const platformInputProps = useComposerInputProps({
@@ -80,9 +85,7 @@ export function Composer({ chat, inputRef }: ComposerProps) {
         maxFontSizeMultiplier={2}
         value={text}
         onChangeText={changeText}
-        onSelectionChange={({ nativeEvent }) =>
-          setLengthAfterCaret(Math.max(0, text.length - nativeEvent.selection.end))
-        }
+        onSelectionChange={({ nativeEvent }) => moveCaret(nativeEvent.selection.end)}
         style={styles.input}
         {...platformInputProps}
       />

@@ -9,6 +9,7 @@ import { Avatar } from '../Avatar';
 import { MessageAttachment } from '../media/MessageAttachment';
 import { RewriteNotice } from '../rooms/RewriteNotice';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { Bubble, DeletedBubble } from './Bubble';
 import { DeliveryStatus } from './DeliveryStatus';
 import { formatMessagePreview } from './messageText';
@@ -17,6 +18,7 @@ import { useThreadContext } from './ThreadContext';
 import type { RowLayout } from './threadRows';
 
 const AVATAR_SIZE = 28;
+const AVATAR_HIT_SLOP = 8;
 
 interface MemberMessageProps {
   message: Message;
@@ -46,6 +48,7 @@ export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageP
         mentionedNames={message.mentionedUserIds.map(getName)}
         isOwn={isOwn}
         startsGroup={layout.startsGroup}
+        onLongPress={() => openActions(message)}
         accessible
         accessibilityHint={`${name}, ${time}`}
         accessibilityActions={[{ name: 'openActions', label: t('actions.open') }]}
@@ -83,13 +86,7 @@ export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageP
         </View>
       )}
       <View style={styles.indented}>
-        {layout.endsGroup && (
-          <Avatar
-            person={profiles[message.authorId ?? '']}
-            size={AVATAR_SIZE}
-            style={styles.avatar}
-          />
-        )}
+        {layout.endsGroup && <AuthorAvatar authorId={message.authorId} />}
         <View style={styles.otherColumn}>{body}</View>
       </View>
       {(message.reactions.length > 0 || editedLabel) && (
@@ -99,6 +96,24 @@ export function MemberMessage({ message, layout, isOwn, isRead }: MemberMessageP
         </View>
       )}
     </>
+  );
+}
+
+function AuthorAvatar({ authorId }: { authorId: string | null }) {
+  const { t } = useTranslation('thread');
+  const styles = useMessageStyles();
+  const { profiles, openProfile } = useThreadContext();
+  const person = profiles[authorId ?? ''];
+  if (!person) return <Avatar person={undefined} size={AVATAR_SIZE} style={styles.avatar} />;
+  return (
+    <Touchable
+      aria-label={t('message.showProfile', { name: person.displayName })}
+      hitSlop={AVATAR_HIT_SLOP}
+      onPress={() => openProfile(person)}
+      style={styles.avatar}
+    >
+      <Avatar person={person} size={AVATAR_SIZE} />
+    </Touchable>
   );
 }
 

@@ -26,10 +26,13 @@ interface MessageGesturesProps extends PropsWithChildren {
 export function MessageGestures({ message, isOwn, children }: MessageGesturesProps) {
   const { t } = useTranslation('thread');
   const styles = useStyles();
-  const { isReadOnly, openActions, startReply } = useThreadContext();
-  const [showsButton, setShowsButton] = useState(false);
+  const { isReadOnly, isScreenReaderEnabled, openActions, startReply } = useThreadContext();
+  const [isHoveredOrFocused, setIsHoveredOrFocused] = useState(false);
   const offset = useSharedValue(0);
   const isActionable = !message.isDeleted && message.status === 'complete';
+  // A member's text bubble offers the actions to a screen reader itself.
+  const hasTextBubble = !message.isFromAssistant && message.text !== '';
+  const needsReaderButton = isScreenReaderEnabled && !hasTextBubble;
   const replyToMessage = () => startReply(message);
 
   const swipeGesture = Gesture.Pan()
@@ -54,8 +57,10 @@ export function MessageGestures({ message, isOwn, children }: MessageGesturesPro
     <GestureDetector gesture={swipeGesture} touchAction="pan-y" userSelect="text">
       <View
         collapsable={false}
-        onPointerEnter={({ nativeEvent }) => setShowsButton(nativeEvent.pointerType === 'mouse')}
-        onPointerLeave={() => setShowsButton(false)}
+        onPointerEnter={({ nativeEvent }) =>
+          setIsHoveredOrFocused(nativeEvent.pointerType === 'mouse')
+        }
+        onPointerLeave={() => setIsHoveredOrFocused(false)}
       >
         <Animated.View style={[styles.hint, hintStyle]}>
           <Icon name="arrow-undo" size={20} color="textMuted" />
@@ -71,20 +76,20 @@ export function MessageGestures({ message, isOwn, children }: MessageGesturesPro
             {children}
           </Pressable>
         </Animated.View>
-        {Platform.OS === 'web' && isActionable && (
+        {(Platform.OS === 'web' || needsReaderButton) && isActionable && (
           <IconButton
             icon="ellipsis-horizontal"
             variant="inset"
             size={28}
             label={t('actions.open')}
             onPress={() => openActions(message)}
-            onFocus={() => setShowsButton(true)}
-            onBlur={() => setShowsButton(false)}
+            onFocus={() => setIsHoveredOrFocused(true)}
+            onBlur={() => setIsHoveredOrFocused(false)}
             style={[
               styles.button,
               isOwn ? styles.start : styles.end,
               message.isFromAssistant && styles.besideCopyButton,
-              !showsButton && styles.hidden,
+              !isHoveredOrFocused && !needsReaderButton && styles.hidden,
             ]}
           />
         )}

@@ -22,8 +22,14 @@ export function useQuoteText(message: MessageExcerpt): { name: string; text: str
   };
 }
 
+interface QuoteProps {
+  message: MessageExcerpt;
+  isInverted: boolean;
+  onLongPress?(): void;
+}
+
 /** The message that a reply answers. Pressing it scrolls to the original. */
-export function Quote({ message, isInverted }: { message: MessageExcerpt; isInverted: boolean }) {
+export function Quote({ message, isInverted, onLongPress }: QuoteProps) {
   const { t } = useTranslation('thread');
   const styles = useStyles();
   const { jumpToMessage } = useThreadContext();
@@ -32,6 +38,7 @@ export function Quote({ message, isInverted }: { message: MessageExcerpt; isInve
     <Touchable
       aria-label={t('message.showOriginal', { name, text })}
       onPress={() => jumpToMessage(message.id)}
+      onLongPress={onLongPress}
       style={styles.quote}
     >
       <View style={styles.bar} />

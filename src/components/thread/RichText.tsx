@@ -9,10 +9,11 @@ interface RichTextProps {
   text: string;
   mentionedNames: string[];
   isInverted: boolean;
+  onLongPress?(): void;
 }
 
 /** A member's text with tappable links and emphasized mentions. Nothing else in it is markup. */
-export function RichText({ text, mentionedNames, isInverted }: RichTextProps) {
+export function RichText({ text, mentionedNames, isInverted, onLongPress }: RichTextProps) {
   const { t } = useTranslation(['thread', 'common']);
   const emphasisColor = isInverted ? 'onInverse' : 'accentText';
 
@@ -30,6 +31,7 @@ export function RichText({ text, mentionedNames, isInverted }: RichTextProps) {
             role="link"
             color={emphasisColor}
             onPress={() => openLink(segment.url)}
+            onLongPress={onLongPress}
             style={styles.link}
           >
             {segment.text}

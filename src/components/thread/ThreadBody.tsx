@@ -2,17 +2,22 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 
+import type { Profile } from '../../api/chats';
 import type { Chat, Message } from '../../api/messages';
 import { useStopVoiceOnBlur } from '../../hooks/media/useVoicePlayback';
 import { useDraftActions } from '../../hooks/thread/useDraft';
 import { useChatProfiles } from '../../hooks/thread/useMemberName';
 import { useToggleReaction } from '../../hooks/thread/useMessageMutations';
+import { useOpeningRange } from '../../hooks/thread/useOpeningRange';
 import { useOutbox, useOutboxEntries } from '../../hooks/thread/useOutbox';
 import { useThreadPosition } from '../../hooks/thread/useThreadPosition';
 import { useThreadQuery } from '../../hooks/thread/useThreadQuery';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { playHaptic } from '../../services/haptics';
 import type { Draft } from '../../stores/draftStore';
 import { createStyles, motion } from '../../theme';
+import { PersonSheet } from '../friends/PersonSheet';
 import { Icon } from '../Icon';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { QueryState } from '../QueryState';
@@ -44,11 +49,13 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   const { mutate: mutateReaction } = useToggleReaction();
   const profiles = useChatProfiles(chat.id);
   const inputRef = useRef<TextInput>(null);
-  const [actions, setActions] = useState<{ message: Message; isOpen: boolean } | null>(null);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const { open: openActionsSheet, ...actionsSheet } = useSheetTarget<Message>();
+  const { open: openProfile, ...profileSheet } = useSheetTarget<Profile>();
   const [reportedId, setReportedId] = useState<string | null>(null);
   useStopVoiceOnBlur();
 
-  const isLoaded = threadQuery.data !== undefined;
+  const isLoaded = useOpeningRange(chat, threadQuery, !destination.messageId);
   useEffect(() => {
     if (isLoaded && destination.messageId) void jumpTo({ messageId: destination.messageId });
   }, [destination, isLoaded, jumpTo]);
@@ -75,11 +82,13 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
       profiles,
       roomType: chat.roomType,
       isReadOnly: chat.isReadOnly,
+      isScreenReaderEnabled,
+      openProfile,
       jumpToMessage: (id) => void jumpTo({ messageId: id }),
       openActions: (message) => {
         Keyboard.dismiss();
         playHaptic('medium');
-        setActions({ message, isOpen: true });
+        openActionsSheet(message);
       },
       startReply: (message) => {
         playHaptic('selection');
@@ -90,35 +99,59 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
         mutateReaction({ message, emoji });
       },
     }),
-    [chat.isReadOnly, chat.roomType, focusComposer, jumpTo, mutateReaction, profiles],
+    [
+      chat.isReadOnly,
+      chat.roomType,
+      focusComposer,
+      isScreenReaderEnabled,
+      jumpTo,
+      mutateReaction,
+      openActionsSheet,
+      openProfile,
+      profiles,
+    ],
   );
 
   return (
     <ThreadContext value={context}>
       <ThreadBanners chat={chat} />
       <QueryState query={threadQuery} skeleton={<ThreadSkeleton />}>
-        {(thread) => (
-          <>
-            <ThreadMessages
-              chat={chat}
-              thread={thread}
-              entries={entries}
-              position={position}
-              onJumpToLatest={() => void jumpTo('latest')}
-            />
-            <TypingIndicator chatId={chat.id} />
-            {chat.isReadOnly ? <ReadOnlyNotice /> : <Composer chat={chat} inputRef={inputRef} />}
-          </>
-        )}
+        {(thread) =>
+          !isLoaded ? (
+            <ThreadSkeleton />
+          ) : (
+            <>
+              <ThreadMessages
+                chat={chat}
+                thread={thread}
+                entries={entries}
+                position={position}
+                onJumpToLatest={() => void jumpTo('latest')}
+              />
+              <TypingIndicator chatId={chat.id} />
+              {chat.isReadOnly ? <ReadOnlyNotice /> : <Composer chat={chat} inputRef={inputRef} />}
+            </>
+          )
+        }
       </QueryState>
-      {actions && (
+      {actionsSheet.target && (
         <MessageActionsSheet
           chat={chat}
-          message={actions.message}
-          visible={actions.isOpen}
-          onClose={() => setActions({ ...actions, isOpen: false })}
+          message={actionsSheet.target}
+          visible={actionsSheet.isVisible}
+          onClose={actionsSheet.close}
           onEdit={({ id, text }) => focusComposer({ edit: { messageId: id, text } })}
           onReport={({ id }) => setReportedId(id)}
+        />
+      )}
+      {profileSheet.target && (
+        <PersonSheet
+          person={profileSheet.target}
+          chatId={
+            chat.members.some(({ id }) => id === profileSheet.target?.id) ? chat.id : undefined
+          }
+          visible={profileSheet.isVisible}
+          onClose={profileSheet.close}
         />
       )}
       <ReportSheet

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { Profile } from '../../api/chats';
 import type { Chat, Message } from '../../api/messages';
 import type { ProfilesById } from '../../hooks/thread/useMemberName';
 
@@ -8,8 +9,10 @@ export interface ThreadContextValue {
   profiles: ProfilesById;
   roomType: Chat['roomType'];
   isReadOnly: boolean;
+  isScreenReaderEnabled: boolean;
   jumpToMessage(messageId: string): void;
   openActions(message: Message): void;
+  openProfile(person: Profile): void;
   startReply(message: Message): void;
   toggleReaction(message: Message, emoji: string): void;
 }

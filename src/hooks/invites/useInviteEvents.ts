@@ -1,17 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
-import { chatKeys } from '../../api/chatKeys';
 import { friendKeys } from '../../api/friends';
 import { inviteKeys } from '../../api/invites';
-import { useIsConnected } from '../realtime/useIsConnected';
+import { useInvalidateOnConnect } from '../realtime/useInvalidateOnConnect';
 import { useServerEvent } from '../realtime/useServerEvent';
 import { useRefreshJoining } from './useJoining';
 
 /** Keeps links, join requests and friend requests current, also after a lost connection. */
 export function useInviteEvents(): void {
   const queryClient = useQueryClient();
-  const isConnected = useIsConnected();
 
   useServerEvent('joinRequest:update', useRefreshJoining());
   useServerEvent('friends:update', () => {
@@ -22,10 +19,6 @@ export function useInviteEvents(): void {
     void queryClient.invalidateQueries({ queryKey: inviteKeys.links(chatId) });
   });
 
-  useEffect(() => {
-    if (!isConnected) return;
-    for (const queryKey of [inviteKeys.joining, friendKeys.overview, chatKeys.list]) {
-      void queryClient.invalidateQueries({ queryKey });
-    }
-  }, [isConnected, queryClient]);
+  useInvalidateOnConnect(inviteKeys.joining);
+  useInvalidateOnConnect(friendKeys.overview);
 }

@@ -8,7 +8,7 @@ import { useTypingAnnouncement } from './useTyping';
 /** The composer's text is the draft's, or that of the message being edited. */
 export function useComposer(chat: Chat) {
   const draft = useDraft(chat.id);
-  const { updateDraft } = useDraftActions(chat.id);
+  const { getDraft, updateDraft } = useDraftActions(chat.id);
   const sendMessage = useSendMessage(chat.id);
   const editMessage = useEditMessage(chat.id);
   const announceTyping = useTypingAnnouncement(chat.id);
@@ -17,6 +17,12 @@ export function useComposer(chat: Chat) {
   // The server counts code points, of which there are never more than UTF-16 units.
   const excessLength = text.length > MAX_MESSAGE_LENGTH ? [...text].length - MAX_MESSAGE_LENGTH : 0;
   const canSubmit = text.trim() !== '' && excessLength <= 0 && !editMessage.isPending;
+
+  /** Unlike `text`, it includes a change that has not rendered yet. */
+  function getCurrentText(): string {
+    const currentDraft = getDraft();
+    return currentDraft.edit?.text ?? currentDraft.text;
+  }
 
   function changeText(newText: string): void {
     if (draft.edit) return updateDraft({ edit: { ...draft.edit, text: newText } });
@@ -34,5 +40,14 @@ export function useComposer(chat: Chat) {
     updateDraft(EMPTY_DRAFT);
   }
 
-  return { draft, text, excessLength, canSubmit, changeText, submitText, updateDraft };
+  return {
+    draft,
+    text,
+    excessLength,
+    canSubmit,
+    changeText,
+    getCurrentText,
+    submitText,
+    updateDraft,
+  };
 }

@@ -82,3 +82,11 @@ it('says so when the owner declined', async () => {
 
   expect(await screen.findByText('The owner didn’t let you in')).toBeOnTheScreen();
 });
+
+it("opens the plan's invite for a plan's code", async () => {
+  apiMock.onGet(`${INVITE_URL}/state`).reply(404, { code: 'invite_is_for_plan' });
+
+  renderScreen(JoinScreen, { code });
+
+  await waitFor(() => expect(getCurrentRoute()).toEqual({ name: 'PlanInvite', params: { code } }));
+});

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { ApiError } from '../../api/ApiError';
 import { useSessionStore } from '../../stores/sessionStore';
 import { apiMock, getRequestBodies } from '../../testing/apiMock';
+import { buildFriendOverview } from '../../testing/chats';
 import { buildMessage, CHAT_ID } from '../../testing/messages';
 import { CHAT_URL, createThreadSetup, pressButton, typeText } from '../../testing/renderThread';
 
@@ -93,6 +94,47 @@ it('completes a mention from its suggestion', async () => {
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Ask @Theo ');
   expect(screen.queryByRole('button', { name: 'Mention Theo' })).toBeNull();
+});
+
+it('completes a mention after a backspace', async () => {
+  await createThreadSetup().renderThread();
+  typeText('@thx');
+  const { onChangeText, onSelectionChange } = screen.getByLabelText('Message').props;
+
+  act(() => {
+    onChangeText('@th');
+    onSelectionChange({ nativeEvent: { selection: { start: 3, end: 3 } } });
+  });
+  pressButton('Mention Theo');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('@Theo ');
+});
+
+it('opens at the first of several pages of unread messages', async () => {
+  const { server, renderThread } = createThreadSetup([], { lastReadSequenceNumber: 3 });
+  server.postMessages(300);
+
+  await renderThread();
+
+  expect(await screen.findByText('New messages')).toBeOnTheScreen();
+  expect(screen.getByText('Message 4')).toBeOnTheScreen();
+});
+
+it('opens at the latest message after several pages of own messages', async () => {
+  const messages = Array.from({ length: 120 }, () => ({ authorId: 'user-sam' }));
+
+  await createThreadSetup(messages).renderThread();
+
+  expect(await screen.findByText('Message 120')).toBeOnTheScreen();
+});
+
+it("opens a member's profile from their avatar", async () => {
+  apiMock.onGet('/api/v1/friends').reply(200, buildFriendOverview());
+  await createThreadSetup([{}]).renderThread();
+
+  pressButton('Noor’s profile');
+
+  expect(await screen.findByRole('button', { name: 'Add friend' })).toBeOnTheScreen();
 });
 
 it('marks the thread read on opening and keeps the unread divider', async () => {

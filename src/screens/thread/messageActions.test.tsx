@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -62,6 +63,15 @@ it('removes a deleted text from the reply that is being written', async () => {
 
   await waitFor(() => expect(screen.getAllByText('Message deleted')).toHaveLength(2));
   expect(screen.queryByText('Secret')).toBeNull();
+});
+
+it("gives a screen reader a button for the actions of the host's reply", async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await createThreadSetup([{ authorId: null, isFromAssistant: true }]).renderThread();
+
+  pressButton('Message actions');
+
+  expect(screen.getByRole('button', { name: 'Reply' })).toBeOnTheScreen();
 });
 
 it('copies the text', async () => {
