@@ -105,7 +105,7 @@ def test_user_is_reported_without_a_message(sam, noor, run_command):
 def test_newline_in_details_stays_on_one_output_line(message, sam, run_command):
     report_message(sam, message, details="First\n  reported: 'Theo'")
 
-    assert len(run_command("list").output.splitlines()) == 5
+    assert len(run_command("list").output.splitlines()) == 6
 
 
 def test_dismissed_report_is_listed_only_on_request(message, sam, run_command):

@@ -3,8 +3,9 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
+import { api } from '../../api/client';
 import { createSocketClient, type SocketClient } from '../../api/socket';
-import { syncApi } from '../../api/syncApi';
+import { createSyncApi } from '../../api/syncApi';
 import { getAppConfig } from '../../config';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { SocketContext } from '../../hooks/realtime/useSocket';
@@ -34,7 +35,7 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
       userId,
       socket,
       queryClient,
-      api: syncApi,
+      api: createSyncApi(api),
       storage: AsyncStorage,
       createClientId: randomUUID,
       onSendRefused: ({ code, details }) => {
