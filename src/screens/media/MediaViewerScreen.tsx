@@ -26,10 +26,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const saveAttachment = useSaveAttachment(chatId);
   const attachment = message?.attachment;
 
-  function closeViewer(): void {
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('Thread', { chatId, messageId });
-  }
+  const closeViewer = () => navigation.goBack();
 
   function showMessage(id: string | undefined): void {
     if (id) navigation.setParams({ messageId: id });
