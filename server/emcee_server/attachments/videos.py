@@ -46,9 +46,9 @@ def process_video(source_path: Path, source_content_type: str) -> ProcessedFile:
 
 def _decode_first_frame(source: InputContainer) -> Image.Image:
     stream = source.streams.video[0]
-    if stream.codec_context is None:
+    if stream.cctx is None:
         raise UnreadableMediaError
-    if stream.width * stream.height > MAX_PIXEL_COUNT:
+    if stream.cctx.width * stream.cctx.height > MAX_PIXEL_COUNT:
         raise TooManyPixelsError
     frame = next(source.decode(stream), None)
     if frame is None:
