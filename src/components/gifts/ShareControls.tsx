@@ -48,15 +48,19 @@ export function ShareRow({ chatId, split, share }: ShareProps) {
       style={[styles.row, !canMark && styles.readOnly]}
     >
       <Avatar person={profiles[share.userId ?? '']} size={36} />
-      <View style={styles.name}>
-        <Text numberOfLines={1}>{name}</Text>
+      <View style={styles.fill}>
+        <View style={styles.nameAndAmount}>
+          <Text numberOfLines={1} style={styles.fill}>
+            {name}
+          </Text>
+          <Text weight="semibold">{amount}</Text>
+        </View>
         {difference ? (
           <Text variant="caption" weight="medium" color="accentText">
             {difference}
           </Text>
         ) : null}
       </View>
-      <Text weight="semibold">{amount}</Text>
       <Icon
         name={isSettled ? 'checkmark-circle' : 'ellipse-outline'}
         size={26}
@@ -84,8 +88,15 @@ export function SettleShareButton({ chatId, split, share }: ShareProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   // Another member's share is information, so it is not dimmed like a disabled control.
   readOnly: { opacity: 1 },
-  name: { flex: 1 },
+  fill: { flex: 1 },
+  nameAndAmount: { flexDirection: 'row', gap: spacing.sm },
 }));

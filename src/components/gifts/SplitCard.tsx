@@ -45,7 +45,6 @@ export function SplitCard({ chat, split }: SplitCardProps) {
             {getAudienceLabel(split.recipientId)}
           </Text>
         </View>
-        {isSettled && <Badge tone="success" icon="checkmark" label={t('splits.settled')} />}
         {[split.authorId, split.collectorId, chat.ownerId].includes(userId) && (
           <SplitOptionsButton chat={chat} split={split} />
         )}
@@ -70,7 +69,9 @@ export function SplitCard({ chat, split }: SplitCardProps) {
         ))}
       </View>
       {ownOpenShare && <SettleShareButton chatId={chat.id} split={split} share={ownOpenShare} />}
-      {!isSettled && (
+      {isSettled ? (
+        <Badge tone="success" icon="checkmark" label={t('splits.settled')} />
+      ) : (
         <Text variant="caption" color="textMuted" align="center">
           {t('splits.disclaimer')}
         </Text>
