@@ -16,11 +16,13 @@ from emcee_server.chats.access import CAN_READ
 from emcee_server.chats.models import Chat, Membership
 from emcee_server.friends.models import Block, Friendship
 from emcee_server.games.models import Game, GameResult
+from emcee_server.gifts.export import build_gift_export_queries
 from emcee_server.messages.models import Message, Reaction
 from emcee_server.moderation.models import Report
 from emcee_server.notes.models import Note
 from emcee_server.notifications.models import DisabledNotificationCategory
 from emcee_server.plans.models import Plan, PlanResponse
+from emcee_server.polls.models import PollOption, PollVote
 from emcee_server.quotas.models import Usage
 from emcee_server.weekly_ideas.models import WeeklyAnswer, WeeklyIdea
 
@@ -33,6 +35,7 @@ def build_section_queries(user_id: UUID) -> Sections:
         | _build_people_sections(user_id)
         | _build_chat_sections(user_id)
         | _build_plan_sections(user_id)
+        | build_gift_export_queries(user_id)
     )
 
 
@@ -87,6 +90,9 @@ def _build_chat_sections(user_id: UUID) -> Sections:
         "sharedNotes": select(Note.chat_id, Note.text, Note.created_at).filter_by(
             author_id=user_id
         ),
+        "pollVotes": select(PollOption.text, PollOption.starts_at, PollVote.created_at)
+        .join_from(PollOption, PollVote)
+        .where(PollVote.user_id == user_id),
         "caseSides": select(CaseSide.statement, CaseSide.created_at).filter_by(user_id=user_id),
         "games": select(Game.type, Game.ended_at, GameResult.is_winner)
         .join_from(Game, GameResult)
