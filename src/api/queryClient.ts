@@ -18,7 +18,7 @@ declare module '@tanstack/react-query' {
 }
 
 /** Two weeks, which is below the maximum delay of `setTimeout` (24 days). */
-export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   // A timeout has already taken 15 s, so the user gets a Retry button instead.

@@ -3,7 +3,6 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { limitPersistedThreads } from '../messaging/limitPersistedThreads';
-import { CACHE_MAX_AGE_MS } from './queryClient';
 
 /** Increment when a cached response changes shape: the stored cache is then discarded. */
 const CACHE_FORMAT_VERSION = '1';
@@ -21,7 +20,8 @@ export function buildPersistOptions(
       serialize: (client) => JSON.stringify(limitPersistedThreads(client)),
     }),
     buster: CACHE_FORMAT_VERSION,
-    maxAge: CACHE_MAX_AGE_MS,
+    // The account and the host-mode packs must outlast any time offline.
+    maxAge: Infinity,
     dehydrateOptions: {
       // The default omits a query whose last refetch failed, which is when its data is needed.
       shouldDehydrateQuery: ({ state, meta }) =>

@@ -14,7 +14,6 @@ import { plansRoutes, type PlansParamList } from './plans';
 import { pushRoutes, type PushParamList } from './push';
 import { roomsRoutes, type RoomsParamList } from './rooms';
 import { searchRoutes, type SearchParamList } from './search';
-import { spadesRoutes, type SpadesParamList } from './spades';
 import { threadRoutes, type ThreadParamList } from './thread';
 
 export type AppParamList = AccountParamList &
@@ -32,7 +31,6 @@ export type AppParamList = AccountParamList &
   PushParamList &
   RoomsParamList &
   SearchParamList &
-  SpadesParamList &
   ThreadParamList;
 
 export const routes: RouteTable<AppParamList> = {
@@ -51,6 +49,5 @@ export const routes: RouteTable<AppParamList> = {
   ...pushRoutes,
   ...roomsRoutes,
   ...searchRoutes,
-  ...spadesRoutes,
   ...threadRoutes,
 };
