@@ -31,6 +31,9 @@ DEADLINE_JOB = JobType(
 )
 # A second attempt would arrive after the round has moved on.
 HOSTING_JOB = JobType("games.hosting", max_attempts=1)
+TURN_REMINDER_JOB = JobType("games.turn_reminder", max_attempts=1)
+# A player who has the game on screen usually acts within this time, and gets no push.
+TURN_REMINDER_DELAY = timedelta(seconds=10)
 
 _SELECT_GAME = (
     select(Game)
@@ -100,8 +103,18 @@ def save_step(step: GameStep) -> None:
     _enqueue_jobs(step)
     if state.is_over and game.ended_at is None:
         _close_game(step)
-    elif has_advanced:
-        announcements.notify_turn(step.locked_chat, game, state)
+    elif has_advanced and _is_single_player_turn(state):
+        enqueue_job(
+            TURN_REMINDER_JOB,
+            {"game_id": str(game.id), "step": state.step},
+            due_at=step.context.now + TURN_REMINDER_DELAY,
+        )
+
+
+def _is_single_player_turn(state: GameState) -> bool:
+    """Return whether the step waits for one player while the others can only watch."""
+    pending_ids = state.get_pending_player_ids()
+    return state.phase is Phase.ANSWERING and len(pending_ids) == 1 and len(state.players) > 1
 
 
 def _publish_snapshots(step: GameStep) -> None:

@@ -10,7 +10,7 @@ from emcee_server.games import service
 from emcee_server.games.erasure import erase_game_texts
 from emcee_server.games.models import Game
 from emcee_server.games.rules.state import Action
-from emcee_server.games.steps import load_state
+from emcee_server.games.steps import TURN_REMINDER_DELAY, load_state
 from tests.factories import create_user
 from tests.support.clients import SocketClient, run_concurrently
 from tests.support.jobs import run_due_jobs
@@ -163,14 +163,29 @@ def test_idle_game_is_abandoned_after_10_minutes(table):
     assert table.get_last_event()["state"] == "abandoned"
 
 
-def test_turn_is_pushed_to_its_player(table, push_sender, sam, noor):
-    table.start_answering("escalated")
-    push_sender.pushes.clear()
+def list_reminded_user_ids(push_sender):
+    return [push.user_id for push in push_sender.pushes if "your turn" in push.body]
 
-    table.submit(sam, text="It got worse.")
+
+def test_unanswered_turn_is_pushed_to_its_player(table, push_sender, sam):
+    table.start_answering("escalated")
+
+    table.clock.shift(TURN_REMINDER_DELAY)
     run_due_jobs()
 
-    assert [push.user_id for push in push_sender.pushes if "turn" in push.body] == [noor.id]
+    assert list_reminded_user_ids(push_sender) == [sam.id]
+
+
+def test_turn_answered_before_reminder_delay_is_not_pushed(table, push_sender, sam):
+    table.start_answering("escalated")
+    table.clock.shift(TURN_REMINDER_DELAY / 2)
+    run_due_jobs()
+
+    table.submit(sam, text="It got worse.")
+    table.clock.shift(TURN_REMINDER_DELAY / 2)
+    run_due_jobs()
+
+    assert list_reminded_user_ids(push_sender) == []
 
 
 @pytest.mark.parametrize(

@@ -59,6 +59,11 @@ class SpadesState(GameState):
     teams: list[TeamScore] = Field(default_factory=lambda: [TeamScore(), TeamScore()])
     hand_results: list[list[TeamHandResult]] = Field(default_factory=list)
 
+    def get_ranks(self) -> dict[str, int]:
+        """Rank the teams, whose players share a score: 1, 1, 2, 2."""
+        highest_score = max(self.get_scores().values(), default=0)
+        return {player.id: 1 if player.score == highest_score else 2 for player in self.players}
+
     def find_seat(self, player_id: str) -> int | None:
         return next(
             (index for index, seat in enumerate(self.seats) if seat.player_id == player_id), None
