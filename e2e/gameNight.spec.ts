@@ -1,6 +1,8 @@
 import { createChat, createUser, expect, test } from './support';
 import { addPlayers, installSpeechStandIn, pressButton, sayAloud } from './support/gameNight';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 test('a game played offline on one phone is posted to its chat once', async ({ openApp }) => {
   const sam = await createUser('Sam');
   const chat = await createChat(sam, []);
@@ -28,7 +30,7 @@ test('a game played offline on one phone is posted to its chat once', async ({ o
   await expect(page.getByText('100 pts')).toBeVisible();
 });
 
-test('a spoken answer survives a restart with the server unreachable', async ({ openApp }) => {
+test('a game resumes after 60 days with the server unreachable', async ({ openApp }) => {
   const page = await openApp(await createUser('Sam'), '/game-night');
   await installSpeechStandIn(page);
   await pressButton(page, 'Add me');
@@ -40,6 +42,7 @@ test('a spoken answer survives a restart with the server unreachable', async ({ 
   );
 
   await page.route('**/api/**', (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
   await page.goto('/game-night');
   await pressButton(page, 'Open');
   await pressButton(page, 'Resume');

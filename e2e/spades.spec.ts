@@ -25,8 +25,9 @@ test('acceptance 5: player 1’s device receives only player 1’s 13 cards', as
   await page.goto(lobby.path);
   await pressButton(page, 'Start game');
   await expect(handCards).toHaveCount(13);
-  await findReceivedCards();
-  await page.goto(lobby.path);
+  // A reload discards the response bodies that have not been read.
+  await Promise.all(responseBodies);
+  await page.reload();
   await expect(handCards).toHaveCount(13);
 
   const { hand } = await readSpadesView(lobby, sam);

@@ -57,4 +57,7 @@ test('Spades', async ({ openApp }) => {
   await endStep();
   await expect(page.getByText('You and Theo win!')).toBeVisible();
   await captureScreen(page, 'spades-podium');
+  await pressButton(page, 'Back to chat');
+  await expect(page.getByRole('button', { name: 'See the podium' })).toBeVisible();
+  await captureScreen(page, 'spades-result-card');
 });

@@ -14,6 +14,18 @@ export interface Lobby {
   path: string;
 }
 
+/** Opens the lobby of a game, of one round by default, with `user` as its only player. */
+export function createGame(
+  user: TestUser,
+  chatId: string,
+  settings: Partial<Schemas['NewGame']> & Pick<Game, 'type'>,
+): Promise<Game> {
+  return user.api.post('/api/v1/chats/{chat_id}/games', {
+    path: { chat_id: chatId },
+    body: { clientId: randomUUID(), rounds: 1, ...settings },
+  });
+}
+
 /** Creates a chat of new users who have all joined a one-round game. */
 export async function createLobby(
   type: Game['type'],
@@ -23,10 +35,7 @@ export async function createLobby(
   const [owner, ...members] = await Promise.all(names.map((name) => createUser(name)));
   if (!owner) throw new Error('names must not be empty');
   const chat = await createChat(owner, members);
-  const game = await owner.api.post('/api/v1/chats/{chat_id}/games', {
-    path: { chat_id: chat.id },
-    body: { clientId: randomUUID(), type, rounds: 1, ...settings },
-  });
+  const game = await createGame(owner, chat.id, { type, ...settings });
   for (const member of members) await emitEvent(member, 'game:join', { gameId: game.id });
   return { game, users: [owner, ...members], path: `/chats/${chat.id}/games/${game.id}` };
 }
