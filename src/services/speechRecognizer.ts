@@ -35,6 +35,12 @@ const ANSWER_OPTIONS: ExpoSpeechRecognitionOptions = {
   lang: 'en-US',
   maxAlternatives: 5,
   iosTaskHint: 'confirmation',
+  // The default mode, `measurement`, outlasts recognition and lowers the volume of the host's voice.
+  iosCategory: {
+    category: 'playAndRecord',
+    categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+    mode: 'default',
+  },
   // The free-form model on Android drops utterances as short as one letter.
   androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
 };

@@ -61,6 +61,12 @@ function updateAccount(
   });
 }
 
+export function removeHostModeAccount(userId: string): void {
+  useHostModeStore.setState(({ accounts }) => ({
+    accounts: Object.fromEntries(Object.entries(accounts).filter(([id]) => id !== userId)),
+  }));
+}
+
 export function setVoiceEnabled(isVoiceEnabled: boolean): void {
   useHostModeStore.setState({ isVoiceEnabled });
 }

@@ -13,7 +13,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { playHaptic } from '../../services/haptics';
 import { Button } from '../Button';
 import { Podium } from '../games/scoreboard/Podium';
-import { rankPlayers } from '../games/scoreboard/standings';
+import { getWinners } from '../games/scoreboard/standings';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { Text } from '../Text';
@@ -25,7 +25,7 @@ export function HostResults({ game }: { game: HostGame }) {
   const startGame = useStartHostGame();
   const { data: content } = useHostContentQuery();
   const { type, rounds, chatId, players } = game;
-  const winners = rankPlayers(players).filter(({ rank, score }) => rank === 1 && score > 0);
+  const winners = getWinners(players);
   const announcement =
     winners.length > 0
       ? t('result.winner', { names: formatPlayerNames(winners) })

@@ -16,10 +16,9 @@ import { requestConfirmation } from '../../stores/confirmationStore';
 import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
-import { formatTopic, PACK_TOPICS } from '../games/catalog';
 import { GameTile } from '../games/GameTile';
+import { TopicChips } from '../games/TopicChips';
 import { QueryState } from '../QueryState';
 import { Screen } from '../Screen';
 import { SectionLabel } from '../SectionLabel';
@@ -151,44 +150,19 @@ function HostSetupForm({
         max={maxRounds}
         onChange={setChosenRounds}
       />
-      {type === 'trivia' && <TopicPicker topic={topic} onChange={setTopic} />}
-    </Screen>
-  );
-}
-
-interface TopicPickerProps {
-  topic: string | null;
-  onChange: (topic: string | null) => void;
-}
-
-function TopicPicker({ topic, onChange }: TopicPickerProps) {
-  const { t } = useTranslation(['gameNight', 'games']);
-  const styles = useStyles();
-  return (
-    <>
-      <SectionLabel>{t('games:picker.topic')}</SectionLabel>
-      <View role="radiogroup" aria-label={t('games:picker.topic')} style={styles.topics}>
-        {[null, ...PACK_TOPICS].map((packTopic) => (
-          <Chip
-            key={packTopic}
-            role="radio"
-            label={formatTopic(packTopic)}
-            selected={packTopic === topic}
-            onPress={() => onChange(packTopic)}
-          />
-        ))}
-      </View>
-      {topic !== null && (
+      {type === 'trivia' && (
+        <TopicChips label={t('games:picker.topic')} topic={topic} onSelect={setTopic} />
+      )}
+      {type === 'trivia' && topic !== null && (
         <Text variant="caption" color="textMuted">
           {t('setup.topicHint')}
         </Text>
       )}
-    </>
+    </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -7,16 +7,17 @@ import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { useGameEntry } from '../../hooks/games/useGameEntry';
 import { useGameQuery } from '../../hooks/games/useGameQueries';
 import { createStyles } from '../../theme';
-import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Skeleton } from '../Skeleton';
+import { buildTeamStandings } from '../spades/teamStandings';
 import { Text } from '../Text';
 import { GameHeading } from './ActiveGameBar';
 import { formatScore, formatTopic } from './catalog';
 import { FaceRow } from './FaceRow';
-import { rankPlayers, toAvatarPerson } from './scoreboard/standings';
+import { StandingAvatar } from './scoreboard/StandingAvatar';
+import { rankPlayers } from './scoreboard/standings';
 import { toScoredPlayer } from './scoredPlayers';
 import { StoryText } from './views/StoryText';
 
@@ -95,7 +96,11 @@ function ResultContent({ game }: { game: Game }) {
   const styles = useStyles();
   const userId = useCurrentUserId();
   const { buttonLabel, openGame } = useGameEntry(game);
-  const standings = rankPlayers(game.players.map((player) => toScoredPlayer(player, userId)));
+  const standings = rankPlayers(
+    game.views.spades
+      ? buildTeamStandings(game.views.spades, game.players)
+      : game.players.map((player) => toScoredPlayer(player, userId)),
+  );
   return (
     <>
       <GameHeading game={game} statusText={t('results.subtitle')} />
@@ -113,7 +118,7 @@ function ResultContent({ game }: { game: Game }) {
                 <Text color="textMuted">{player.rank}</Text>
               )}
             </View>
-            <Avatar person={toAvatarPerson(player)} size={28} />
+            <StandingAvatar player={player} size={28} />
             <Text numberOfLines={1} style={styles.fill}>
               {player.isViewer ? t('common:you') : player.name}
             </Text>

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
 import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { SectionLabel } from '../SectionLabel';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
-import { formatTopic, PACK_TOPICS } from './catalog';
+import { TopicChips } from './TopicChips';
 
 const MAX_TOPIC_LENGTH = 60;
 
@@ -22,7 +18,6 @@ interface TopicSheetProps {
 
 export function TopicSheet({ visible, topic, onChange, onClose }: TopicSheetProps) {
   const { t } = useTranslation('games');
-  const styles = useStyles();
   const [text, setText] = useState('');
   const customTopic = text.trim();
   const selectTopic = (selectedTopic: string | null) => {
@@ -52,22 +47,7 @@ export function TopicSheet({ visible, topic, onChange, onClose }: TopicSheetProp
         onChangeText={setText}
         onSubmitEditing={() => customTopic && selectTopic(customTopic)}
       />
-      <SectionLabel>{t('picker.readyMade')}</SectionLabel>
-      <View role="radiogroup" aria-label={t('picker.readyMade')} style={styles.topics}>
-        {[null, ...PACK_TOPICS].map((packTopic) => (
-          <Chip
-            key={packTopic}
-            role="radio"
-            label={formatTopic(packTopic)}
-            selected={packTopic === topic}
-            onPress={() => selectTopic(packTopic)}
-          />
-        ))}
-      </View>
+      <TopicChips label={t('picker.readyMade')} topic={topic} onSelect={selectTopic} />
     </Sheet>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-}));

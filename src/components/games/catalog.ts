@@ -58,8 +58,8 @@ export function formatTopic(topic: string | null): string {
 }
 
 export function formatProgress({ type, round, rounds }: Game): string {
-  const hasFixedRounds = GAME_CATALOG[type].defaultRounds !== null;
-  return i18n.t(hasFixedRounds ? 'games:round.progress' : 'games:round.number', { round, rounds });
+  if (type === 'spades') return i18n.t('spades:sheet.hand', { number: round });
+  return i18n.t('games:round.progress', { round, rounds });
 }
 
 export function formatScore(type: GameType, score: number): string {

@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/client';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { formatScore, formatScoreChange, getTeamOrder, type SpadesView } from './table';
+import { formatScore, formatScoreChange, type SpadesView } from './table';
 import { useSpadesNames } from './useSpadesNames';
 
 type TeamResult = Schemas['SpadesTeamResult'];
@@ -18,19 +18,20 @@ const POINT_ROWS = [
 ] as const;
 
 /** How both teams scored in the hand at `handIndex`. */
-export function HandScore({ view, handIndex }: { view: SpadesView; handIndex: number }) {
+function HandScore({ view, handIndex }: { view: SpadesView; handIndex: number }) {
   const { t } = useTranslation('spades');
   const styles = useStyles();
-  const { getTeamName } = useSpadesNames(view);
-  const teamOrder = getTeamOrder(view);
-  const results = teamOrder.flatMap((index) => view.handResults[handIndex]?.teams[index] ?? []);
+  const { teams } = useSpadesNames(view);
+  const results = teams.flatMap(
+    ({ teamIndex }) => view.handResults[handIndex]?.teams[teamIndex] ?? [],
+  );
   const title = t('sheet.hand', { number: handIndex + 1 });
   const formatBids = ({ bids }: TeamResult) =>
     bids.map((bid) => (bid === 0 ? t('nil') : bid)).join(' + ');
 
   return (
     <Card role="table" aria-label={title} style={styles.table}>
-      <ScoreRow label={title} values={teamOrder.map(getTeamName)} emphasis="header" />
+      <ScoreRow label={title} values={teams.map(({ name }) => name)} emphasis="header" />
       <ScoreRow label={t('sheet.bids')} values={results.map(formatBids)} />
       <ScoreRow
         label={t('sheet.tricks')}

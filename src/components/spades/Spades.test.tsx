@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { GameSnapshot } from '../../api/games';
 import { GameScreen } from '../../screens/games/GameScreen';
@@ -6,6 +6,7 @@ import { apiMock } from '../../testing/apiMock';
 import { buildGame, buildGamePlayer } from '../../testing/games';
 import { createRealtimeSetup } from '../../testing/messaging';
 import { renderScreen } from '../../testing/render';
+import { GameResultCard } from '../games/GameCard';
 import type { SpadesView } from './table';
 
 const PLAYERS = ['Sam', 'Noor', 'Theo', 'Ines'].map((name) => buildGamePlayer(name));
@@ -43,10 +44,14 @@ const TEAM_RESULT = {
   bags: 1,
 };
 
+function buildSpadesGame(view: Partial<SpadesView>, fields: Partial<GameSnapshot>) {
+  const views = { spades: { ...VIEW, ...view } };
+  return buildGame({ type: 'spades', minPlayers: 4, players: PLAYERS, views, ...fields });
+}
+
 async function renderSpades(view: Partial<SpadesView> = {}, fields: Partial<GameSnapshot> = {}) {
   const { server, renderOptions } = createRealtimeSetup();
-  const views = { spades: { ...VIEW, ...view } };
-  const game = buildGame({ type: 'spades', minPlayers: 4, players: PLAYERS, views, ...fields });
+  const game = buildSpadesGame(view, fields);
   apiMock.onGet('/api/v1/chats/chat-1/games/game-1').reply(200, game);
   server.handle('game:answer', () => game);
   renderScreen(GameScreen, { chatId: 'chat-1', gameId: 'game-1' }, renderOptions);
@@ -79,6 +84,15 @@ it('plays a card by its index in the hand after a second tap', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Play the 7 of hearts' }));
 
   await expectAction(server, 2);
+});
+
+it('clears a selection that was made in an earlier turn', async () => {
+  const server = await renderSpades();
+  fireEvent.press(await screen.findByRole('radio', { name: '7 of hearts', disabled: false }));
+
+  act(() => server.emit('game:state', buildSpadesGame({}, { version: 9, step: 7 })));
+
+  expect(await screen.findByRole('radio', { name: '7 of hearts', checked: false })).toBeTruthy();
 });
 
 it('names the suit to follow', async () => {
@@ -128,11 +142,34 @@ it('shows the bag penalty on the score sheet after a hand', async () => {
   expect(screen.getByText('−100')).toBeTruthy();
 });
 
-it('names the winning team on the podium', async () => {
-  const players = PLAYERS.map((player, index) => ({ ...player, score: index % 2 ? -60 : 311 }));
+it.each([
+  [[120, 80], 'You and Theo lead by 40, with 180 to go.'],
+  [[305, 305], 'All square at 305.'],
+  [[301, 320], 'That’s 300. Noor and Ines take the game!'],
+])('comments on the scores %p after a hand', async (scores, expectedComment) => {
+  const teams = scores.map((score) => ({ score, bags: 0 }));
 
-  await renderSpades({ stage: 'hand_scored' }, { state: 'finished', players });
+  await renderSpades({ stage: 'hand_scored', teams }, { state: 'reveal' });
+
+  expect(screen.getByText(expectedComment)).toBeTruthy();
+});
+
+it('ranks the two teams on the podium', async () => {
+  await renderSpades({ stage: 'hand_scored' }, { state: 'finished' });
 
   expect(screen.getByRole('heading', { name: 'You and Theo win!' })).toBeTruthy();
-  expect(screen.getAllByLabelText(/^Place 1/)).toHaveLength(2);
+  expect(screen.getAllByLabelText(/^Place/).map(({ props }) => props['aria-label'])).toEqual([
+    'Place 2: Noor and Ines, -60 pts',
+    'Place 1: You and Theo, 311 pts',
+  ]);
+});
+
+it('lists the two teams on the result card', async () => {
+  const game = buildSpadesGame({}, { state: 'finished' });
+  apiMock.onGet('/api/v1/chats/chat-1/games/game-1').reply(200, game);
+  const { renderOptions } = createRealtimeSetup();
+
+  renderScreen(() => <GameResultCard chatId="chat-1" cardId="game-1" />, undefined, renderOptions);
+
+  expect(await screen.findAllByText(/^(You and Theo|Noor and Ines)$/)).toHaveLength(2);
 });

@@ -37,11 +37,12 @@ function SpadesTable({ view }: { view: SpadesView }) {
   const { width, height } = useWindowDimensions();
   const { game, canAct, submitAction } = useGameSession();
   const [openSheet, setOpenSheet] = useState<'scores' | 'lastTrick' | null>(null);
-  const [pressedCard, setPressedCard] = useState<string | null>(null);
+  // A selection lasts for one step, so that a turn that timed out leaves no card selected.
+  const [selection, setSelection] = useState<{ card: string; step: number } | null>(null);
   const isCompact = height < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
   const cardWidths = CARD_WIDTHS[isCompact ? 'compact' : 'regular'];
   const playableCards = canAct ? view.legalCards : [];
-  const selectedCard = playableCards.find((card) => card === pressedCard) ?? null;
+  const selectedCard = canAct && selection?.step === game.step ? selection.card : null;
   const isBidding = view.stage === 'bidding';
   const isMyTurn = view.mySeat !== null && view.turnSeat === view.mySeat;
 
@@ -53,7 +54,7 @@ function SpadesTable({ view }: { view: SpadesView }) {
   const pressCard = (card: string) => {
     if (card === selectedCard) submitAction({ optionIndex: view.hand.indexOf(card) });
     else playHaptic('selection');
-    setPressedCard(card);
+    setSelection({ card, step: game.step });
   };
 
   const renderTurnControl = () => {

@@ -4,26 +4,25 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { formatScore, getContractProgress, getTeamOrder, type SpadesView } from './table';
+import { formatScore, getContractProgress, type SpadesView } from './table';
 import { useSpadesNames } from './useSpadesNames';
 
 export function TeamScores({ view, isCompact }: { view: SpadesView; isCompact: boolean }) {
   const { t } = useTranslation('spades');
   const styles = useStyles();
-  const { getTeamName } = useSpadesNames(view);
+  const { teams } = useSpadesNames(view);
   return (
     <View style={styles.teams}>
-      {getTeamOrder(view).map((teamIndex) => {
-        const { score = 0, bags = 0 } = view.teams[teamIndex] ?? {};
+      {teams.map(({ teamIndex, name, score, bagCount }) => {
         const { bid, trickCount } = getContractProgress(view, teamIndex);
         const details = [
           view.stage !== 'bidding' && t('team.tricks', { tricks: trickCount, bid }),
-          t('team.bags', { count: bags }),
+          t('team.bags', { count: bagCount }),
         ].filter(Boolean);
         return (
           <Card key={teamIndex} style={[styles.team, isCompact && styles.compactTeam]}>
             <Text variant="overline" color="textMuted" numberOfLines={1}>
-              {getTeamName(teamIndex)}
+              {name}
             </Text>
             <View style={isCompact && styles.compactScore}>
               <Text variant="title" weight="bold">

@@ -1,7 +1,6 @@
 import type { Schemas } from '../../api/client';
 
 export type SpadesView = Schemas['SpadesView'];
-export type SpadesTrick = Schemas['SpadesTrick'];
 export type TablePosition = 'bottom' | 'left' | 'top' | 'right';
 
 export const TEAM_INDEXES = [0, 1];

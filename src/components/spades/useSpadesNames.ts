@@ -1,15 +1,12 @@
-import { formatNames } from '../../utils/formatNames';
 import { useGameSession } from '../../hooks/games/useGameSession';
-import { getSeatTeam, type SpadesView } from './table';
+import type { SpadesView } from './table';
+import { buildTeamStandings } from './teamStandings';
 
-/** Names seats and teams, with "You" for the viewer. */
+/** Names seats and teams, with "You" for the viewer. `teams` starts with the viewer's team. */
 export function useSpadesNames(view: SpadesView) {
-  const { getLabel } = useGameSession();
-  const getSeatName = (seatIndex: number) => getLabel(view.seats[seatIndex]?.playerId ?? '');
-  const getTeamName = (teamIndex: number) => {
-    const seatIndexes = [...view.seats.keys()].filter((index) => getSeatTeam(index) === teamIndex);
-    if (seatIndexes[1] === view.mySeat) seatIndexes.reverse();
-    return formatNames(seatIndexes.map(getSeatName));
+  const { game, getLabel } = useGameSession();
+  return {
+    getSeatName: (seatIndex: number) => getLabel(view.seats[seatIndex]?.playerId ?? ''),
+    teams: buildTeamStandings(view, game.players),
   };
-  return { getSeatName, getTeamName };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '../../api/ApiError';
+import { ApiError, hasErrorCode } from '../../api/ApiError';
 import {
   getCountdown,
   type Countdown,
@@ -13,6 +13,7 @@ import {
   type GameSnapshot,
 } from '../../api/games';
 import { playHaptic } from '../../services/haptics';
+import { showErrorToast } from '../../stores/toastStore';
 import { formatNames } from '../../utils/formatNames';
 import { useCurrentUserId } from '../account/useCurrentUser';
 import { useIsConnected } from '../realtime/useIsConnected';
@@ -67,6 +68,12 @@ export function useCreateGameSession(game: Game): GameSession {
     },
     retry: (failureCount, error) =>
       failureCount === 0 && error instanceof ApiError && error.isTransient,
+    meta: { handlesError: true },
+    onError: (error, { action }) => {
+      // A reveal that ended by its deadline has done what `isReady` asked for.
+      const hasStepEnded = hasErrorCode(error, 'step_closed') || hasErrorCode(error, 'game_over');
+      if (!(action.isReady && hasStepEnded)) showErrorToast(error);
+    },
   });
   const pendingAction =
     submission.isPending && submission.variables.step === game.step

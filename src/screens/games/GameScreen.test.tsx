@@ -1,7 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiError } from '../../api/ApiError';
 import type { GameSnapshot } from '../../api/games';
+import { useToastStore } from '../../stores/toastStore';
 import { apiMock } from '../../testing/apiMock';
 import { buildGame, buildGamePlayer } from '../../testing/games';
 import { createRealtimeSetup } from '../../testing/messaging';
@@ -18,6 +20,10 @@ async function renderGame(game: GameSnapshot) {
   renderScreen(GameScreen, { chatId: 'chat-1', gameId: 'game-1' }, renderOptions);
   await screen.findByLabelText('Rules and options');
   return server;
+}
+
+function refuseLateAction(): never {
+  throw new ApiError({ code: 'step_closed', message: 'Step 2 is not the current step.' });
 }
 
 const advanceTime = (milliseconds: number) =>
@@ -55,6 +61,27 @@ it('resends an unacknowledged answer with the same client id', async () => {
 
   expect(server.receivedEvents).toHaveLength(2);
   expect(server.receivedEvents[1]).toEqual(server.receivedEvents[0]);
+});
+
+it('tells a player that their answer was too late', async () => {
+  const server = await renderGame(buildGame());
+  server.handle('game:answer', refuseLateAction);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Oslo' }));
+  await advanceTime(100);
+
+  expect(useToastStore.getState().toast).not.toBeNull();
+});
+
+it('shows no error for Next pressed as the reveal ends', async () => {
+  const server = await renderGame(buildGame({ state: 'reveal' }));
+  server.handle('game:vote', refuseLateAction);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await advanceTime(100);
+
+  expect(server.receivedEvents).toHaveLength(1);
+  expect(useToastStore.getState().toast).toBeNull();
 });
 
 it('ignores a snapshot that arrives after a newer one', async () => {

@@ -1,16 +1,15 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useGameSession } from '../../../hooks/games/useGameSession';
 import { playHaptic } from '../../../services/haptics';
 import { createStyles } from '../../../theme';
-import { Button } from '../../Button';
 import { Screen } from '../../Screen';
 import { GameHeader } from '../GameHeader';
 import { CountdownRing } from '../scoreboard/CountdownRing';
 import { ScoreStrip } from '../scoreboard/ScoreStrip';
 import { toScoredPlayer } from '../scoredPlayers';
+import { ReadyButton } from './ReadyButton';
 import { RoundNotice } from './RoundNotice';
 
 const TALL_SCREEN_HEIGHT = 720;
@@ -79,21 +78,6 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
       {children}
       {hasInlineScores && <ScoreStrip players={stripPlayers} />}
     </Screen>
-  );
-}
-
-function ReadyButton() {
-  const { t } = useTranslation('games');
-  const { game, me, canAct, getNames, submitAction } = useGameSession();
-  if (!me?.isPending && !me?.hasActed) return null;
-  const pendingIds = game.players.filter(({ isPending }) => isPending).map(({ id }) => id);
-  return (
-    <Button
-      label={me.hasActed ? t('round.waitingFor', { names: getNames(pendingIds) }) : t('round.next')}
-      variant={me.hasActed ? 'secondary' : 'inverse'}
-      disabled={!canAct}
-      onPress={() => submitAction({ isReady: true })}
-    />
   );
 }
 

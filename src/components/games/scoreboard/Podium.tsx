@@ -3,13 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../../../theme';
 import { formatNames } from '../../../utils/formatNames';
-import { Avatar } from '../../Avatar';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Appear } from './Appear';
 import { Confetti } from './Confetti';
+import { StandingAvatar } from './StandingAvatar';
 import { StandingRow } from './StandingRow';
-import { rankPlayers, toAvatarPerson, type Ranked, type ScoredPlayer } from './standings';
+import { getWinners, rankPlayers, type Ranked, type ScoredPlayer } from './standings';
 
 const WINNER_STEP_SCREEN_FRACTION = 0.2;
 const STEP_HEIGHT_FRACTIONS = [1, 0.74, 0.55];
@@ -28,7 +28,7 @@ export function Podium({ players, headline, subtitle, formatScore }: PodiumProps
   const { t } = useTranslation(['games', 'common']);
   const styles = useStyles();
   const standings = rankPlayers(players);
-  const winners = standings.filter(({ rank, score }) => rank === 1 && score > 0);
+  const winners = getWinners(players);
   const [first, second, third, ...others] = standings;
   const getScoreText = formatScore ?? ((score: number) => t('points', { count: score }));
 
@@ -60,7 +60,7 @@ export function Podium({ players, headline, subtitle, formatScore }: PodiumProps
               <PodiumStep
                 key={player.id}
                 player={player}
-                isWinner={winners.includes(player)}
+                isWinner={winners.some(({ id }) => id === player.id)}
                 scoreText={getScoreText(player.score)}
               />
             ),
@@ -94,8 +94,8 @@ function PodiumStep({ player, isWinner, scoreText }: PodiumStepProps) {
     >
       <Appear effect="pop" delayMs={1000 - player.rank * 250} style={styles.person}>
         {isWinner && <Icon name="trophy" size={28} color="accent" />}
-        <Avatar person={toAvatarPerson(player)} size={isWinner ? 68 : 54} />
-        <Text weight="semibold" numberOfLines={1}>
+        <StandingAvatar player={player} size={isWinner ? 68 : 54} />
+        <Text weight="semibold" align="center" numberOfLines={player.members ? 2 : 1}>
           {name}
         </Text>
       </Appear>

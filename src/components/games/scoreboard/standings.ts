@@ -7,6 +7,8 @@ export interface ScoredPlayer {
   avatarUrl?: string | null;
   /** Labels the player "You". */
   isViewer?: boolean;
+  /** Makes the entry a team. */
+  members?: AvatarPerson[];
 }
 
 export type Ranked<Player> = Player & { rank: number };
@@ -19,6 +21,11 @@ export function rankPlayers<Player extends ScoredPlayer>(players: Player[]): Ran
       rank: 1 + players.filter((other) => other.score > player.score).length,
     }))
     .sort((first, second) => first.rank - second.rank);
+}
+
+/** Returns the players in first place. Nobody wins without a positive score. */
+export function getWinners<Player extends ScoredPlayer>(players: Player[]): Ranked<Player>[] {
+  return rankPlayers(players).filter(({ rank, score }) => rank === 1 && score > 0);
 }
 
 export function toAvatarPerson({ id, name, avatarUrl }: ScoredPlayer): AvatarPerson {
