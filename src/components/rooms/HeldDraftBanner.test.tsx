@@ -110,3 +110,15 @@ describe('a flagged draft', () => {
     expect(onSend).not.toHaveBeenCalled();
   });
 });
+
+describe('a check that loses the network', () => {
+  it('is repeated, so the draft is still held', async () => {
+    apiMock.onPost(CHECK_URL).networkErrorOnce();
+    apiMock.onPost(CHECK_URL).reply(200, { isFlagged: true, rewrite: REWRITE });
+
+    const { onSend } = await sendDraft();
+
+    expect(await screen.findByText(REWRITE, {}, { timeout: 4000 })).toBeOnTheScreen();
+    expect(onSend).not.toHaveBeenCalled();
+  });
+});

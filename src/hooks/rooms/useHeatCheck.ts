@@ -1,6 +1,7 @@
 import { onlineManager, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { hasErrorCode } from '../../api/ApiError';
 import { api } from '../../api/client';
 import { roomKeys } from '../../api/rooms';
 import type { OutboxEntry } from '../../messaging/outbox';
@@ -9,6 +10,8 @@ import { useOutbox, useOutboxEntries } from '../thread/useOutbox';
 import { useIsOnline } from '../useIsOnline';
 
 const HEAT_CHECK_TIMEOUT_MS = 4000;
+const NETWORK_RETRY_COUNT = 7;
+const NETWORK_RETRY_DELAY_MS = 500;
 
 /** The result is a persisted query, so a held draft keeps its rewrite across a restart. */
 function buildHeatCheckOptions({ chatId, clientId, content }: OutboxEntry) {
@@ -22,7 +25,11 @@ function buildHeatCheckOptions({ chatId, clientId, content }: OutboxEntry) {
         timeout: HEAT_CHECK_TIMEOUT_MS,
       }),
     staleTime: Infinity,
-    retry: false,
+    // A request can fail before the device reports that it is offline. Retries cover that gap,
+    // and pause once it does.
+    retry: (failureCount, error) =>
+      hasErrorCode(error, 'network') && failureCount < NETWORK_RETRY_COUNT,
+    retryDelay: NETWORK_RETRY_DELAY_MS,
   });
 }
 
