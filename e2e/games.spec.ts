@@ -190,8 +190,9 @@ test('two players take each of four games to its podium', async ({ openApp }) =>
     await expectPodium(pages, ['It’s a tie!', 'It’s a tie!']);
     await pressButton(sam, 'Back to chat');
 
-    await expect(sam.getByRole('button', { name: 'See the podium' })).toBeVisible();
-    await expect(sam.getByText('A goose arrived. It had a lawyer.').first()).toBeVisible();
+    await expect(
+      sam.getByRole('listitem').filter({ hasText: 'A goose arrived. It had a lawyer.' }),
+    ).toContainText('Final scores');
   });
 });
 

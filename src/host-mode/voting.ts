@@ -35,7 +35,7 @@ export function reduceVoting(game: VotingGame, action: HostAction, now: number):
   }
 }
 
-export function getVoters(game: VotingGame): HostPlayer[] {
+function getVoters(game: VotingGame): HostPlayer[] {
   if (game.type !== 'twotruths') return game.players;
   return game.players.filter((player) => player.id !== getTurnPlayer(game).id);
 }

@@ -13,7 +13,7 @@ const SUIT_PATHS: Record<Suit, string> = {
   D: 'M12 1c2.6 4 5.5 7.7 9 11-3.5 3.3-6.4 7-9 11-2.6-4-5.5-7.7-9-11 3.5-3.3 6.4-7 9-11Z',
 };
 
-export function SuitIcon({ suit, size, color }: { suit: Suit; size: number; color: ColorName }) {
+function SuitIcon({ suit, size, color }: { suit: Suit; size: number; color: ColorName }) {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">

@@ -60,6 +60,16 @@ it('retries a lost response with the same client id', async () => {
   expect(getRequestBodies('post', RESULTS_URL)).toEqual([RESULT, RESULT]);
 });
 
+it('retries after 1, 2 and 4 seconds', async () => {
+  apiMock.onPost(RESULTS_URL).networkError();
+  finishGame();
+
+  renderHookWithProviders(useHostModeSync);
+  await advanceTime(8000);
+
+  expect(apiMock.history.post).toHaveLength(4);
+});
+
 it('does not retry for a chat that the user has left', async () => {
   apiMock.onPost(RESULTS_URL).reply(404, { code: 'chat_not_found', message: '' });
   finishGame();

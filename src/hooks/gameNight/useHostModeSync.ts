@@ -9,7 +9,8 @@ import { useCurrentUserId } from '../account/useCurrentUser';
 import { useIsOnline } from '../useIsOnline';
 import { useHostAccount, useHostContentQuery } from './useHostMode';
 
-const RETRY_DELAY_MS = 15_000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
 /** The caller has left the chat, the chat is gone, or the result is invalid. */
 const PERMANENT_STATUSES = [403, 404, 409, 422];
 
@@ -26,7 +27,7 @@ export function useHostModeSync(): void {
     let isActive = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function sendResult(): Promise<void> {
+    async function sendResult(retryDelayMs: number): Promise<void> {
       try {
         await postHostResult(chatId, body);
         settlePendingResult(userId, body.clientId, 'posted');
@@ -35,12 +36,13 @@ export function useHostModeSync(): void {
           settlePendingResult(userId, body.clientId, 'refused');
           showToast(i18n.t('gameNight:result.refused'));
         } else if (isActive) {
-          retryTimer = setTimeout(() => void sendResult(), RETRY_DELAY_MS);
+          const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+          retryTimer = setTimeout(() => void sendResult(nextDelayMs), retryDelayMs);
         }
       }
     }
 
-    void sendResult();
+    void sendResult(FIRST_RETRY_DELAY_MS);
     return () => {
       isActive = false;
       clearTimeout(retryTimer);
