@@ -1,4 +1,4 @@
-import { createChat, createUser, expect, sendMessage, test } from './support';
+import { createChat, createUser, expect, runSql, sendMessage, test } from './support';
 import { addHistory, findRow, getComposer, openMessageActions, sendText } from './support/thread';
 
 async function createSharedChat() {
@@ -89,4 +89,17 @@ test('scrolling up pages in the history with a bounded number of rows', async ({
   }).toPass({ intervals: [0] });
 
   expect(await page.getByRole('listitem').count()).toBeLessThan(60);
+});
+
+test('a thread with 300 unread messages opens at the first of them', async ({ openApp }) => {
+  const { sam, noor, chatId, path } = await createSharedChat();
+  await addHistory(chatId, noor, 400);
+  await runSql('UPDATE memberships SET last_read_sequence_number = 100 WHERE chat_id = $1', [
+    chatId,
+  ]);
+
+  const page = await openApp(sam, path);
+
+  await expect(findRow(page, 'Note 101')).toContainText('New messages');
+  await expect(findRow(page, 'Note 101')).toBeInViewport();
 });
