@@ -41,7 +41,7 @@ interface ThreadBodyProps {
 
 export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   // One component reads both, so an acknowledged message moves between them in a single render.
-  const threadQuery = useThreadQuery(chat.id);
+  const { query: threadQuery, isCaughtUp } = useThreadQuery(chat.id);
   const entries = useOutboxEntries(chat.id);
   const outbox = useOutbox();
   const { position, jumpTo } = useThreadPosition(chat.id);
@@ -55,7 +55,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   const [reportedId, setReportedId] = useState<string | null>(null);
   useStopVoiceOnBlur();
 
-  const isLoaded = useOpeningRange(chat, threadQuery, !destination.messageId);
+  const isLoaded = useOpeningRange(chat.id, threadQuery, !destination.messageId);
   useEffect(() => {
     if (isLoaded && destination.messageId) void jumpTo({ messageId: destination.messageId });
   }, [destination, isLoaded, jumpTo]);
@@ -124,6 +124,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
               <ThreadMessages
                 chat={chat}
                 thread={thread}
+                isCaughtUp={isCaughtUp}
                 entries={entries}
                 position={position}
                 onJumpToLatest={() => void jumpTo('latest')}

@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Chat } from '../../api/messages';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
-import { useReadMarker, useUnreadRange } from '../../hooks/thread/useReadMarker';
+import { useReadMarker } from '../../hooks/thread/useReadMarker';
 import type { ThreadPosition } from '../../hooks/thread/useThreadPosition';
+import { useUnreadRange } from '../../hooks/thread/useUnreadRange';
 import type { OutboxEntry } from '../../messaging/outbox';
 import type { ThreadState } from '../../messaging/threadState';
 import { CatchUpBanner } from '../assistant/CatchUpBanner';
@@ -17,6 +18,7 @@ import { buildThreadRows, isUnreadBy } from './threadRows';
 interface ThreadMessagesProps {
   chat: Chat;
   thread: ThreadState;
+  isCaughtUp: boolean;
   entries: OutboxEntry[];
   position: ThreadPosition;
   onJumpToLatest(): void;
@@ -24,10 +26,10 @@ interface ThreadMessagesProps {
 
 /** The list of messages with its read state, or the room's empty state. */
 export function ThreadMessages(props: ThreadMessagesProps) {
-  const { chat, thread, entries, position, onJumpToLatest } = props;
+  const { chat, thread, isCaughtUp, entries, position, onJumpToLatest } = props;
   const userId = useCurrentUserId();
   const { jumpToMessage } = useThreadContext();
-  const unreadRange = useUnreadRange(chat, thread.messages);
+  const unreadRange = useUnreadRange(chat.id, thread, isCaughtUp);
   const [isListAtEnd, setIsListAtEnd] = useState(true);
   const rows = useMemo(
     () => buildThreadRows(thread, entries, userId, unreadRange),
@@ -39,7 +41,8 @@ export function ThreadMessages(props: ThreadMessagesProps) {
   const lastSeenSequenceNumber = isAtLatest
     ? (thread.messages.at(-1)?.sequenceNumber ?? 0)
     : unreadRange.until;
-  useReadMarker(chat, thread.messages, lastSeenSequenceNumber);
+  // The marker stays until `unreadRange` has its final value.
+  useReadMarker(chat, thread.messages, isCaughtUp ? lastSeenSequenceNumber : 0);
 
   if (rows.length === 0) {
     return (
@@ -62,7 +65,8 @@ export function ThreadMessages(props: ThreadMessagesProps) {
         />
       )}
       <MessageList
-        key={position.rangeKey}
+        // A cached thread that gains messages on opening starts again at its divider.
+        key={`${position.rangeKey}/${unreadRange.until}`}
         chatId={chat.id}
         thread={thread}
         rows={rows}

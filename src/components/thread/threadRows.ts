@@ -1,5 +1,4 @@
 import type { Message } from '../../api/messages';
-import type { UnreadRange } from '../../hooks/thread/useReadMarker';
 import type { OutboxEntry } from '../../messaging/outbox';
 import type { ThreadState } from '../../messaging/threadState';
 
@@ -15,6 +14,13 @@ export interface ThreadRow extends RowLayout {
   /** The same before and after the server acknowledges a message, so its row stays mounted. */
   key: string;
   source: Message | OutboxEntry;
+}
+
+/** The sequence numbers that were unread when the thread opened: above `after`, up to `until`. */
+export interface UnreadRange {
+  after: number;
+  until: number;
+  count: number;
 }
 
 type SequenceRange = Pick<UnreadRange, 'after' | 'until'>;

@@ -13,6 +13,13 @@ interface ChatPreview {
   text?: string;
 }
 
+const MAX_FULL_NAME_LENGTH = 16;
+
+/** A long name would leave no room for the message, so only its first word is shown. */
+function shortenName(name: string): string {
+  return name.length > MAX_FULL_NAME_LENGTH ? name.replace(/\s.*/, '') : name;
+}
+
 function useLastMessageText({ id, lastMessage, lastAuthorName }: ChatSummary): string {
   const { t } = useTranslation(['chats', 'common']);
   const viewerId = useCurrentUserId();
@@ -31,7 +38,10 @@ function useLastMessageText({ id, lastMessage, lastAuthorName }: ChatSummary): s
   if (lastMessage.systemEvent || lastMessage.card || lastMessage.status !== 'complete') return text;
   if (lastMessage.isFromAssistant) return t('list.preview', { author: t('common:appName'), text });
   const author = lastMessage.authorId === viewerId ? t('common:you') : lastAuthorName;
-  return t('list.preview', { author: author ?? t('common:deletedUser'), text });
+  return t('list.preview', {
+    author: author ? shortenName(author) : t('common:deletedUser'),
+    text,
+  });
 }
 
 /** The second line of a chat's row: waiting join requests, a draft, or the last message. */

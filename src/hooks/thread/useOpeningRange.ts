@@ -1,11 +1,10 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { Chat } from '../../api/messages';
 import type { ThreadState } from '../../messaging/threadState';
 import { useCurrentUserId } from '../account/useCurrentUser';
 import { useMessaging } from './useMessaging';
-import { findChatSummary, getLastReadSequenceNumber } from './useReadMarker';
+import { getLastReadSequenceNumber } from './useUnreadRange';
 
 type Phase = 'awaitingThread' | 'loadingFirstUnread' | 'ready';
 
@@ -20,16 +19,14 @@ function startsAfterFirstUnread({ messages }: ThreadState, userId: string, lastR
  * `opensAtFirstUnread` is set and the first unread message precedes it.
  */
 export function useOpeningRange(
-  chat: Chat,
+  chatId: string,
   { data: thread, isFetching }: UseQueryResult<ThreadState>,
   opensAtFirstUnread: boolean,
 ): boolean {
   const { sync } = useMessaging();
   const userId = useCurrentUserId();
   const queryClient = useQueryClient();
-  const [lastRead] = useState(() =>
-    getLastReadSequenceNumber(chat, findChatSummary(queryClient, chat.id)),
-  );
+  const [lastRead] = useState(() => getLastReadSequenceNumber(queryClient, chatId));
   const [phase, setPhase] = useState<Phase>('awaitingThread');
 
   if (phase === 'awaitingThread' && thread && !isFetching) {
@@ -41,8 +38,8 @@ export function useOpeningRange(
     if (phase !== 'loadingFirstUnread') return;
     // After a failure, the thread opens at the messages that it already holds.
     const finishLoading = () => setPhase('ready');
-    sync.loadAround(chat.id, lastRead).then(finishLoading, finishLoading);
-  }, [chat.id, lastRead, phase, sync]);
+    sync.loadAround(chatId, lastRead).then(finishLoading, finishLoading);
+  }, [chatId, lastRead, phase, sync]);
 
   return phase === 'ready';
 }

@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { chatKeys } from '../../api/chatKeys';
 import type { Message } from '../../api/messages';
@@ -25,7 +25,10 @@ export function useLoadedMessage(chatId: string, messageId?: string): Message | 
   }).data;
 }
 
-/** The loaded range of a chat's messages. A cached range shows at once and then catches up. */
+/**
+ * The loaded range of a chat's messages. A cached range shows at once and then catches up;
+ * `isCaughtUp` turns true when that attempt ends, offline too.
+ */
 export function useThreadQuery(chatId: string) {
   const { sync } = useMessaging();
   const query = useQuery({
@@ -35,8 +38,9 @@ export function useThreadQuery(chatId: string) {
   });
 
   const isLoaded = query.data !== undefined && !query.isFetching;
+  const [isCaughtUp, setIsCaughtUp] = useState(false);
   useEffect(() => {
-    if (isLoaded) void sync.catchUp(chatId);
+    if (isLoaded) void sync.catchUp(chatId).then(() => setIsCaughtUp(true));
   }, [chatId, isLoaded, sync]);
 
   useEffect(
@@ -45,5 +49,5 @@ export function useThreadQuery(chatId: string) {
     [chatId, sync],
   );
 
-  return query;
+  return { query, isCaughtUp };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChatHeading } from '../../components/chats/ChatHeading';
+import { ChatUnavailable, isChatUnavailable } from '../../components/chats/ChatUnavailable';
 import { ExitRows } from '../../components/chats/ExitRows';
 import { MemberList } from '../../components/chats/MemberList';
 import { MuteRow } from '../../components/chats/MuteRow';
@@ -21,12 +22,16 @@ export function ChatSettingsScreen({ route }: ScreenProps<'ChatSettings'>) {
   const styles = useStyles();
   const userId = useCurrentUserId();
   const query = useChatQuery(route.params.chatId);
+  const header = <StackHeader title={t('settings.title')} />;
+  if (isChatUnavailable(query.error)) {
+    return (
+      <Screen header={header}>
+        <ChatUnavailable />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      padded={false}
-      header={<StackHeader title={t('settings.title')} />}
-      onRefresh={query.refetch}
-    >
+    <Screen padded={false} header={header} onRefresh={query.refetch}>
       <QueryState query={query}>
         {(chat) => (
           <>

@@ -120,6 +120,19 @@ it('opens at the first of several pages of unread messages', async () => {
   expect(screen.getByText('Message 4')).toBeOnTheScreen();
 });
 
+it('puts the divider above the messages that a cached thread has missed', async () => {
+  const { socketServer, server, renderThread } = createThreadSetup([{}], {
+    lastReadSequenceNumber: 1,
+  });
+  (await renderThread()).unmount();
+  socketServer.setReachable(false);
+  server.postMessages(2);
+
+  await renderThread();
+
+  expect(await screen.findByText('New messages')).toBeOnTheScreen();
+});
+
 it('opens at the latest message after several pages of own messages', async () => {
   const messages = Array.from({ length: 120 }, () => ({ authorId: 'user-sam' }));
 

@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { hasErrorCode } from '../../api/ApiError';
-import { EmptyState } from '../../components/EmptyState';
+import { ChatUnavailable, isChatUnavailable } from '../../components/chats/ChatUnavailable';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ThreadBody } from '../../components/thread/ThreadBody';
@@ -10,21 +7,13 @@ import { ThreadSkeleton } from '../../components/thread/ThreadSkeleton';
 import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
-  const { t } = useTranslation('thread');
+export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const chatQuery = useChatQuery(route.params.chatId);
 
-  // A malformed id in a link matches no route on the server, which answers `not_found`.
-  if (['chat_not_found', 'not_found'].some((code) => hasErrorCode(chatQuery.error, code))) {
+  if (isChatUnavailable(chatQuery.error)) {
     return (
       <Screen header={<ThreadHeader chat={undefined} />}>
-        <EmptyState
-          icon="chatbubbles-outline"
-          tint="coral"
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-          action={{ label: t('unavailable.action'), onPress: () => navigation.popToTop() }}
-        />
+        <ChatUnavailable />
       </Screen>
     );
   }
