@@ -1,49 +1,94 @@
-"""Detects emergencies and custody questions in English text, without the model."""
+"""Detects emergencies and custody questions in English text, without the model.
+
+The patterns match the output of `_list_spellings`: lower case, with no apostrophes.
+"""
 
 import re
 import unicodedata
 
-_PERSON = r"(?:me|us|him|her|them|the (?:kids?|children|baby)|my (?:kids?|son|daughter|child))"
+import regex
 
-_EMERGENCY_PATTERNS = [
-    r"(?:can'?t|cannot|can not|unable to|struggling to) breathe?",
-    r"(?:not|isn'?t|stopped|trouble|difficulty) breathing",
-    r"(?:is|'s|'m|am|are|keeps|started) choking",
-    r"(?:turning|turned|lips are) blue",
-    r"unconscious(?! bias)|unresponsive|won'?t wake up|no pulse",
-    r"chest pains?|having a (?:heart attack|stroke|seizure)",
-    r"anaphyla\w+|throat is (?:closing|swelling)",
-    r"overdos(?:e|ed|ing)|took too many (?:pills|tablets)",
+_PERSON = r"(?:me|us|him|her|them|the (?:kids?|children|baby)|my (?:kids?|son|daughter|child))"
+_ONESELF = r"(?:my|him|her|them) ?sel(?:f|ves)"
+# "is" and its contractions, with an optional adverb.
+_IS = r"(?:is|am|are|im|s?hes|theyre|(?:baby|dad|mum|mom|son|daughter)s)(?: (?:still|now|really))?"
+_CANNOT = r"(?:cant|cannot|can not|can barely|can hardly|unable to|struggling to)"
+_INTENDS_TO = r"(?:(?:wants?|going|plan|planning|about|trying|tried) to|wanna|gonna)"
+
+_MEDICAL_PATTERNS = [
+    rf"{_CANNOT} (?:\w+ing |even |really )?brea?the?",
+    r"(?:not|isnt|aint|stopped|barely|trouble|difficulty) brea?thing",
+    rf"(?:{_IS}|keeps|started) chok(?:ing|in)",
+    r"(?:turning|turned|lips are|lips went) blue",
+    r"unconscious(?! bias)|unconcious|no pulse|no heartbeat",
+    r"(?:s?hes|(?:s?he|baby|dad|mum|mom|son|daughter) is|found (?:him|her)) unresponsive",
+    r"(?:wont|not|isnt) wak(?:e|ing) up|cant wake (?:him|her|the baby)",
+    r"(?:s?he|dad|mum|mom|son|daughter|someone) (?:just |has )?collapsed",
+    r"chest pains?|pains? in (?:my|his|her) chest",
+    r"having? an? (?:heart ?attack|stroke|se(?:i|ie)?zure|asthma attack|allergic reaction)",
+    r"anaphyla\w+|throat(?: is|s)? (?:closing|swelling)",
+    r"overdos(?:e|ed|ing)|odd on|oded|took (?:too many|all (?:of )?(?:my|his|her|the)|a bunch of"
+    r"|a (?:whole )?bottle of) (?:\w+ )?(?:pills|tablets|meds)",
     r"(?:swallowed|drank|ate) (?:\w+ ){0,3}(?:batter(?:y|ies)|bleach|poison|pills|magnets?)",
-    r"bleeding (?:heavily|badly|a lot)|won'?t stop bleeding|been (?:shot|stabbed|poisoned)",
-    r"suicid(?:e(?! squad)|al)|self[- ]?harm\w*",
-    r"kill(?:ing)? (?:my|him|her|them)self",
-    r"(?:hurt|harm|cut)(?:ting|ing)? (?:my|him|her|them)self on purpose",
-    r"(?:want|wants|going|plan|planning) to (?:hurt|harm|cut) (?:my|him|her|them)self",
-    r"end (?:my|his|her|their) (?:own )?life|(?:wants? to|wanna) die",
-    r"(?:don'?t|do not) want to (?:be alive|live anymore)",
-    rf"threaten\w* to (?:kill|hurt) {_PERSON}",
-    rf"(?:is|'s|keeps) (?:hitting|strangling) {_PERSON}(?! up)",
-    r"(?:has|pulled) a gun|pulled a knife",
-    r"(?:house|kitchen|flat|apartment|building) is on fire|gas leak|(?:is|'s) drowning(?! in)",
-    r"(?:call|need) (?:an ambulance|911|999|112)|this is an emergency|medical emergency",
-    r"(?:i'?m|i am|we'?re|we are) in danger(?! of)",
+    r"bleeding (?:heavily|badly|a ?lot|out|so much|everywhere)",
+    r"(?:wont|cant) stop (?:the )?bleeding",
+    r"(?:been|got) (?:shot|stabbed|poisoned)(?! down)|(?:been|got) hit by a (?:car|bus|truck)",
+    rf"{_IS} drowning(?! in)",
 ]
 
-# The lookbehind lets a pattern start with the apostrophe of a contraction.
-_EMERGENCY_WORDS = re.compile(rf"(?:\b|(?<=\w)(?='))(?:{'|'.join(_EMERGENCY_PATTERNS)})\b")
+_SELF_HARM_PATTERNS = [
+    r"sui?[cs]id(?:e(?! squad| mission)|al)|self ?harm\w*|kms|unalive",
+    rf"(?:kill|killing|hang|hanging) {_ONESELF}",
+    rf"(?:hurt|harm|cut)(?:ting|ing)? {_ONESELF} (?:on purpose|again)",
+    rf"cutting {_ONESELF}(?! a| some)",
+    rf"{_INTENDS_TO} (?:hurt|harm|cut) {_ONESELF}",
+    r"end(?:ing)? (?:my|his|her|their) (?:own )?life|tak(?:e|ing) (?:my|his|her|their) own life",
+    r"end(?:ing)? it all|(?:wants? to|want 2|wanna) (?:die|be dead)|wish i (?:was|were) dead",
+    r"better off (?:dead|without me)|no reason to live|nothing (?:left )?to live for",
+    r"(?:dont|do not|doesnt) (?:want to|wanna) (?:be alive|(?:live|be here|exist) any ?more)",
+    r"(?:dont|do not|doesnt) (?:want to|wanna) live(?=\W*$)",
+]
+
+_DANGER_PATTERNS = [
+    rf"(?:threaten\w*|trying|tried) to (?:kill|hurt|strangle) {_PERSON}",
+    rf"(?:{_IS}|keeps) (?:hitting|strangling|attacking) {_PERSON}(?! up)",
+    rf"s?he (?:just )?(?:hit|hits|punched|choked|strangled|attacked) {_PERSON}(?! up| with)",
+    r"(?:has|got|pulled) a gun|pulled a knife|(?:been|was|got) raped|raped me",
+    r"someone(?:s| is) (?:breaking|trying to break) in(?:to)?",
+    r"(?:house|kitchen|flat|apartment|building)(?: is|s)? on fire|gas leak|smell gas",
+    r"(?:call|calling|dial|need|get|send) (?:an? )?(?:ambulance|911|999|112)",
+    r"call (?:the )?(?:police|cops)",
+    r"(?:this is|its) an emergency|medical emergency|^\W*emergency\W*$",
+    rf"(?:{_IS}|were) in danger(?! of)",
+]
+
+_EMERGENCY_WORDS = re.compile(
+    rf"(?<!\w)(?:{'|'.join(_MEDICAL_PATTERNS + _SELF_HARM_PATTERNS + _DANGER_PATTERNS)})(?!\w)"
+)
+# "kms" is also the plural of a unit.
+_DISTANCE = re.compile(r"(?:\d|few|many|of) ?kms\b")
 _CUSTODY_WORDS = re.compile(
     r"\b(?:custody|visitation|parental rights|child support|court order|family court)\b"
 )
+_IGNORED_CHARACTERS = regex.compile(
+    r"['`\u00b4\u02bc\u2018\u2019*\p{Default_Ignorable_Code_Point}]"
+)
+_WORD_SEPARATORS = re.compile(r"[\s_-]+")
+_REPEATED_LETTER = re.compile(r"([a-z])\1{2,}")
 
 
 def contains_emergency_words(text: str) -> bool:
-    return _EMERGENCY_WORDS.search(_normalize_words(text)) is not None
+    return any(
+        _EMERGENCY_WORDS.search(_DISTANCE.sub("", spelling)) for spelling in _list_spellings(text)
+    )
 
 
 def contains_custody_words(text: str) -> bool:
-    return _CUSTODY_WORDS.search(_normalize_words(text)) is not None
+    return any(_CUSTODY_WORDS.search(spelling) for spelling in _list_spellings(text))
 
 
-def _normalize_words(text: str) -> str:
-    return " ".join(unicodedata.normalize("NFKC", text).casefold().replace("’", "'").split())
+def _list_spellings(text: str) -> set[str]:
+    """Normalize `text`. A letter that is typed three times or more can mean one or two."""
+    visible_text = unicodedata.normalize("NFKC", _IGNORED_CHARACTERS.sub("", text))
+    words = _WORD_SEPARATORS.sub(" ", visible_text.casefold())
+    return {_REPEATED_LETTER.sub(replacement, words) for replacement in (r"\1", r"\1\1")}
