@@ -1,8 +1,9 @@
 """The tools that the model can call. Their docstrings and descriptions are part of the prompt."""
 
+from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field, NaiveDatetime, StringConstraints, field_validator
+from pydantic import BeforeValidator, Field, StringConstraints, field_validator
 
 from emcee_server.games.rules.state import GameType
 from emcee_server.model_client.interface import ToolCall
@@ -16,6 +17,8 @@ ShortText = Annotated[
 Sentence = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=200, pattern=_SINGLE_LINE)
 ]
+# Models often send "" for an argument that they mean to omit.
+OptionalText = Annotated[ShortText | None, BeforeValidator(lambda value: value or None)]
 
 
 class SuggestPlaces(ToolCall):
@@ -23,10 +26,11 @@ class SuggestPlaces(ToolCall):
 
     tool_name = "suggest_places"
     category: PlaceCategory
-    local_start_time: NaiveDatetime = Field(
+    # Models often append "Z" to a local time, so a time zone is accepted and ignored.
+    local_start_time: datetime = Field(
         description="When to meet, as YYYY-MM-DDTHH:MM:SS with no time zone."
     )
-    city: ShortText | None = Field(default=None, description="Only if a member named a city.")
+    city: OptionalText = Field(default=None, description="Only if a member named a city.")
 
 
 class SuggestPoll(ToolCall):
@@ -55,7 +59,7 @@ class SuggestGame(ToolCall):
 
     tool_name = "suggest_game"
     game_type: GameType
-    topic: ShortText | None = Field(default=None, description="Only for trivia.")
+    topic: OptionalText = Field(default=None, description="Only for trivia.")
 
 
 class SuggestNote(ToolCall):

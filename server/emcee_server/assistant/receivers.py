@@ -1,10 +1,15 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from emcee_server.accounts.models import User
 from emcee_server.assistant.replies import request_reply
 from emcee_server.chats.locking import LockedChat
 from emcee_server.chats.models import RoomType
 from emcee_server.database import db
+from emcee_server.messages.editing import erase_message
+from emcee_server.messages.models import Message, MessageKind
+from emcee_server.messages.signals import message_erasing
 from emcee_server.polls.models import Poll
 from emcee_server.polls.signals import poll_closed
 
@@ -14,3 +19,13 @@ def explain_decision(locked_chat: LockedChat, poll: Poll, closed_by_id: UUID) ->
     """In a Friend Groups chat, the host's reasoning is a reply to the poll's message."""
     if locked_chat.chat.room_type is RoomType.FRIENDS and poll.winning_option_ids:
         request_reply(locked_chat, poll.message, db.session.get_one(User, closed_by_id))
+
+
+@message_erasing.connect
+def erase_replies_to_request(locked_chat: LockedChat, message: Message) -> None:
+    """A reply and its card restate the request, and would carry its text into later prompts."""
+    query = select(Message).filter_by(
+        reply_to_id=message.id, is_from_assistant=True, kind=MessageKind.TEXT
+    )
+    for reply in db.session.scalars(query).all():
+        erase_message(locked_chat, reply)

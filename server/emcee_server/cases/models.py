@@ -63,6 +63,6 @@ class Case(Model):
         ruling = self.ruling_message
         if not self.is_open:
             return CaseStatus.RULED if ruling else CaseStatus.WITHDRAWN
-        if ruling and ruling.status is MessageStatus.PENDING:
+        if ruling and ruling.status is MessageStatus.PENDING and not ruling.is_deleted:
             return CaseStatus.DELIBERATING
         return CaseStatus.READY if self.has_every_side else CaseStatus.COLLECTING

@@ -12,9 +12,11 @@ from emcee_server.chats.locking import LockedChat
 from emcee_server.chats.schemas import ChatReferenceSchema
 from emcee_server.database import db
 from emcee_server.errors import ConflictError, NotFoundError
+from emcee_server.messages.editing import erase_message
 from emcee_server.messages.models import Message, MessageKind
 from emcee_server.messages.service import post_message, post_system_message
 from emcee_server.realtime import define_server_event
+from emcee_server.safety_words import contains_emergency_words
 
 MAX_PARTY_COUNT = 8
 # In a chat of up to this size, a question that names nobody makes every member a party.
@@ -78,6 +80,8 @@ def give_side(locked_chat: LockedChat, case: Case, user_id: UUID, statement: str
     else:
         raise ConflictError("case_full", f"A case has at most {MAX_PARTY_COUNT} parties.")
     publish_case_change(locked_chat)
+    if contains_emergency_words(statement):
+        post_system_message(locked_chat, "emergency_notice")
 
 
 def leave_case(locked_chat: LockedChat, case: Case, user_id: UUID) -> None:
@@ -102,6 +106,11 @@ def close_case(locked_chat: LockedChat, case: Case, ruling: Message | None) -> N
     case.is_open = False
     case.ruling_message = ruling
     publish_case_change(locked_chat)
+
+
+def erase_ruling(locked_chat: LockedChat, case: Case) -> None:
+    if case.ruling_message is not None and not case.ruling_message.is_deleted:
+        erase_message(locked_chat, case.ruling_message)
 
 
 def publish_case_change(locked_chat: LockedChat) -> None:

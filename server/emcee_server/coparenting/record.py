@@ -30,7 +30,7 @@ def export_record(viewer: Membership) -> ChatRecord:
         .order_by(Message.sequence_number)
     ).all()
     header = (
-        f"Emcee Co-Parenting record: {viewer.chat.name}\n"
+        f"Emcee Co-Parenting record: {viewer.chat_name}\n"
         f"Exported by {labels[viewer.user_id]} on {_format_time(now)}\n"
         f"Messages: {len(messages)}\n"
         "Members cannot edit or delete messages. Deleting an account erases its messages.\n"

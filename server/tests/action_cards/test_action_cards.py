@@ -66,6 +66,15 @@ def test_time_is_local_to_the_city(call_tool, chat, noor):
     assert (proposal["city"], proposal["startsAt"]) == ("Lyon", "2027-03-12T18:30:00+00:00")
 
 
+@pytest.mark.parametrize("arguments", [{"city": ""}, {"local_start_time": "2027-03-12T19:30:00Z"}])
+def test_loosely_formatted_argument_gives_the_same_proposal(call_tool, chat, noor, arguments):
+    expected_proposal = fetch_proposal(call_tool(chat, "suggest_places", DINNER), noor, "places")
+
+    card_path = call_tool(chat, "suggest_places", DINNER | arguments)
+
+    assert fetch_proposal(card_path, noor, "places") == expected_proposal
+
+
 def test_place_that_is_closed_at_that_time_is_left_out(call_tool, chat, noor):
     create_place("Lunch only", opening_hours="12:00-14:00")
     create_place("Open late", opening_hours="18:00-23:00")

@@ -81,6 +81,12 @@ def test_another_member_can_add_a_side(chat, sam, theo):
     assert str(theo.id) in fetch_party_ids(case_path, sam)
 
 
+def test_emergency_words_in_a_side_add_the_notice(chat, sam):
+    give_side(open_case(chat, sam), sam, "He threatened to kill me.")
+
+    assert fetch_thread(chat, sam)[-1]["systemEvent"]["code"] == "emergency_notice"
+
+
 def test_side_reaches_the_other_members_live(chat, sam, noor):
     case_path = open_case(chat, sam)
     socket = SocketClient(noor)

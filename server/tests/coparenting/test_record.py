@@ -65,3 +65,10 @@ def test_removed_parent_exports_the_record_up_to_the_removal(chat, sam, noor):
 
     assert "Before removal" in record
     assert "After removal" not in record
+
+
+def test_removed_parents_record_keeps_the_name_at_removal(chat, sam, noor):
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+    chat.name = "Renamed"
+
+    assert export_record(chat, noor).startswith("Emcee Co-Parenting record: Mia\n")

@@ -31,7 +31,9 @@ export function PlacesSuggestion({ chatId, proposal, children }: PlacesSuggestio
         icon="location-outline"
         tint="sage"
         title={t('actionCards.places.emptyTitle')}
-        subtitle={t('actionCards.places.emptyMessage')}
+        subtitle={
+          city ? t('actionCards.places.noneOpen', { city }) : t('actionCards.places.noCity')
+        }
         action={
           <Button
             label={t('actionCards.places.browse')}

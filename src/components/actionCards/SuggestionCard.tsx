@@ -35,6 +35,14 @@ export function SuggestionCard(props: SuggestionCardProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  // On a narrow screen the action wraps below the texts.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
 }));
