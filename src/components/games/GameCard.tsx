@@ -119,7 +119,7 @@ function ResultContent({ game }: { game: Game }) {
               )}
             </View>
             <StandingAvatar player={player} size={28} />
-            <Text numberOfLines={1} style={styles.fill}>
+            <Text numberOfLines={player.members ? 2 : 1} style={styles.fill}>
               {player.isViewer ? t('common:you') : player.name}
             </Text>
             <Text weight="semibold">{formatScore(game.type, player.score)}</Text>
