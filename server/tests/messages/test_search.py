@@ -1,5 +1,6 @@
 import pytest
 
+from emcee_server.chats.members import leave_chat
 from emcee_server.chats.models import RoomType
 from emcee_server.messages.search import SEARCH_PAGE_SIZE
 from tests.factories import create_chat, create_message
@@ -97,3 +98,14 @@ def test_cursor_continues_after_first_page(sam):
     first_page = ApiClient(sam).get("/messages/search", text="ramen").json
 
     assert search_texts(sam, "ramen", cursor=first_page["nextCursor"]) == ["ramen 1", "ramen 0"]
+
+
+def test_search_hides_a_later_rename_from_a_former_member(sam, noor):
+    chat = create_chat(sam, noor, name="School runs", room_type=RoomType.COPARENTING)
+    create_message(chat, sam, "Pickup at five")
+    leave_chat(chat.id, noor.id)
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"name": "New name"})
+
+    [hit] = ApiClient(noor).get("/messages/search", text="pickup").json["hits"]
+
+    assert (chat.name, hit["chatName"]) == ("New name", "School runs")
