@@ -5,6 +5,7 @@ const player = {
   pause: jest.fn(),
   replace: jest.fn(),
   remove: jest.fn(),
+  release: jest.fn(),
   seekTo: jest.fn(async () => {}),
   addListener: createListenerMock(),
 };

@@ -8,7 +8,10 @@ import regex
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from emcee_server.attachments.cleanup import enqueue_file_deletion
+from emcee_server.attachments.cleanup import (
+    enqueue_file_deletion,
+    enqueue_uncommitted_file_deletion,
+)
 from emcee_server.attachments.models import Attachment, FileVariant
 from emcee_server.attachments.processed_file import ProcessedFile
 from emcee_server.attachments.processing import process_upload
@@ -61,7 +64,7 @@ def find_upload(chat_id: UUID, uploader_id: UUID, client_id: UUID) -> Attachment
 def save_attachment_files(
     processed_file: ProcessedFile, chat_id: UUID, file_name: str
 ) -> Attachment:
-    """Write to the store, outside any transaction, and return the row for the caller to add."""
+    """Commit, write to the store, and return the row for the caller to add."""
     attachment = Attachment(
         id=uuid4(),
         chat_id=chat_id,
@@ -74,6 +77,8 @@ def save_attachment_files(
         duration_ms=processed_file.duration_ms,
         waveform=processed_file.waveform,
     )
+    enqueue_uncommitted_file_deletion(attachment)
+    db.session.commit()
     run_in_thread(_save_files, attachment_store_slot.get(), attachment, processed_file)
     return attachment
 

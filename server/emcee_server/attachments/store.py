@@ -4,7 +4,6 @@ import os
 import re
 import shutil
 from pathlib import Path
-from tempfile import NamedTemporaryFile
 from typing import BinaryIO, Protocol
 
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -12,6 +11,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from emcee_server.service_slot import ServiceSlot
 
 _KEY_PATTERN = re.compile(r"[0-9a-z][0-9a-z-]{2,127}")
+_PARTIAL_SUFFIX = ".partial"
 
 
 class AttachmentStore(Protocol):
@@ -48,20 +48,25 @@ class DiskAttachmentStore:
     def save_file(self, key: str, content: BinaryIO) -> None:
         path = self._get_path(key)
         path.parent.mkdir(parents=True, exist_ok=True)
-        with NamedTemporaryFile(dir=path.parent, suffix=".partial", delete=False) as partial_file:
-            try:
+        partial_path = path.with_suffix(_PARTIAL_SUFFIX)
+        try:
+            partial_path.touch(mode=0o600)
+            with partial_path.open("wb") as partial_file:
                 shutil.copyfileobj(content, partial_file)
                 partial_file.flush()
                 os.fsync(partial_file.fileno())
-                os.replace(partial_file.name, path)
-            finally:
-                Path(partial_file.name).unlink(missing_ok=True)
+            partial_path.replace(path)
+        finally:
+            partial_path.unlink(missing_ok=True)
 
     def open_file(self, key: str) -> BinaryIO:
         return self._get_path(key).open("rb")
 
     def delete_file(self, key: str) -> None:
-        self._get_path(key).unlink(missing_ok=True)
+        path = self._get_path(key)
+        path.unlink(missing_ok=True)
+        # A process that is killed during `save_file` leaves this behind.
+        path.with_suffix(_PARTIAL_SUFFIX).unlink(missing_ok=True)
 
     def _get_path(self, key: str) -> Path:
         if not _KEY_PATTERN.fullmatch(key):

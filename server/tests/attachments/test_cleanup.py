@@ -2,7 +2,9 @@ import time_machine
 
 from emcee_server.account_data.closure import close_account
 from emcee_server.account_data.erasure import erase_account
-from emcee_server.attachments.cleanup import UNSENT_LIFETIME
+from emcee_server.attachments.cleanup import UNCOMMITTED_LIFETIME, UNSENT_LIFETIME
+from emcee_server.attachments.processing import process_upload
+from emcee_server.attachments.service import save_attachment_files
 from emcee_server.clock import get_current_time
 from tests.support.attachments import encode_image, list_stored_files, send_file, upload_file
 from tests.support.clients import ApiClient
@@ -53,3 +55,15 @@ def test_sweep_deletes_only_expired_unsent_uploads(chat, sam, tmp_path):
         run_sweep()
 
     assert {path.read_bytes() for path in list_stored_files(tmp_path)} == {b"sent", b"recent"}
+
+
+def test_file_whose_row_was_never_committed_is_deleted(chat, sam, tmp_path):
+    send_file(chat, sam, b"committed")
+    source_path = tmp_path / "upload"
+    source_path.write_bytes(b"uncommitted")
+    run_in_worker_context(save_attachment_files, process_upload(source_path), chat.id, "notes")
+
+    with time_machine.travel(get_current_time() + UNCOMMITTED_LIFETIME):
+        run_due_jobs()
+
+    assert [path.read_bytes() for path in list_stored_files(tmp_path)] == [b"committed"]

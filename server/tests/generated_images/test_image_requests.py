@@ -3,6 +3,7 @@ from types import SimpleNamespace
 
 import pytest
 
+from dev.fake_images import FakeImageGenerator
 from emcee_server.generated_images.generator import (
     OpenAICompatibleImageGenerator,
     image_generator_slot,
@@ -151,3 +152,11 @@ def test_emergency_words_get_the_notice_without_an_image_service(chat, sam):
     request_image(chat, sam, "I can't breathe")
 
     assert fetch_system_event_codes(chat, sam) == ["emergency_notice"]
+
+
+def test_development_generator_completes_a_request(app, chat, sam):
+    image_generator_slot.install(app, FakeImageGenerator(delay_seconds=0))
+
+    request_image(chat, sam)
+
+    assert fetch_thread(chat, sam)[-1]["attachment"]["width"] == 1024

@@ -2,6 +2,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+// expo-file-system leaves these unescaped, and Android's java.net.URI then rejects the path.
+const UNESCAPED_URI_CHARACTERS = /[[\]^|]/g;
+
 // The document directory moves when iOS updates the app, so no absolute URI is ever stored.
 function getPendingDirectory(userId: string): Directory {
   return new Directory(Paths.document, 'uploads-v1', userId);
@@ -38,6 +41,7 @@ export async function deleteAllPendingFiles(userId: string): Promise<void> {
 
 /** Downloads `url` and offers it in the system's share sheet, which can save or open it. */
 export async function saveRemoteFile(url: string, name: string, mimeType: string): Promise<void> {
-  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { idempotent: true });
+  const destination = new File(Paths.cache, name.replace(UNESCAPED_URI_CHARACTERS, '_'));
+  const file = await File.downloadFileAsync(url, destination, { idempotent: true });
   await shareAsync(file.uri, { mimeType });
 }

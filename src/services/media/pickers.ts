@@ -7,6 +7,7 @@ import {
   VideoExportPreset,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { PendingUpload } from '../../api/attachments';
 import { compressPhoto } from './compression';
@@ -19,8 +20,11 @@ export interface PickedFile extends PendingUpload {
 
 export const MAX_PICKED_FILE_COUNT = 10;
 
-/** Keeps a clip from the camera near the upload limit. */
-const MAX_CAMERA_VIDEO_SECONDS = 60;
+/**
+ * Keeps a clip from the camera within the upload limit. `videoQuality` applies only on iOS, and an
+ * Android camera records full HD at about 2 MB a second.
+ */
+const MAX_CAMERA_VIDEO_SECONDS = Platform.OS === 'android' ? 10 : 60;
 
 async function convertAsset(asset: ImagePickerAsset): Promise<PickedFile> {
   const kind = asset.type === 'video' ? 'video' : 'image';

@@ -28,6 +28,15 @@ it('resets when the message ends', async () => {
   expect(getPlayback()).toBeNull();
 });
 
+it('releases the native player when it stops', async () => {
+  await playVoice('voice-1', fetchUrl, jest.fn());
+  const player = jest.mocked(createAudioPlayer).mock.results.at(-1)?.value;
+
+  stopVoice();
+
+  expect(player.release).toHaveBeenCalledTimes(1);
+});
+
 it('plays only the later of two messages that are started together', async () => {
   await Promise.all([
     playVoice('voice-1', async () => 'first', jest.fn()),

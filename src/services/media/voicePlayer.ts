@@ -27,6 +27,8 @@ export function stopVoice(): void {
   playerSubscription?.remove();
   player?.pause();
   player?.remove();
+  // On a phone, `remove` only unregisters the player, which keeps its decoder until it is released.
+  player?.release();
   playerSubscription = null;
   player = null;
   useVoicePlayerStore.setState({ playback: null });
