@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { captureScreen, createUser, expect, findChatId, signInDemoUser, test } from '../support';
 import { createFriendship } from '../support/invites';
 import {
@@ -14,6 +16,7 @@ test('hub', async ({ openApp }) => {
   await expect(nori).toBeVisible();
   await captureScreen(page, 'plans-picked');
   await nori.getByRole('button', { name: 'Details' }).click();
+  await expect(page.getByRole('dialog').getByText('Today')).toBeVisible();
   await captureScreen(page, 'plans-place-details');
   await page.getByRole('dialog').getByRole('button', { name: 'Make plan' }).click();
   await expect(page.getByRole('checkbox', { name: 'Noor' })).toBeVisible();
@@ -61,6 +64,27 @@ test('empty states', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Weekly' }).click();
   await expect(page.getByText('Ideas arrive on Sunday')).toBeVisible();
   await captureScreen(page, 'plans-weekly-empty');
+});
+
+test('loading and errors', async ({ openApp }) => {
+  const page = await openApp(await createUser('Kit', LYON_RESIDENT));
+  const isHubRequest = ({ pathname }: URL) =>
+    /^\/api\/v1\/(places|shows|weekly-ideas|plans)$/.test(pathname);
+  // A request that is never answered keeps the loading state on the screen.
+  await page.route(isHubRequest, () => undefined);
+  await page.goto('/plans');
+  await expect(page.getByText('Near you')).toBeVisible();
+  await captureScreen(page, 'plans-picked-loading');
+  await page.route(isHubRequest, (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'plans-picked-error');
+  await page.getByRole('tab', { name: 'Shows' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'plans-shows-error');
+  await page.goto(`/plans/${randomUUID()}`);
+  await expect(page.getByText('This plan isn’t available any more.')).toBeVisible();
+  await captureScreen(page, 'plans-missing');
 });
 
 test('hosting', async ({ openApp }) => {

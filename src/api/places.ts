@@ -1,6 +1,7 @@
 import { api, type Schemas } from './client';
 
 export type City = Schemas['City'];
+export type OpeningDay = Schemas['OpeningDay'];
 export type Place = Schemas['Place'];
 export type PlaceCategory = Place['category'];
 export type PlaceReason = Schemas['PlaceReason'];
@@ -35,6 +36,11 @@ export function fetchPlaceSuggestions(
 
 export function fetchPlace(placeId: string) {
   return api.get('/api/v1/places/{place_id}', { path: { place_id: placeId } });
+}
+
+export async function fetchOpeningDays(placeId: string, signal?: AbortSignal) {
+  const path = { place_id: placeId };
+  return (await api.get('/api/v1/places/{place_id}/opening-hours', { path, signal })).days;
 }
 
 export function fetchShows({ lat, lng }: Coordinates, after?: string) {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { createStyles } from '../theme';
-import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface TabsProps<Key extends string> {
-  tabs: readonly { key: Key; label: string; count?: number }[];
+  /** A `notice` shows as a dot, which takes no width, and is read out by screen readers. */
+  tabs: readonly { key: Key; label: string; notice?: string }[];
   value: Key;
   onChange: (key: Key) => void;
 }
@@ -16,23 +16,21 @@ export function Tabs<Key extends string>({ tabs, value, onChange }: TabsProps<Ke
   return (
     <View style={styles.bar}>
       <View role="tablist" style={styles.list}>
-        {tabs.map(({ key, label, count = 0 }) => (
+        {tabs.map(({ key, label, notice }) => (
           <Touchable
             key={key}
             role="tab"
+            aria-label={notice && `${label}, ${notice}`}
             aria-selected={key === value}
             onPress={() => onChange(key)}
             style={[styles.tab, key === value && styles.selected]}
           >
-            <Text
-              variant="label"
-              color={key === value ? 'text' : 'textMuted'}
-              align="center"
-              style={styles.label}
-            >
-              {label}
-            </Text>
-            <Badge count={count} tone="soft" />
+            <View style={styles.label}>
+              <Text variant="label" color={key === value ? 'text' : 'textMuted'} align="center">
+                {label}
+              </Text>
+              {notice ? <View style={styles.dot} /> : null}
+            </View>
           </Touchable>
         ))}
       </View>
@@ -40,7 +38,7 @@ export function Tabs<Key extends string>({ tabs, value, onChange }: TabsProps<Ke
   );
 }
 
-const useStyles = createStyles(({ colors, layout, spacing }) => ({
+const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
   bar: { alignItems: 'center', borderBottomWidth: 1, borderColor: colors.border },
   list: { width: '100%', maxWidth: layout.maxContentWidth, flexDirection: 'row' },
   tab: {
@@ -50,11 +48,19 @@ const useStyles = createStyles(({ colors, layout, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 2,
     borderColor: colors.transparent,
   },
   selected: { borderColor: colors.text },
   label: { flexShrink: 1 },
+  dot: {
+    position: 'absolute',
+    top: -1,
+    end: -8,
+    width: 7,
+    height: 7,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

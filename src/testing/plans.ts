@@ -1,4 +1,4 @@
-import type { Place, Show } from '../api/places';
+import type { OpeningDay, Place, Show } from '../api/places';
 import type { Plan } from '../api/plans';
 import type { WeeklyIdea } from '../api/weeklyIdeas';
 
@@ -17,10 +17,13 @@ export function buildPlace(overrides: Partial<Place> = {}): Place {
     lng: 4.83,
     website: 'https://www.nori.example/menu',
     phone: '04 65 71 00 12',
-    openingHours: null,
     timeZone: 'Europe/Paris',
     ...overrides,
   };
+}
+
+export function buildOpeningDay(overrides: Partial<OpeningDay> = {}): OpeningDay {
+  return { date: '2027-07-12', periods: [], isAlwaysOpen: false, isUncertain: false, ...overrides };
 }
 
 export function buildShow(overrides: Partial<Show> = {}): Show {
@@ -51,6 +54,7 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
     timeZone,
     placeId,
     showId: null,
+    isShowCancelled: false,
     placeName: name,
     category,
     address,

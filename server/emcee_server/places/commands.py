@@ -16,6 +16,7 @@ from emcee_server.database import db
 from emcee_server.places.cities import City, find_cities_by_name
 from emcee_server.places.importers import ical, osm, storage
 from emcee_server.places.importers.records import ParseResult, RecordT, UnreadableFileError
+from emcee_server.places.signals import shows_imported
 
 BATCH_SIZE = 1_000
 _PRINTED_PLACE_FIELDS = ("name", "category", "lat", "lng", "address", "website", "phone")
@@ -41,6 +42,7 @@ def import_places(file: Path, dry_run: bool) -> None:
             _print_record({name: getattr(record, name) for name in _PRINTED_PLACE_FIELDS})
     else:
         _store_records(result.records, storage.store_places)
+        db.session.commit()
     _report_totals(result)
 
 
@@ -70,6 +72,8 @@ def import_shows(
     else:
         storage.cancel_shows(result.parsed_uids, city, options.window_start)
         _store_records(result.records, lambda records: storage.store_shows(records, city))
+        shows_imported.send(city)
+        db.session.commit()
     _report_totals(result)
     if any(record.venue is None for record in result.records):
         _report("Some events have no LOCATION. Pass --venue to give them one.")
@@ -113,13 +117,11 @@ def _describe_show(record: ical.ShowRecord, city: City) -> dict[str, Any]:
 def _store_records(
     records: Sequence[RecordT], store_batch: Callable[[Sequence[RecordT]], int]
 ) -> None:
-    """Store all records in one transaction."""
     new_count = 0
     for start in range(0, len(records), BATCH_SIZE):
         batch = records[start : start + BATCH_SIZE]
         new_count += store_batch(batch)
         _report(f"Storing {start + len(batch)} of {len(records)}")
-    db.session.commit()
     _report(f"Added {new_count}, updated {len(records) - new_count}")
 
 

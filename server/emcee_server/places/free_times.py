@@ -49,12 +49,18 @@ def merge_intervals(intervals: Iterable[Interval]) -> list[Interval]:
 
 def intersect_intervals(first: Sequence[Interval], second: Sequence[Interval]) -> list[Interval]:
     """Return the common parts of two sorted lists of disjoint intervals."""
-    return [
-        Interval(max(left.start, right.start), min(left.end, right.end))
-        for left in first
-        for right in second
-        if max(left.start, right.start) < min(left.end, right.end)
-    ]
+    intersections = []
+    first_index = second_index = 0
+    while first_index < len(first) and second_index < len(second):
+        left, right = first[first_index], second[second_index]
+        start, end = max(left.start, right.start), min(left.end, right.end)
+        if start < end:
+            intersections.append(Interval(start, end))
+        if left.end < right.end:
+            first_index += 1
+        else:
+            second_index += 1
+    return intersections
 
 
 def list_outing_starts(intervals: Iterable[Interval]) -> list[datetime]:

@@ -4,6 +4,7 @@ import math
 from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
+from operator import itemgetter
 
 from emcee_server.places.geometry import Coordinates, compute_distance_meters
 from emcee_server.places.models import Place
@@ -40,11 +41,13 @@ def rank_places(
 def _sort_suggestions(suggestions: Iterable[Suggestion]) -> list[Suggestion]:
     category_counts: Counter[str] = Counter()
     scored_suggestions = []
-    for suggestion in sorted(suggestions, key=_compute_score, reverse=True):
-        penalty = REPETITION_PENALTY * category_counts[suggestion.place.category]
-        scored_suggestions.append((_compute_score(suggestion) - penalty, suggestion))
-        category_counts[suggestion.place.category] += 1
-    scored_suggestions.sort(key=lambda scored: scored[0], reverse=True)
+    base_scores = [(_compute_score(suggestion), suggestion) for suggestion in suggestions]
+    for score, suggestion in sorted(base_scores, key=itemgetter(0), reverse=True):
+        category = suggestion.place.category
+        penalty = REPETITION_PENALTY * category_counts[category]
+        scored_suggestions.append((score - penalty, suggestion))
+        category_counts[category] += 1
+    scored_suggestions.sort(key=itemgetter(0), reverse=True)
     return [suggestion for _, suggestion in scored_suggestions]
 
 

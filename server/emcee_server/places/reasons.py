@@ -5,10 +5,6 @@ from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, time
 from functools import lru_cache
 from typing import Protocol
-from zoneinfo import ZoneInfo
-
-# The package's type stub omits its exceptions.
-from opening_hours import OpeningHours, State, UnknownCountryError  # type: ignore[attr-defined]
 
 from emcee_server.places.categories import (
     INTEREST_BY_CATEGORY,
@@ -20,19 +16,13 @@ from emcee_server.places.free_times import (
     expand_free_times,
     intersect_intervals,
     list_outing_starts,
-    merge_intervals,
 )
+from emcee_server.places.opening_hours import ScheduledVenue, list_open_intervals
 
 
-class Venue(Protocol):
+class Venue(ScheduledVenue, Protocol):
     @property
     def category(self) -> PlaceCategory: ...
-    @property
-    def opening_hours(self) -> str | None: ...
-    @property
-    def time_zone(self) -> str: ...
-    @property
-    def country_code(self) -> str: ...
 
 
 @dataclass(frozen=True)
@@ -97,29 +87,6 @@ def _expand_visiting_hours(
 
 def _find_visit_start(venue: Venue, preferences: Preferences) -> datetime | None:
     for interval in preferences.get_visiting_intervals(venue.category, venue.time_zone):
-        if starts := list_outing_starts(_list_open_intervals(venue, interval)):
+        if starts := list_outing_starts(list_open_intervals(venue, interval)):
             return starts[0]
     return None
-
-
-def _list_open_intervals(venue: Venue, window: Interval) -> list[Interval]:
-    """Return the parts of `window` in which `venue` is not known to be closed."""
-    if venue.opening_hours is None:
-        return [window]
-    schedule = _parse_opening_hours(venue.opening_hours, venue.time_zone, venue.country_code)
-    zone = ZoneInfo(venue.time_zone)
-    periods = schedule.intervals(window.start.astimezone(zone), window.end.astimezone(zone))
-    return merge_intervals(
-        Interval(start.astimezone(UTC), end.astimezone(UTC))
-        for start, end, state, _comment in periods
-        if state == State.OPEN
-    )
-
-
-@lru_cache(maxsize=10_000)
-def _parse_opening_hours(expression: str, time_zone: str, country_code: str) -> OpeningHours:
-    try:
-        return OpeningHours(expression, ZoneInfo(time_zone), country_code)
-    except UnknownCountryError:
-        # The library has no public holidays for `country_code`.
-        return OpeningHours(expression, ZoneInfo(time_zone))

@@ -6,10 +6,12 @@ from emcee_server.blueprints import create_blueprint
 from emcee_server.places import cities, service, shows
 from emcee_server.places.geometry import Coordinates
 from emcee_server.places.models import Place, Show
+from emcee_server.places.opening_hours import list_opening_days
 from emcee_server.places.schemas import (
     CityListSchema,
     CityQuerySchema,
     NearestCitySchema,
+    OpeningHoursSchema,
     OriginQuerySchema,
     PlaceQuerySchema,
     PlaceSchema,
@@ -56,6 +58,13 @@ def suggest_places(lat: float, lng: float, **filters: Any) -> dict[str, Any]:
 def get_place(place_id: UUID) -> Place:
     """Return a place."""
     return service.get_place(place_id)
+
+
+@blueprint.get("/places/<uuid:place_id>/opening-hours")
+@blueprint.response(200, OpeningHoursSchema)
+def get_opening_hours(place_id: UUID) -> dict[str, Any]:
+    """Return a place's hours for seven days from its current date, or no days if it lists none."""
+    return {"days": list_opening_days(service.get_place(place_id))}
 
 
 @blueprint.get("/shows")

@@ -51,8 +51,23 @@ class PlaceSchema(ResponseSchema):
     lng = fields.Float()
     website = fields.String(allow_none=True)
     phone = fields.String(allow_none=True)
-    opening_hours = fields.String(allow_none=True)
     time_zone = fields.String()
+
+
+class OpeningPeriodSchema(ResponseSchema):
+    start = fields.DateTime()
+    end = fields.DateTime()
+
+
+class OpeningDaySchema(ResponseSchema):
+    date = fields.Date()
+    periods = fields.List(fields.Nested(OpeningPeriodSchema))
+    is_always_open = fields.Boolean()
+    is_uncertain = fields.Boolean()
+
+
+class OpeningHoursSchema(ResponseSchema):
+    days = fields.List(fields.Nested(OpeningDaySchema))
 
 
 class PlaceReasonSchema(ResponseSchema):

@@ -5,7 +5,7 @@ from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Float, bindparam, func, literal_column, select, union_all
+from sqlalchemy import select, text
 from sqlalchemy.sql import Executable
 
 from emcee_server.accounts.models import User
@@ -32,6 +32,15 @@ CANDIDATES_FOR_SINGLE_CATEGORY = 60
 MIN_NOTICE = timedelta(hours=1)
 # Shorter than a week, so that a weekday in a reason names exactly one date.
 LOOKAHEAD = timedelta(days=6, hours=12)
+
+# PostgreSQL matches a partial index against a literal category, not against a parameter. The union
+# stays below 4,096 characters, above which psycopg parses a statement again on every execution.
+_NEAREST_PLACES_SQL = (
+    "(SELECT * FROM places WHERE category = '{category}'"
+    " AND point(lng, mercator_y) <@ circle(point(:x, :y), :radius)"
+    " AND strpos(search_name, :query) > 0"
+    " ORDER BY point(lng, mercator_y) <-> point(:x, :y) LIMIT {limit})"
+)
 
 
 def get_place(place_id: UUID) -> Place:
@@ -76,17 +85,7 @@ def list_nearest_places(
 
 @cache
 def _build_nearest_query(categories: tuple[PlaceCategory, ...], limit: int) -> Executable:
-    location = func.point(Place.lng, Place.mercator_y)
-    center = func.point(bindparam("x", type_=Float), bindparam("y", type_=Float))
-    search_area = func.circle(center, bindparam("radius", type_=Float))
     category_queries = [
-        select(Place)
-        # PostgreSQL matches a partial index against a literal, not against a parameter.
-        .where(Place.category == literal_column(f"'{category}'"))
-        .where(location.bool_op("<@")(search_area))
-        .where(func.strpos(Place.search_name, bindparam("query")) > 0)
-        .order_by(location.op("<->")(center))
-        .limit(literal_column(str(limit)))
-        for category in categories
+        _NEAREST_PLACES_SQL.format(category=category, limit=limit) for category in categories
     ]
-    return select(Place).from_statement(union_all(*category_queries))
+    return select(Place).from_statement(text(" UNION ALL ".join(category_queries)))

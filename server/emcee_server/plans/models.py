@@ -52,12 +52,16 @@ class Plan(Model):
     starts_at: Mapped[datetime]
     time_zone: Mapped[str]
     place_id: Mapped[UUID | None] = mapped_column(ForeignKey("places.id", ondelete="SET NULL"))
-    show_id: Mapped[UUID | None] = mapped_column(ForeignKey("shows.id", ondelete="SET NULL"))
-    # Copied from the place or the show, so that a later import does not alter an invitation.
+    show_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("shows.id", ondelete="SET NULL"), index=True
+    )
+    # Copied from the place or the show, so that a later import changes nothing unannounced.
     place_name: Mapped[str]
     address: Mapped[str | None]
     website: Mapped[str | None]
     phone: Mapped[str | None]
+    show_starts_at: Mapped[datetime | None]
+    is_show_cancelled: Mapped[bool] = mapped_column(default=False)
     # The chat that the plan was made from, and the chat that was created for it.
     source_chat_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("chats.id", ondelete="SET NULL"), index=True

@@ -110,6 +110,7 @@ class PlanSchema(ResponseSchema):
     time_zone = fields.String(attribute="plan.time_zone")
     place_id = fields.UUID(attribute="plan.place_id", allow_none=True)
     show_id = fields.UUID(attribute="plan.show_id", allow_none=True)
+    is_show_cancelled = fields.Boolean(attribute="plan.is_show_cancelled")
     place_name = fields.String(attribute="plan.place_name")
     address = fields.String(attribute="plan.address", allow_none=True)
     website = fields.String(attribute="plan.website", allow_none=True)
@@ -145,4 +146,5 @@ class PlanPreviewSchema(ResponseSchema):
     place_name = fields.String(allow_none=True)
     starts_at = fields.DateTime()
     time_zone = fields.String()
+    is_show_cancelled = fields.Boolean()
     host_name = fields.String()

@@ -83,7 +83,7 @@ def create_plan(
     )
     assign_venue(plan, venue)
     plan.title = title or plan.place_name
-    _schedule_plan(plan, starts_at)
+    schedule_plan(plan, starts_at)
     db.session.add(plan)
     if source_chat is not None:
         mark_plan_sent(plan)
@@ -105,18 +105,23 @@ def update_plan(
     plan = locked_plan.plan
     is_rescheduled, is_moved = starts_at != plan.starts_at, not venue.is_venue_of(plan)
     if is_rescheduled:
-        _schedule_plan(plan, starts_at)
+        schedule_plan(plan, starts_at)
     if is_moved:
         assign_venue(plan, venue)
     plan.title = title or plan.place_name
     if invite_text is not None:
         plan.invite_text = invite_text
     if is_rescheduled or is_moved:
-        plan.revision += 1
-        announce_in_chats(locked_plan, "plan_changed")
-        body = f"Changed to {format_time_and_place(plan)}"
-        notify_about_plan(plan, plan.list_user_ids(), body, sender_id=plan.creator_id)
+        announce_new_time_or_place(locked_plan, sender_id=plan.creator_id)
     publish_plan_change(locked_plan)
+
+
+def announce_new_time_or_place(locked_plan: LockedPlan, sender_id: UUID | None) -> None:
+    plan = locked_plan.plan
+    plan.revision += 1
+    announce_in_chats(locked_plan, "plan_changed")
+    body = f"Changed to {format_time_and_place(plan)}"
+    notify_about_plan(plan, plan.list_user_ids(), body, sender_id=sender_id)
 
 
 def cancel_plan(locked_plan: LockedPlan) -> None:
@@ -163,10 +168,14 @@ def _close_plan(locked_plan: LockedPlan, state: PlanState) -> None:
     publish_plan_change(locked_plan)
 
 
-def _schedule_plan(plan: Plan, starts_at: datetime) -> None:
-    """Set the start and queue its jobs. The jobs of an earlier start do nothing when they run."""
+def is_valid_start(starts_at: datetime) -> bool:
     now = get_current_time()
-    if not now < starts_at <= now + MAX_LEAD_TIME:
+    return now < starts_at <= now + MAX_LEAD_TIME
+
+
+def schedule_plan(plan: Plan, starts_at: datetime) -> None:
+    """Set the start and queue its jobs. The jobs of an earlier start do nothing when they run."""
+    if not is_valid_start(starts_at):
         raise InvalidInputError(
             "plan_start_invalid", f"startsAt must be within the next {MAX_LEAD_TIME.days} days."
         )
@@ -174,6 +183,6 @@ def _schedule_plan(plan: Plan, starts_at: datetime) -> None:
     payload = {"plan_id": str(plan.id), "starts_at": plan.starts_at.isoformat()}
     due_times = {REMIND_JOB: starts_at - REMINDER_LEAD_TIME, MARK_PAST_JOB: starts_at + PAST_AFTER}
     for job_type, due_at in due_times.items():
-        if due_at > now:
+        if due_at > get_current_time():
             unique_key = f"{job_type.name}:{plan.id}:{payload['starts_at']}"
             enqueue_job(job_type, payload, due_at=due_at, unique_key=unique_key)

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from emcee_server.errors import ConflictError
+from emcee_server.places.models import Show
 from emcee_server.places.service import get_place
 from emcee_server.places.shows import get_show
 from emcee_server.plans.models import Plan
@@ -29,15 +30,21 @@ def assign_venue(plan: Plan, choice: VenueChoice) -> None:
     place = get_place(choice.place_id) if choice.place_id else None
     show = get_show(choice.show_id) if choice.show_id else None
     plan.place, plan.place_id, plan.show_id = place, choice.place_id, choice.show_id
+    plan.show_starts_at, plan.is_show_cancelled = None, False
     if place is not None:
         plan.place_name, plan.address, plan.time_zone = place.name, place.address, place.time_zone
         plan.website, plan.phone = place.website, place.phone
     elif show is not None:
         if show.is_cancelled:
             raise ConflictError("show_cancelled", f"Show {show.id} is cancelled.")
-        plan.place_name, plan.time_zone = show.title, show.time_zone
-        plan.address = show.venue or show.city
-        plan.website, plan.phone = show.url, None
+        copy_show_details(plan, show)
     else:
         plan.place_name, plan.address = choice.name, choice.address or None
         plan.time_zone, plan.website, plan.phone = choice.time_zone, None, None
+
+
+def copy_show_details(plan: Plan, show: Show) -> None:
+    plan.place_name, plan.time_zone = show.title, show.time_zone
+    plan.address = show.venue or show.city
+    plan.website, plan.phone = show.url, None
+    plan.show_starts_at, plan.is_show_cancelled = show.starts_at, show.is_cancelled

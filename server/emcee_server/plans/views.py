@@ -59,6 +59,7 @@ def build_plan_preview(plan: Plan) -> dict[str, Any]:
         "title": None if is_typed_place and plan.title == plan.place_name else plan.title,
         "occasion": plan.occasion,
         "state": plan.current_state,
+        "is_show_cancelled": plan.is_show_cancelled,
         "category": plan.place and plan.place.category,
         "place_name": None if is_typed_place else plan.place_name,
         "starts_at": plan.starts_at,
@@ -81,6 +82,7 @@ def describe_pinned_plan(chat: Chat) -> dict[str, str] | None:
         "address": plan.address,
         "website": plan.website,
         "phone": plan.phone,
+        "warning": "The show is listed as cancelled." if plan.is_show_cancelled else None,
         "goingCount": str(len(plan.list_user_ids(PlanAnswer.YES))),
         "openChecklistItems": "; ".join(item.text for item in plan.checklist if not item.done),
     }

@@ -847,6 +847,8 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=True),
         sa.Column("website", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("show_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_show_cancelled", sa.Boolean(), nullable=False),
         sa.Column("source_chat_id", sa.Uuid(), nullable=True),
         sa.Column("chat_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
@@ -873,6 +875,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("creator_id", "client_id", name=op.f("uq_plans_creator_id_client_id")),
     )
     op.create_index(op.f("ix_plans_chat_id"), "plans", ["chat_id"], unique=False)
+    op.create_index(op.f("ix_plans_show_id"), "plans", ["show_id"], unique=False)
     op.create_index(op.f("ix_plans_source_chat_id"), "plans", ["source_chat_id"], unique=False)
     op.create_table(
         "push_tokens",

@@ -31,6 +31,7 @@ def test_signed_out_preview_omits_address_and_guests(sam, noor):
         "placeName": "Nori",
         "startsAt": plan["startsAt"],
         "timeZone": "Europe/Paris",
+        "isShowCancelled": False,
         "hostName": "Sam",
     }
 

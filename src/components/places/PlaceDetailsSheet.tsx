@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Place } from '../../api/places';
 import { Button } from '../Button';
-import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { ContactRows } from './ContactRows';
+import { OpeningHours } from './OpeningHours';
 import { OpenStreetMapCredit } from './OpenStreetMapCredit';
-import { formatOpeningHours, formatPlaceSummary } from './placeText';
+import { formatPlaceSummary } from './placeText';
 
 interface PlaceDetailsSheetProps {
   place: Place;
@@ -31,11 +31,7 @@ export function PlaceDetailsSheet({ place, visible, onClose, onMakePlan }: Place
       footer={onMakePlan && <Button label={t('makePlan')} onPress={makePlan} />}
     >
       <ContactRows {...place} />
-      <ListRow
-        icon="time-outline"
-        title={t(place.openingHours ? 'places.hours' : 'places.hoursUnknown')}
-        subtitle={place.openingHours ? formatOpeningHours(place.openingHours) : undefined}
-      />
+      <OpeningHours place={place} />
       <OpenStreetMapCredit />
     </Sheet>
   );

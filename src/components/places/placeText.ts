@@ -1,13 +1,11 @@
 import { getLocales } from 'expo-localization';
 
-import type { Place, PlaceReason } from '../../api/places';
+import type { OpeningDay, Place, PlaceReason } from '../../api/places';
 import { i18n } from '../../i18n';
-import { formatDate, getLocale } from '../../utils/dates';
-import { addDays, convertToWallTime } from '../../utils/wallTime';
+import { formatDate, formatTime, getLocale } from '../../utils/dates';
+import { convertToWallTime } from '../../utils/wallTime';
 
 const METERS_PER_MILE = 1609.344;
-const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
-const REFERENCE_MONDAY = '2024-01-01';
 
 export function formatDistance(meters: number): string {
   const formatNumber = (value: number) =>
@@ -53,21 +51,36 @@ function getPartOfDay(hour: number) {
   return hour < 22 ? 'evening' : 'night';
 }
 
-/** Spells out OpenStreetMap's syntax, one rule a line: "Tue–Sun 12:00–14:30, 19:30–23:00". */
-export function formatOpeningHours(expression: string): string {
-  const formatWeekday = (code: string) =>
-    formatDate(addDays(REFERENCE_MONDAY, WEEKDAY_CODES.indexOf(code)), {
-      weekday: 'short',
-      timeZone: 'UTC',
-    });
-  return expression
-    .replace(/\s*;\s*/g, '\n')
-    .replace(/\s*,\s*/g, ', ')
-    .replaceAll('-', '–')
-    .replace(/\b(Mo|Tu|We|Th|Fr|Sa|Su)\b/g, formatWeekday)
-    .replace(/\bPH\b/g, i18n.t('plans:places.publicHolidays'))
-    .replace(/\boff\b/g, i18n.t('plans:places.closed'))
-    .trim();
+interface OpeningRow {
+  label: string;
+  hours: string;
+}
+
+/** Returns a row for today, then one for each run of days with equal hours, such as "Tue–Fri". */
+export function buildOpeningRows(days: OpeningDay[], timeZone: string): OpeningRow[] {
+  const rows: OpeningRow[] = [];
+  let runStartLabel = '';
+  days.forEach((day, index) => {
+    const hours = formatOpeningDay(day, timeZone);
+    const weekday = formatDate(day.date, { weekday: 'short', timeZone: 'UTC' });
+    const previousRow = rows[rows.length - 1];
+    if (index > 1 && previousRow?.hours === hours) {
+      previousRow.label = `${runStartLabel}–${weekday}`;
+    } else {
+      runStartLabel = index === 0 ? i18n.t('common:dates.today') : weekday;
+      rows.push({ label: runStartLabel, hours });
+    }
+  });
+  return rows;
+}
+
+function formatOpeningDay(day: OpeningDay, timeZone: string): string {
+  if (day.isAlwaysOpen) return i18n.t('plans:places.alwaysOpen');
+  const lines = day.periods.map(
+    ({ start, end }) => `${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`,
+  );
+  if (day.isUncertain) lines.push(i18n.t('plans:places.hoursUncertain'));
+  return lines.join('\n') || i18n.t('plans:places.closed');
 }
 
 /** Example: "nori.example" for "https://www.nori.example/menu". */

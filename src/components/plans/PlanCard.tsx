@@ -35,7 +35,7 @@ export function PlanCard({ plan, currentChatId }: { plan: Plan; currentChatId?: 
           trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
         />
         <View style={styles.status}>
-          {!isInvitation && <PlanStateBadge state={plan.state} />}
+          {(!isInvitation || plan.isShowCancelled) && <PlanStateBadge plan={plan} />}
           {isPlanActive(plan) && (
             <Text variant="secondary" color={isInvitation ? 'text' : 'textMuted'}>
               {isInvitation && `${t('plan.invitedBy', { name: getHostName(plan) })} · `}

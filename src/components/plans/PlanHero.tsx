@@ -9,7 +9,10 @@ import { PlanStateBadge } from './PlanStateBadge';
 import { formatPlanTime, getPlanAppearance } from './planText';
 
 interface PlanHeroProps {
-  plan: Pick<Plan, 'title' | 'occasion' | 'category' | 'state' | 'startsAt' | 'timeZone'>;
+  plan: Pick<
+    Plan,
+    'title' | 'occasion' | 'category' | 'state' | 'isShowCancelled' | 'startsAt' | 'timeZone'
+  >;
   placeName: string | null;
   byline: string;
 }
@@ -22,7 +25,7 @@ export function PlanHero({ plan, placeName, byline }: PlanHeroProps) {
     <Card tint={tint} style={styles.card}>
       <View style={styles.topRow}>
         <Icon name={icon} size={32} color="onTint" />
-        <PlanStateBadge state={plan.state} />
+        <PlanStateBadge plan={plan} />
       </View>
       <Text variant="caption" color="onTint">
         {byline}

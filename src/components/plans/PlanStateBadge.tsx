@@ -13,7 +13,11 @@ const APPEARANCES: Record<Plan['state'], { icon: IconName; tone: Tone }> = {
   past: { icon: 'time-outline', tone: 'neutral' },
 };
 
-export function PlanStateBadge({ state }: Pick<Plan, 'state'>) {
+export function PlanStateBadge({ plan }: { plan: Pick<Plan, 'state' | 'isShowCancelled'> }) {
   const { t } = useTranslation('plans');
+  const { state } = plan;
+  if (plan.isShowCancelled && state !== 'cancelled') {
+    return <Badge icon="alert-circle" tone="danger" label={t('states.showCancelled')} />;
+  }
   return <Badge {...APPEARANCES[state]} label={t(`states.${state}`)} />;
 }

@@ -17,6 +17,12 @@ async function renderPlan(overrides: Partial<Plan> = {}) {
   await screen.findByText('Ramen night');
 }
 
+it('says that the plan’s show is cancelled', async () => {
+  await renderPlan({ state: 'on', isShowCancelled: true });
+
+  expect(screen.getByText('Show cancelled')).toBeOnTheScreen();
+});
+
 it('opens the plan’s chat after Yes', async () => {
   const answeredPlan = buildPlan({ state: 'on', myAnswer: 'yes', chatId: 'chat-1' });
   apiMock.onPut('/api/v1/plans/plan-1/answer', { answer: 'yes' }).reply(200, answeredPlan);

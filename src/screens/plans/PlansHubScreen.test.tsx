@@ -4,6 +4,7 @@ import * as location from '../../services/location';
 import { useSearchAreaStore } from '../../stores/searchAreaStore';
 import { apiMock, getRequestBodies } from '../../testing/apiMock';
 import {
+  buildOpeningDay,
   buildPlace,
   buildPlan,
   buildShow,
@@ -65,6 +66,20 @@ describe('Picked for you', () => {
     expect(getRequestBodies('patch', '/api/v1/me')).toEqual([
       { homeCity: 'Lyon', lat: LYON.lat, lng: LYON.lng },
     ]);
+  });
+
+  it('loads the opening hours again after a failure', async () => {
+    const hoursUrl = '/api/v1/places/place-1/opening-hours';
+    apiMock.onGet(hoursUrl).reply(404);
+    mockPlaces();
+    renderScreen(PlansHubScreen, undefined, resident);
+    fireEvent.press(await screen.findByRole('button', { name: 'Details' }));
+    await screen.findByText('Couldn’t load the hours');
+    apiMock.onGet(hoursUrl).reply(200, { days: [buildOpeningDay({ isAlwaysOpen: true })] });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Open 24 hours')).toBeOnTheScreen();
   });
 
   it('offers a choice for an ambiguous city', async () => {

@@ -28,6 +28,8 @@ export function PlansHubScreen({ navigation, route }: ScreenProps<'Plans'>) {
     navigation.navigate(routeName);
   };
 
+  const formatNotice = (count: number) => (count > 0 ? t('tabs.unanswered', { count }) : undefined);
+
   const header = (
     <>
       <RootHeader
@@ -38,8 +40,8 @@ export function PlansHubScreen({ navigation, route }: ScreenProps<'Plans'>) {
         tabs={[
           { key: 'picked', label: t('tabs.picked') },
           { key: 'shows', label: t('tabs.shows') },
-          { key: 'weekly', label: t('tabs.weekly'), count: ideaCount },
-          { key: 'yours', label: t('tabs.yours'), count: invitationCount },
+          { key: 'weekly', label: t('tabs.weekly'), notice: formatNotice(ideaCount) },
+          { key: 'yours', label: t('tabs.yours'), notice: formatNotice(invitationCount) },
         ]}
         value={tab}
         onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
