@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { resolveApiUrl } from '../config';
 
@@ -22,6 +22,11 @@ export function startConnectivityMonitoring(): void {
       setOnline(isConnected !== false && isInternetReachable !== false),
     ),
   );
+  // In a browser with `navigator.connection`, NetInfo ignores these events, which can fire alone.
+  if (Platform.OS === 'web') {
+    window.addEventListener('online', () => void NetInfo.refresh());
+    window.addEventListener('offline', () => void NetInfo.refresh());
+  }
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (status) => {
       // iOS delivers no network change to an app in the background.
