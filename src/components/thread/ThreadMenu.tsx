@@ -1,19 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { Chat } from '../../api/messages';
 import { useSetMuted } from '../../hooks/chats/useChatMutations';
 import { useStartTimeSearch } from '../../hooks/polls/useTimeSearch';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { IconName } from '../../theme';
+import { createStyles, type IconName, type Tint } from '../../theme';
 import { IconButton } from '../IconButton';
+import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface MenuEntry {
   icon: IconName;
   title: string;
+  /** An activity has a tint and is drawn as a tile; any other entry is a row. */
+  tint?: Tint;
   isVisible: boolean;
   onPress(): void;
 }
@@ -35,36 +40,42 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
   return [
     {
       icon: 'game-controller-outline',
+      tint: 'lilac',
       title: t('menu.games'),
       isVisible: !chat.isReadOnly,
       onPress: () => navigation.navigate('GamePicker', params),
     },
     {
       icon: 'calendar-outline',
+      tint: 'amber',
       title: t('plans:threadMenu'),
       isVisible: !chat.isReadOnly,
       onPress: () => navigation.navigate('MakePlan', params),
     },
     {
       icon: 'balloon-outline',
+      tint: 'rose',
       title: t('plans:hostEvent'),
       isVisible: !chat.isReadOnly && ['general', 'friends', 'parenting'].includes(chat.roomType),
       onPress: () => navigation.navigate('HostEvent', params),
     },
     {
       icon: 'gift-outline',
+      tint: 'coral',
       title: t('gifts:title'),
       isVisible: !chat.isReadOnly && chat.roomType === 'friends',
       onPress: () => navigation.navigate('Gifts', params),
     },
     {
       icon: 'stats-chart-outline',
+      tint: 'sky',
       title: t('actions:poll.menu'),
       isVisible: !chat.isReadOnly,
       onPress: () => navigation.navigate('NewPoll', params),
     },
     {
       icon: 'time-outline',
+      tint: 'sage',
       title: t('actions:timeSearch.title'),
       isVisible: !chat.isReadOnly,
       onPress: startTimeSearch,
@@ -110,8 +121,13 @@ function useMenuEntries(chat: Chat): MenuEntry[] {
 
 export function ThreadMenu({ chat }: { chat: Chat }) {
   const { t } = useTranslation('thread');
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const entries = useMenuEntries(chat).filter((entry) => entry.isVisible);
+  const selectEntry = (entry: MenuEntry) => {
+    setIsOpen(false);
+    entry.onPress();
+  };
   return (
     <>
       <IconButton
@@ -123,18 +139,35 @@ export function ThreadMenu({ chat }: { chat: Chat }) {
         }}
       />
       <Sheet visible={isOpen} onClose={() => setIsOpen(false)} caption={chat.name} padded={false}>
-        {entries.map(({ icon, title, onPress }) => (
-          <ListRow
-            key={title}
-            icon={icon}
-            title={title}
-            onPress={() => {
-              setIsOpen(false);
-              onPress();
-            }}
-          />
-        ))}
+        <View style={styles.tiles}>
+          {entries.map(
+            (entry) =>
+              entry.tint && (
+                <Touchable key={entry.title} onPress={() => selectEntry(entry)} style={styles.tile}>
+                  <IconTile icon={entry.icon} tint={entry.tint} />
+                  <Text variant="label" align="center">
+                    {entry.title}
+                  </Text>
+                </Touchable>
+              ),
+          )}
+        </View>
+        {entries
+          .filter((entry) => !entry.tint)
+          .map((entry) => (
+            <ListRow
+              key={entry.title}
+              icon={entry.icon}
+              title={entry.title}
+              onPress={() => selectEntry(entry)}
+            />
+          ))}
       </Sheet>
     </>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
+  tile: { width: '33.33%', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+}));
