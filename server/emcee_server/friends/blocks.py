@@ -47,11 +47,6 @@ def has_blocked(blocker_id: UUID, blocked_id: UUID) -> bool:
     return db.session.scalars(select(build_block_condition(blocker_id, blocked_id))).one()
 
 
-def is_blocked_between(user_id: UUID, other_user_id: UUID) -> bool:
-    """Whether either user has blocked the other."""
-    return has_blocked(user_id, other_user_id) or has_blocked(other_user_id, user_id)
-
-
 def list_blocker_ids(user_id: UUID) -> set[UUID]:
     """Return the users who have blocked `user_id`."""
     return set(db.session.scalars(select(Block.blocker_id).filter_by(blocked_id=user_id)))

@@ -25,6 +25,12 @@ it.each([
   expect(await screen.findByText(preview)).toBeOnTheScreen();
 });
 
+it('shortens a long name so that the message shows', async () => {
+  renderList({ lastMessage: buildMessage(1), lastAuthorName: 'Noor Wolfeschlegelstein' });
+
+  expect(await screen.findByText('Noor: Message 1')).toBeOnTheScreen();
+});
+
 it('names the user of a system message', async () => {
   const systemEvent = { code: 'member_joined', params: { userId: 'user-theo' } };
   apiMock.onGet(`/api/v1/chats/${CHAT_ID}`).reply(200, buildChat());

@@ -57,7 +57,8 @@ export function FoldedContent({
 }
 
 const useStyles = createStyles(({ layout, spacing }) => ({
-  // Yoga measures a child beyond its parent's `maxHeight` only if the overflow is `scroll`.
+  // Yoga measures a child beyond its parent's `maxHeight` only if the overflow is `scroll`,
+  // which iOS and Android clip like `hidden` and do not scroll.
   clip: { overflow: Platform.OS === 'web' ? 'hidden' : 'scroll' },
   content: { flexShrink: 0 },
   toggle: {

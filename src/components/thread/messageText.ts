@@ -11,7 +11,7 @@ const VALUE_KEY_PREFIXES: Record<string, string> = {
 };
 
 /** A param `xId` is also available to the translation as `xName`, the name of that user. */
-export function formatSystemEvent({ code, params }: SystemEvent, getName: GetName): string {
+function formatSystemEvent({ code, params }: SystemEvent, getName: GetName): string {
   const values: Record<string, unknown> = { ...params };
   for (const [name, value] of Object.entries(params)) {
     if (name.endsWith('Id')) values[name.replace(/Id$/, 'Name')] = getName(value);

@@ -5,7 +5,7 @@ import { useSocket } from '../realtime/useSocket';
 
 const ANNOUNCE_INTERVAL_MS = 3000;
 /** Longer than the interval, so that continuous typing shows without a break. */
-export const TYPING_TIMEOUT_MS = 5000;
+const TYPING_TIMEOUT_MS = 5000;
 
 /** Returns the function to call on each keystroke; it emits at most once per interval. */
 export function useTypingAnnouncement(chatId: string): () => void {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { queryClient } from '../../api/queryClient';
 import { apiMock, getRequestBodies } from '../../testing/apiMock';
 import { buildFriendOverview, buildInviteLink } from '../../testing/chats';
 import { buildChat, buildMember, CHAT_ID } from '../../testing/messages';
@@ -24,6 +25,16 @@ beforeEach(async () => {
 
 it('shows who can join and when the link expires', () => {
   expect(screen.getByText('The owner approves who joins · expires in 7 days')).toBeOnTheScreen();
+});
+
+it('says so when the link has few uses left', async () => {
+  apiMock
+    .onPut(`${CHAT_URL}/invites/current`)
+    .reply(200, { ...buildInviteLink(), maxUses: 1, useCount: 0 });
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText(/1 use left/)).toBeOnTheScreen();
 });
 
 it('does not offer a friend who is already a member', () => {
