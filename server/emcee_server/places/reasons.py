@@ -12,6 +12,7 @@ from emcee_server.places.categories import (
     PlaceCategory,
 )
 from emcee_server.places.free_times import (
+    MIN_OUTING_DURATION,
     Interval,
     expand_free_times,
     intersect_intervals,
@@ -46,16 +47,21 @@ class Preferences:
     )
 
     def get_visiting_intervals(self, category: PlaceCategory, time_zone: str) -> list[Interval]:
-        """Return the free intervals that fall at a time of day that suits `category`."""
+        """Return the free intervals with room for an outing at a time that suits `category`."""
         key = (category, time_zone)
         if self.free_intervals and key not in self._visiting_intervals:
             first_date, last_date = (
                 self.free_intervals[0].start.date(),
                 self.free_intervals[-1].end.date(),
             )
-            self._visiting_intervals[key] = intersect_intervals(
+            intervals = intersect_intervals(
                 self.free_intervals, _expand_visiting_hours(*key, first_date, last_date)
             )
+            self._visiting_intervals[key] = [
+                interval
+                for interval in intervals
+                if interval.end - interval.start >= MIN_OUTING_DURATION
+            ]
         return self._visiting_intervals.get(key, [])
 
 

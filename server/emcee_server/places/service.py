@@ -35,12 +35,12 @@ LOOKAHEAD = timedelta(days=6, hours=12)
 
 # PostgreSQL matches a partial index against a literal category, not against a parameter. The union
 # stays below 4,096 characters, above which psycopg parses a statement again on every execution.
-_NEAREST_PLACES_SQL = (
-    "(SELECT * FROM places WHERE category = '{category}'"
-    " AND point(lng, mercator_y) <@ circle(point(:x, :y), :radius)"
-    " AND strpos(search_name, :query) > 0"
+_CATEGORY_SQL = (
+    "(SELECT * FROM places WHERE category = '{category}' AND {condition}"
     " ORDER BY point(lng, mercator_y) <-> point(:x, :y) LIMIT {limit})"
 )
+_IS_IN_RADIUS_SQL = "point(lng, mercator_y) <@ circle(point(:x, :y), :radius)"
+_MATCHES_NAME_SQL = f"{_IS_IN_RADIUS_SQL} AND strpos(search_name, :query) > 0"
 
 
 def get_place(place_id: UUID) -> Place:
@@ -80,12 +80,23 @@ def list_nearest_places(
         "radius": convert_meters_to_lng_degrees(SEARCH_RADIUS_METERS, origin.lat),
         "query": normalize_search_text(query),
     }
-    return list(db.session.scalars(_build_nearest_query(tuple(categories), limit), parameters))
+    statement = _build_nearest_query(tuple(categories), limit, is_name_search=bool(query))
+    return list(db.session.scalars(statement, parameters))
 
 
 @cache
-def _build_nearest_query(categories: tuple[PlaceCategory, ...], limit: int) -> Executable:
-    category_queries = [
-        _NEAREST_PLACES_SQL.format(category=category, limit=limit) for category in categories
-    ]
-    return select(Place).from_statement(text(" UNION ALL ".join(category_queries)))
+def _build_nearest_query(
+    categories: tuple[PlaceCategory, ...], limit: int, *, is_name_search: bool
+) -> Executable:
+    """Apply the radius after the limit, so that each index scan stops at `limit` rows.
+
+    Given the radius first, the planner expects few rows, and reads and sorts a whole city. Only a
+    name search needs it first, because it could otherwise scan every place without a match.
+    """
+    condition = _MATCHES_NAME_SQL if is_name_search else "true"
+    union = " UNION ALL ".join(
+        _CATEGORY_SQL.format(category=category, condition=condition, limit=limit)
+        for category in categories
+    )
+    statement = text(f"SELECT * FROM ({union}) AS nearest WHERE {_IS_IN_RADIUS_SQL}")
+    return select(Place).from_statement(statement)

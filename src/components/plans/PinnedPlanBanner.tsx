@@ -31,7 +31,8 @@ function PinnedPlan({ planId }: { planId: string }) {
   if (!plan || !isPlanActive(plan)) return null;
 
   const { website, phone } = plan;
-  const status = plan.state === 'on' ? formatAttendance(plan) : t(`states.${plan.state}`);
+  const stateText = plan.state === 'on' ? formatAttendance(plan) : t(`states.${plan.state}`);
+  const status = plan.isShowCancelled ? t('states.showCancelled') : stateText;
   return (
     <View role="group" aria-label={t('pinned.label')} style={styles.banner}>
       <View style={styles.column}>
