@@ -6,7 +6,7 @@ the user, such as a gift for them, a block of them, or a friend's answer to a we
 
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Executable, func, select
 
 from emcee_server.accounts.models import Passkey, User, UserSession
 from emcee_server.attachments.models import Attachment
@@ -74,8 +74,9 @@ def _build_people_sections(user_id: UUID) -> Sections:
 
 
 def _build_chat_sections(user_id: UUID) -> Sections:
+    visible_chat_name = func.coalesce(Membership.kept_chat_name, Chat.name).label("name")
     return {
-        "chats": select(Chat.id, Chat.name, Chat.room_type, Membership.joined_at)
+        "chats": select(Chat.id, visible_chat_name, Chat.room_type, Membership.joined_at)
         .join_from(Chat, Membership)
         .where(Membership.user_id == user_id, CAN_READ),
         "messages": select(

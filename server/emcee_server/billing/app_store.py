@@ -2,6 +2,7 @@
 
 from base64 import b64decode
 from collections.abc import Collection
+from dataclasses import replace
 from datetime import UTC, datetime
 from itertools import pairwise
 from typing import Any
@@ -53,12 +54,20 @@ class AppStoreVerifier:
             purchased_at=_parse_time(transaction["purchaseDate"]),
             reported_at=_parse_time(transaction["signedDate"]),
             account_id=UUID(account_token) if account_token else None,
+            omits_grace_period=True,
         )
 
     def verify_notification(self, body: dict[str, Any], secret: str) -> VerifiedPurchase | None:
-        notification = self._decode_signed_data(body.get("signedPayload", ""))
-        signed_transaction = notification.get("data", {}).get("signedTransactionInfo")
-        return self.verify_purchase(signed_transaction) if signed_transaction else None
+        data = self._decode_signed_data(body.get("signedPayload", "")).get("data", {})
+        if "signedTransactionInfo" not in data:
+            return None
+        purchase = self.verify_purchase(data["signedTransactionInfo"])
+        if "signedRenewalInfo" not in data or purchase.expires_at is None:
+            return purchase
+        renewal = self._decode_signed_data(data["signedRenewalInfo"])
+        grace_ends_at = _parse_time(renewal.get("gracePeriodExpiresDate", 0))
+        expires_at = max(purchase.expires_at, grace_ends_at)
+        return replace(purchase, expires_at=expires_at, omits_grace_period=False)
 
     def _decode_signed_data(self, token: str) -> dict[str, Any]:
         try:

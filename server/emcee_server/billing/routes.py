@@ -29,7 +29,8 @@ def get_billing_status() -> dict[str, Any]:
 def submit_purchase(body: dict[str, Any]) -> dict[str, Any]:
     """Verify a store purchase and set the caller's tier from it. Repeating the call is safe."""
     user_id = get_current_user_id()
-    enforce_rate_limit("30 per hour", "purchase submissions", str(user_id))
+    # The app resubmits its purchases on every reconnection.
+    enforce_rate_limit("240 per hour", "purchase submissions", str(user_id))
     # Releases the connection for the call to the store.
     db.session.commit()
     purchase = get_verifier(body["store"]).verify_purchase(body["proof"])

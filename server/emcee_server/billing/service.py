@@ -1,6 +1,6 @@
 """Derives each user's tier from verified purchases. No other code changes a tier."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -79,15 +79,31 @@ def _is_outdated(purchase: VerifiedPurchase, subscription: Subscription) -> bool
 def _store_state(
     store: Store, purchase: VerifiedPurchase, subscription: Subscription | None
 ) -> Subscription:
+    expires_at = _choose_expiry(purchase, subscription)
     subscription = subscription or Subscription(
         store=store, subscription_id=purchase.subscription_id
     )
     subscription.tier = purchase.tier
-    subscription.expires_at = purchase.expires_at
+    subscription.expires_at = expires_at
     subscription.purchased_at = purchase.purchased_at
     subscription.reported_at = purchase.reported_at
     db.session.add(subscription)
     return subscription
+
+
+def _choose_expiry(
+    purchase: VerifiedPurchase, subscription: Subscription | None
+) -> datetime | None:
+    """Keep a stored grace period when the app resubmits the transaction of the same period."""
+    if (
+        purchase.omits_grace_period
+        and purchase.expires_at is not None
+        and subscription is not None
+        and subscription.expires_at is not None
+        and subscription.purchased_at == purchase.purchased_at
+    ):
+        return max(purchase.expires_at, subscription.expires_at)
+    return purchase.expires_at
 
 
 def _retire_replaced_subscription(store: Store, purchase: VerifiedPurchase) -> UUID | None:

@@ -36,6 +36,8 @@ class VerifiedPurchase:
     # The user id that the app attached to the purchase.
     account_id: UUID | None
     replaced_subscription_id: str | None = None
+    # True if the proof does not say whether a billing grace period extends `expires_at`.
+    omits_grace_period: bool = False
 
 
 class PurchaseVerifier(Protocol):

@@ -15,6 +15,7 @@ from emcee_server.chats.access import IS_ACTIVE
 from emcee_server.chats.models import Chat, Membership
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
+from emcee_server.friends.models import Block
 from emcee_server.messages.models import Message, MessageKind, MessageStatus
 from emcee_server.notifications.models import NotificationCursor
 from emcee_server.push.service import Notification, NotificationCategory, notify_users
@@ -63,13 +64,20 @@ def _notify_chat(chat: Chat, after_sequence_number: int) -> None:
     db.session.merge(
         NotificationCursor(chat_id=chat.id, sequence_number=messages[-1].sequence_number)
     )
-    for membership in db.session.scalars(
-        select(Membership).where(Membership.chat_id == chat.id, IS_ACTIVE)
-    ):
-        if message := _choose_message(membership, messages):
-            notify_users(
-                [membership.user_id], _build_notification(chat, message, membership.user_id)
-            )
+    memberships = select(Membership).where(Membership.chat_id == chat.id, IS_ACTIVE)
+    blocks = _list_blocks_of_authors(messages)
+    for membership in db.session.scalars(memberships):
+        user_id = membership.user_id
+        unblocked_messages = [item for item in messages if (user_id, item.author_id) not in blocks]
+        if message := _choose_message(membership, unblocked_messages):
+            notify_users([user_id], _build_notification(chat, message, user_id))
+
+
+def _list_blocks_of_authors(messages: Sequence[Message]) -> set[tuple[UUID, UUID]]:
+    """Return (blocker_id, author_id) pairs. A blocked author must not displace another's push."""
+    author_ids = {message.author_id for message in messages if message.author_id}
+    blocks = db.session.scalars(select(Block).where(Block.blocked_id.in_(author_ids)))
+    return {(block.blocker_id, block.blocked_id) for block in blocks}
 
 
 def _choose_message(membership: Membership, messages: Sequence[Message]) -> Message | None:
@@ -102,5 +110,7 @@ def _build_notification(chat: Chat, message: Message, user_id: UUID) -> Notifica
 
 
 def _describe_content(message: Message) -> str:
-    """Return "" for a system message or a bare card, whose feature sends its own push."""
+    """Return "" for a system message, a game or a bare card, whose feature sends its own push."""
+    if message.kind is MessageKind.GAME:
+        return ""
     return message.text or _KIND_DESCRIPTIONS.get(message.kind, "")

@@ -71,6 +71,15 @@ def test_erasing_a_demo_account_leaves_no_reference_in_any_table(app):
     assert find_columns_containing(email, list_columns()) == []
 
 
+def test_erasing_a_demo_account_leaves_its_name_only_in_the_words_of_others(app):
+    seed_database()
+    user = db.session.scalars(select(User).filter_by(display_name="Sam")).one()
+
+    delete_account(user)
+
+    assert find_columns_containing("Sam", list_columns()) == ["messages.text"]
+
+
 def test_message_text_is_gone_from_every_table(sam, noor):
     chat = create_chat(noor, sam)
     create_message(chat, noor, "Noted", reply_to=create_message(chat, sam, "My door code is 4821"))

@@ -2,6 +2,7 @@ from sqlalchemy import select
 
 from dev.seed import seed_database
 from emcee_server.accounts.models import User
+from emcee_server.chats.models import RoomType
 from emcee_server.database import db
 from emcee_server.friends.models import Block
 from tests.factories import create_chat, create_message
@@ -21,6 +22,16 @@ def test_export_holds_only_the_callers_messages(sam, noor):
 
     assert (message["text"], message["chatId"]) == ("Ramen?", str(chat.id))
     assert message["createdAt"] == own_message.created_at.isoformat()
+
+
+def test_export_keeps_the_name_that_a_removed_parent_last_saw(sam, noor):
+    chat = create_chat(sam, noor, name="Our kids", room_type=RoomType.COPARENTING)
+    ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"name": "Renamed later"})
+
+    [exported_chat] = ApiClient(noor).get("/me/export").json["sections"]["chats"]
+
+    assert exported_chat["name"] == "Our kids"
 
 
 def test_sixth_export_in_an_hour_is_refused(sam):

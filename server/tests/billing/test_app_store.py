@@ -58,6 +58,17 @@ def send_refund(chain, buyer, **claims):
     send_notification(chain, refund)
 
 
+def send_grace_period(chain, buyer):
+    """Report that the renewal failed a day ago, and that a grace period has 15 days left."""
+    renewal = {"gracePeriodExpiresDate": get_milliseconds(days=15)}
+    data = {
+        "signedTransactionInfo": sign_transaction(chain, buyer, expiresDate=PURCHASE_DATE),
+        "signedRenewalInfo": chain.sign_claims(renewal),
+    }
+    payload = chain.sign_claims({"data": data})
+    ApiClient().post("/store-notifications?store=appStore", {"signedPayload": payload})
+
+
 def run_expiry_after(**offset):
     with time_machine.travel(get_current_time() + timedelta(**offset)):
         run_periodic_task("billing.expire_subscriptions")
@@ -218,6 +229,30 @@ def test_renewal_extends_the_tier(chain, sam):
     run_expiry_after(days=31)
 
     assert sam.tier == "plus"
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_tier"), [(14, "plus"), (16, "free")])
+def test_grace_period_extends_the_tier(chain, sam, elapsed_days, expected_tier):
+    send_grace_period(chain, sam)
+
+    run_expiry_after(days=elapsed_days)
+
+    assert sam.tier == expected_tier
+
+
+def test_resubmitted_transaction_keeps_the_grace_period(chain, sam):
+    send_grace_period(chain, sam)
+    claims = {"expiresDate": PURCHASE_DATE, "signedDate": get_milliseconds(seconds=1)}
+
+    assert submit_purchase(sam, sign_transaction(chain, sam, **claims)).json["tier"] == "plus"
+
+
+def test_refund_ends_the_grace_period(chain, sam):
+    send_grace_period(chain, sam)
+
+    send_refund(chain, sam)
+
+    assert sam.tier == "free"
 
 
 def test_store_that_is_not_configured_is_reported_as_unavailable(chain, sam):

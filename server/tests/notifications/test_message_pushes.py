@@ -5,6 +5,7 @@ from emcee_server.chats.models import Membership, RoomType
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.friends.blocks import block_user
+from emcee_server.messages.models import MessageKind
 from emcee_server.notifications.delivery import DISCREET_BODY, DISCREET_TITLE
 from emcee_server.notifications.unread_messages import READ_GRACE_PERIOD
 from tests.factories import create_chat, create_message
@@ -81,6 +82,21 @@ def test_removed_member_gets_no_push(collect_pushes, chat, sam, noor):
 def test_blocked_author_causes_no_push(collect_pushes, chat, sam, noor):
     block_user(noor.id, sam.id)
     create_message(chat, sam)
+
+    assert collect_pushes() == []
+
+
+def test_blocked_author_does_not_displace_another_message(collect_pushes, sam, noor, theo):
+    chat = create_chat(sam, noor, theo)
+    block_user(noor.id, sam.id)
+    create_message(chat, theo, "Ramen?")
+    create_message(chat, sam, "Pizza!")
+
+    assert [push.body for push in collect_pushes() if push.user_id == noor.id] == ["Theo: Ramen?"]
+
+
+def test_game_card_is_not_pushed_as_a_message(collect_pushes, chat, sam):
+    create_message(chat, sam, "Trivia", kind=MessageKind.GAME)
 
     assert collect_pushes() == []
 
