@@ -80,7 +80,8 @@ const config: ExpoConfig = {
         photosPermission: PERMISSION_TEXTS.photos,
       },
     ],
-    'expo-localization',
+    // The interface is in English only, so it is not mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

@@ -33,3 +33,8 @@ jest.mock('expo-secure-store', () => require('./mocks/expoSecureStore'));
 jest.mock('expo-speech-recognition', () => require('./mocks/expoSpeechRecognition'));
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 jest.mock('react-native-passkeys', () => require('./mocks/passkeys'));
+
+// The mocked Platform reports version 1000, for which the stack navigator uses a deprecated API.
+const { Platform, ReactNativeVersion } = require('react-native');
+const { major, minor } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });

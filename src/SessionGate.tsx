@@ -3,6 +3,7 @@ import { QueryState } from './components/QueryState';
 import { Screen } from './components/Screen';
 import { CurrentUserContext, useProfileQuery } from './hooks/account/useCurrentUser';
 import { useSessionMaintenance } from './hooks/account/useSessionMaintenance';
+import { usePushTokenRelease } from './hooks/push/usePushTokenRelease';
 import { AppNavigation } from './navigation/AppNavigation';
 import { SignedInApp } from './SignedInApp';
 import { useSessionStore } from './stores/sessionStore';
@@ -10,7 +11,12 @@ import { useSessionStore } from './stores/sessionStore';
 /** Shows the signed-out screens, onboarding or the app, according to the session. */
 export function SessionGate() {
   const isSignedIn = useSessionStore((state) => state.session !== null);
-  return isSignedIn ? <ProfileGate /> : <AppNavigation phase="signedOut" />;
+  return isSignedIn ? <ProfileGate /> : <SignedOutApp />;
+}
+
+function SignedOutApp() {
+  usePushTokenRelease();
+  return <AppNavigation phase="signedOut" />;
 }
 
 function ProfileGate() {

@@ -11,7 +11,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row, or below the title if both do not fit on one line. */
   value?: string;
   /** Rendered outside the row's touch target, so it can hold controls. */
   trailing?: ReactNode;
@@ -44,20 +44,22 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
-        <Text color={color} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text color={color} numberOfLines={2} style={styles.lineItem}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.lineItem}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {checked !== undefined && (
         <Icon
           name={checked ? 'checkmark-circle' : 'ellipse-outline'}
@@ -101,6 +103,13 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  lineItem: { maxWidth: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingEnd: spacing.lg },
 }));

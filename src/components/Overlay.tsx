@@ -1,4 +1,4 @@
-import { useEffect, useId, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, type PropsWithChildren } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -16,8 +16,10 @@ interface OverlayProps extends PropsWithChildren {
 /** The full-window layer of a sheet or a dialog, open for as long as it is mounted. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const overlayId = useId();
-  useEffect(() => registerOverlay(overlayId), [overlayId]);
-  useEffect(() => {
+  const closeOverlay = useEffectEvent(onClose);
+  useEffect(() => registerOverlay({ id: overlayId, close: () => closeOverlay() }), [overlayId]);
+  // A layout effect, so that it runs before a field in the overlay takes focus.
+  useLayoutEffect(() => {
     // The keyboard of the screen underneath would cover the overlay. A browser moves focus itself.
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);

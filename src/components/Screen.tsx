@@ -1,9 +1,13 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { RefreshControl, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, useTheme } from '../theme';
+import { createStyles, spacing, useTheme } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { scrollViewProps } from './scrollViewProps';
 
@@ -36,6 +40,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const columnStyle = [styles.column, padded && styles.padded, contentStyle];
 
   const refreshContent = () => {
@@ -46,6 +51,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // Shrinking a form can hide its focused field, so a form scrolls to that field instead.
+      enabled={!scroll}
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
@@ -63,8 +70,9 @@ export function Screen({
         {header}
         {!hideOfflineBanner && <OfflineBanner />}
         {scroll ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             {...scrollViewProps}
+            bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
             contentContainerStyle={[styles.scrollContent, columnStyle]}
             refreshControl={
               onRefresh && (
@@ -77,21 +85,35 @@ export function Screen({
             }
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, columnStyle]}>{children}</View>
         )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <KeyboardStickyView
+            enabled={scroll}
+            offset={{ opened: insets.bottom }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.column, styles.footer]}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createStyles(({ colors, layout, spacing }) => ({
+const useStyles = createStyles(({ colors, layout }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   column: { width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' },
   padded: { gap: spacing.lg, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.canvas,
+  },
 }));

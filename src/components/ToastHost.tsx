@@ -13,7 +13,7 @@ export function ToastHost({ overlayId }: { overlayId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-  const isTopmost = useOverlayStore((state) => state.overlayIds.at(-1) === overlayId);
+  const isTopmost = useOverlayStore((state) => state.overlays.at(-1)?.id === overlayId);
   if (toast === null || !isTopmost) return null;
   return (
     <Snackbar

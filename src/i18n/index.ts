@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateRightToLeftText } from './bidirectionalText';
 import { englishResources } from './resources';
 
 declare module 'i18next' {
@@ -20,8 +21,8 @@ void i18n.use(initReactI18next).init({
   ns: namespaces,
   defaultNS: 'common',
   initAsync: false,
-  // React renders interpolated values as text, so escaping would corrupt names.
-  interpolation: { escapeValue: false },
+  // React renders interpolated values as text, so they need isolation instead of HTML escaping.
+  interpolation: { escape: isolateRightToLeftText },
 });
 
 /** Translates a `key` that comes from the server, or returns null if no namespace has it. */

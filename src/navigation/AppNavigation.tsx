@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
+import { closeOverlays } from '../stores/overlayStore';
 import { useTheme } from '../theme';
 import { buildNavigationTheme } from '../theme/libraryThemes';
 import { AppDrawer } from './AppDrawer';
@@ -35,6 +36,11 @@ export function AppNavigation({ phase, children }: PropsWithChildren<{ phase: Se
     const subscription = Linking.addEventListener('url', ({ url }) => savePendingLink(url));
     return () => subscription.remove();
   }, [phase]);
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', closeOverlays);
+    return () => subscription.remove();
+  }, []);
 
   return (
     <NavigationContainer

@@ -12,7 +12,7 @@ export interface PushNotifications {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
   getDeviceToken(): Promise<DevicePushToken | null>;
-  /** Invalidates the device's token and clears what is displayed. It needs no call to the API. */
+  /** Invalidates the device's token and clears what is displayed. */
   unregisterDevice(): Promise<void>;
   onTokenChange(listener: (token: DevicePushToken) => void): Unsubscribe;
   /** Calls `listener` with the route of each tapped push, including one that launched the app. */

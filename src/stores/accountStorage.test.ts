@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { removeAccountStorage } from './accountStorage';
 import { getDraftKey, useDraftStore, writeDraft } from './draftStore';
+import { setPlayerNames, useHostModeStore } from './hostModeStore';
 
 it('removes only the given account’s stored values', async () => {
   await AsyncStorage.setItem('emcee.queries.user-sam', '{}');
@@ -20,4 +21,12 @@ it('removes only the given account’s drafts', async () => {
   await removeAccountStorage('user-sam');
 
   expect(Object.values(useDraftStore.getState().drafts)).toMatchObject([{ text: 'From Noor' }]);
+});
+
+it('removes the account’s host-mode players', async () => {
+  setPlayerNames('user-sam', ['Grandma']);
+
+  await removeAccountStorage('user-sam');
+
+  expect(useHostModeStore.getState().accounts).toEqual({});
 });

@@ -1,13 +1,23 @@
 import { create } from 'zustand';
 
-/** The ids of the open sheets and dialogs, the topmost one last. */
-export const useOverlayStore = create<{ overlayIds: string[] }>(() => ({ overlayIds: [] }));
+interface OpenOverlay {
+  id: string;
+  close: () => void;
+}
 
-/** Records `overlayId` as the topmost overlay and returns the function that removes it. */
-export function registerOverlay(overlayId: string): () => void {
-  useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
+/** The open sheets and dialogs, the topmost one last. */
+export const useOverlayStore = create<{ overlays: OpenOverlay[] }>(() => ({ overlays: [] }));
+
+/** Records `overlay` as the topmost one and returns the function that removes it. */
+export function registerOverlay(overlay: OpenOverlay): () => void {
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
   return () =>
-    useOverlayStore.setState(({ overlayIds }) => ({
-      overlayIds: overlayIds.filter((id) => id !== overlayId),
+    useOverlayStore.setState(({ overlays }) => ({
+      overlays: overlays.filter((item) => item !== overlay),
     }));
+}
+
+/** For navigation that starts outside the app: an overlay would cover the new screen. */
+export function closeOverlays(): void {
+  useOverlayStore.getState().overlays.forEach(({ close }) => close());
 }

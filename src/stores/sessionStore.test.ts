@@ -3,6 +3,7 @@ import { buildToken } from '../testing/users';
 import {
   endSession,
   isRenewalDue,
+  onSignOut,
   restoreSession,
   startSession,
   useSessionStore,
@@ -31,4 +32,15 @@ it.each([
   ['2020-01-17', true],
 ])('on %s, renewal of a 30-day token issued on 1 January is due: %s', (date, expected) => {
   expect(isRenewalDue(buildToken('user-sam', ISSUED_AT), Date.parse(date))).toBe(expected);
+});
+
+it('notifies a sign-out listener when the session ends', async () => {
+  const listener = jest.fn();
+  await startSession(buildToken('user-sam'));
+  const unsubscribe = onSignOut(listener);
+
+  endSession();
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });

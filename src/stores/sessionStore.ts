@@ -50,14 +50,9 @@ export function isRenewalDue(token: string, nowMs = Date.now()): boolean {
   return nowMs / 1000 > (iat + exp) / 2;
 }
 
-const signOutListeners = new Set<() => Promise<unknown>>();
-
-/** Registers `listener` to run when the user signs out, while the token is still valid. */
-export function onSignOut(listener: () => Promise<unknown>): () => void {
-  signOutListeners.add(listener);
-  return () => signOutListeners.delete(listener);
-}
-
-export async function runSignOutListeners(): Promise<void> {
-  await Promise.allSettled([...signOutListeners].map((listener) => listener()));
+/** Calls `listener` whenever a session ends: by sign-out, by a 401 or by deletion. */
+export function onSignOut(listener: () => unknown): () => void {
+  return useSessionStore.subscribe(({ session }, previousState) => {
+    if (session === null && previousState.session !== null) listener();
+  });
 }

@@ -19,7 +19,8 @@ export function getDeviceTimeZone(): string {
 
 /** Formats `date` in the device's locale. Formatters are cached because lists need many. */
 export function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions): string {
-  const cacheKey = JSON.stringify(options);
+  // A formatter keeps the time zone that the device had when it was created.
+  const cacheKey = JSON.stringify([options, new Date().getTimezoneOffset()]);
   const formatter = formatters.get(cacheKey) ?? new Intl.DateTimeFormat(getLocale(), options);
   formatters.set(cacheKey, formatter);
   return formatter.format(new Date(date));

@@ -1,4 +1,5 @@
 import { getLocale } from './dates';
+import { convertDigitsToAscii } from './digits';
 
 /** The server's limit, in minor units. */
 export const MAX_AMOUNT = 10 ** 12 - 1;
@@ -12,8 +13,6 @@ export type AmountError = 'missing' | 'invalid' | 'ambiguous' | 'tooPrecise' | '
 export type ParsedAmount =
   { amount: number; error?: never } | { amount?: never; error: AmountError };
 
-// The code points of zero in the Arabic, Persian, Devanagari, Bengali and Myanmar scripts.
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
 // A separator before exactly three digits can mark either thousands or decimals.
 const TWO_READINGS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const UNGROUPED = /^(?<whole>\d*)(?:[.,](?<fraction>\d*))?$/;
@@ -76,15 +75,9 @@ function getSeparators(locale: string) {
 
 /** Leaves ASCII digits, and a point, comma or space as each separator. */
 function normalizeNumerals(text: string): string {
-  return [...text.normalize('NFKC').trim()]
-    .map(convertToAsciiDigit)
-    .join('')
+  return convertDigitsToAscii(text)
+    .trim()
     .replace(/\u066b/g, '.')
     .replace(/\u066c/g, ',')
     .replace(/['’]/g, ' ');
-}
-
-function convertToAsciiDigit(character: string): string {
-  const offsets = ZERO_CODE_POINTS.map((zero) => character.charCodeAt(0) - zero);
-  return String(offsets.find((offset) => offset >= 0 && offset <= 9) ?? character);
 }

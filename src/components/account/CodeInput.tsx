@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createStyles, useTheme } from '../../theme';
+import { convertDigitsToAscii } from '../../utils/digits';
 import { Text } from '../Text';
 
 export const CODE_LENGTH = 6;
@@ -44,7 +45,9 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
         inputMode="numeric"
         keyboardAppearance={scheme}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) =>
+          onChange(convertDigitsToAscii(text).replace(/\D/g, '').slice(0, CODE_LENGTH))
+        }
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
@@ -54,7 +57,7 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  boxes: { flexDirection: 'row', gap: spacing.sm, direction: 'ltr' },
+  boxes: { flexDirection: 'row', gap: spacing.sm },
   box: {
     flex: 1,
     height: 58,

@@ -4,19 +4,22 @@ import { useEffect } from 'react';
 import { buildLinking } from '../../navigation/linking';
 import { navigationRef } from '../../navigation/navigationRef';
 import { pushNotifications } from '../../services/pushNotifications';
+import { closeOverlays } from '../../stores/overlayStore';
 
-function openRoute(route: string): void {
+export function openPushRoute(route: string): void {
   if (!navigationRef.isReady()) {
     const unsubscribe = navigationRef.addListener('ready', () => {
       unsubscribe();
-      openRoute(route);
+      openPushRoute(route);
     });
     return;
   }
   const { config } = buildLinking('signedIn');
   const state = getStateFromPath(route, config);
   const action = state && getActionFromState(state, config);
-  if (action) navigationRef.dispatch(action);
+  if (!action) return;
+  closeOverlays();
+  navigationRef.dispatch(action);
 }
 
 function isRouteOpen(route: string): boolean {
@@ -29,6 +32,6 @@ function isRouteOpen(route: string): boolean {
 export function usePushNavigation(): void {
   useEffect(() => {
     pushNotifications.setForegroundFilter(isRouteOpen);
-    return pushNotifications.onOpen(openRoute);
+    return pushNotifications.onOpen(openPushRoute);
   }, []);
 }

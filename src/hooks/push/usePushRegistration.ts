@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 
 import { api } from '../../api/client';
 import { pushNotifications, type DevicePushToken } from '../../services/pushNotifications';
-import { onSignOut } from '../../stores/sessionStore';
 import { createLogger } from '../../utils/logger';
 import { useIsOnline } from '../useIsOnline';
 import { usePushPermission } from './usePushPermission';
@@ -27,7 +26,4 @@ export function usePushRegistration(): void {
     pushNotifications.getDeviceToken().then(registerToken).catch(logFailure);
     return pushNotifications.onTokenChange((token) => void registerToken(token).catch(logFailure));
   }, [permission, isOnline]);
-
-  // An offline sign-out never reaches the server, so the device gives the token up itself.
-  useEffect(() => onSignOut(() => pushNotifications.unregisterDevice()), []);
 }

@@ -24,6 +24,14 @@ it('signs in as soon as a code with a space is pasted', async () => {
   expect(getRequestBodies('post', SESSIONS_URL)).toMatchObject([{ code: '123456' }]);
 });
 
+it('accepts digits from an Arabic number pad', () => {
+  renderCodeScreen();
+
+  fireEvent.changeText(getCodeField(), '١٢٣');
+
+  expect(getCodeField()).toHaveDisplayValue('123');
+});
+
 it('clears a wrong code and says so', async () => {
   apiMock.onPost(SESSIONS_URL).reply(422, { code: 'code_incorrect', message: 'No match' });
   renderCodeScreen();
