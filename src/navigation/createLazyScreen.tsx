@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType, type FunctionComponent } from 'react';
 
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/Skeleton';
@@ -17,7 +17,10 @@ function fillPath(path: string, params: object = {}): string {
  * Creates a screen that loads its module when it first mounts. Unlike `React.lazy`, it loads again
  * after a failure, and has no minimum duration for its placeholder.
  */
-export function createLazyScreen({ load, path }: RegisteredRoute): ComponentType<LazyScreenProps> {
+export function createLazyScreen({
+  load,
+  path,
+}: RegisteredRoute): FunctionComponent<LazyScreenProps> {
   let cachedScreen: ComponentType | undefined;
 
   async function loadScreen(): Promise<ComponentType> {
