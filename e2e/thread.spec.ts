@@ -1,4 +1,5 @@
 import { createChat, createUser, expect, runSql, sendMessage, test } from './support';
+import { createPoll } from './support/polls';
 import { addHistory, findRow, getComposer, openMessageActions, sendText } from './support/thread';
 
 async function createSharedChat() {
@@ -102,4 +103,15 @@ test('a thread with 300 unread messages opens at the first of them', async ({ op
 
   await expect(findRow(page, 'Note 101')).toContainText('New messages');
   await expect(findRow(page, 'Note 101')).toBeInViewport();
+});
+
+test('the list stays at its end when a new card grows', async ({ openApp }) => {
+  const { sam, noor, chatId, path } = await createSharedChat();
+  await addHistory(chatId, noor, 40);
+  const page = await openApp(sam, path);
+  await expect(findRow(page, 'Note 40')).toBeInViewport();
+
+  await createPoll(noor, chatId, 'Dinner?', ['Ramen', 'Pizza', 'Tacos', 'Curry', 'Salad']);
+
+  await expect(findRow(page, 'Salad')).toBeInViewport({ ratio: 0.99 });
 });

@@ -20,6 +20,8 @@ import { isStoredMessage, type ThreadRow } from './threadRows';
 const HIGHLIGHT_DURATION_MS = 2000;
 /** Within this fraction of the list's height from its end, the list follows new messages. */
 const END_THRESHOLD = 0.25;
+/** Within this distance from its end, the list also follows a row that grows. */
+const PINNED_DISTANCE = 8;
 
 interface MessageListProps {
   chatId: string;
@@ -52,10 +54,13 @@ export function MessageList(props: MessageListProps) {
   const newerPaging = useThreadPaging(chatId, 'newer', thread.hasNewer);
   const [initialIndex] = useState(() => findTargetIndex(rows, position));
   const [isLoaded, setIsLoaded] = useState(false);
+  const isPinnedToEnd = useRef(initialIndex < 0 && !thread.hasNewer);
+  const lastOffset = useRef(0);
   const highlightedMessageId = useHighlightedMessageId(position);
 
   const scrollToPosition = useEffectEvent(() => {
     const index = findTargetIndex(rows, position);
+    if (index >= 0) isPinnedToEnd.current = false;
     if (position.target === 'latest') listRef.current?.scrollToEnd({ animated: false });
     else if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
   });
@@ -67,6 +72,16 @@ export function MessageList(props: MessageListProps) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     onIsAtEndChange(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+    // Growing content also leaves a distance, so only a move up unpins the list.
+    if (distanceToEnd <= PINNED_DISTANCE) isPinnedToEnd.current = !thread.hasNewer;
+    else if (contentOffset.y < lastOffset.current) isPinnedToEnd.current = false;
+    lastOffset.current = contentOffset.y;
+  }
+
+  // FlashList does not follow a row that grows within 100 ms of a scroll, as a loading card does.
+  function keepEndVisible(): void {
+    if (!isPinnedToEnd.current) return;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -86,6 +101,7 @@ export function MessageList(props: MessageListProps) {
         keyboardShouldPersistTaps="handled"
         onLoad={() => setIsLoaded(true)}
         onScroll={handleScroll}
+        onContentSizeChange={keepEndVisible}
         onStartReached={olderPaging.loadPage}
         onStartReachedThreshold={1}
         onEndReached={newerPaging.loadPage}
