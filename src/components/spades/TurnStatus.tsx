@@ -35,13 +35,7 @@ export function TurnStatus({ view }: { view: SpadesView }) {
 
   return (
     <View role="status" aria-live="polite" style={[styles.status, isMyTurn && styles.myTurn]}>
-      <Text
-        variant="label"
-        weight="semibold"
-        color={isMyTurn ? 'onTint' : 'white'}
-        align="center"
-        style={styles.text}
-      >
+      <Text variant="label" weight="semibold" color={isMyTurn ? 'onTint' : 'white'} align="center">
         {getStatusText()}
       </Text>
     </View>
@@ -57,7 +51,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
-  // A right-to-left name at the start would otherwise reverse the sentence.
-  text: { writingDirection: 'ltr' },
   myTurn: { backgroundColor: colors.accent },
 }));
