@@ -83,6 +83,11 @@ test('recording', async ({ openApp }) => {
 test('denied microphone', async ({ openApp }) => {
   const { sam, path } = await createOwnChat();
   const page = await openApp(sam, path, { permissions: [] });
+  // The fake microphone accepts every prompt.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
   await getButton(page, 'Record a voice message').click();
   await expect(getButton(page, 'Type instead')).toBeVisible();
   await captureScreen(page, 'media-microphone-denied');

@@ -12,7 +12,12 @@ interface TestFile {
 /** Launch options for a Chromium whose microphone plays a test tone. */
 export const FAKE_MICROPHONE_OPTIONS = {
   executablePath: findChromium(),
-  args: [...CHROMIUM_ARGUMENTS, '--use-fake-device-for-media-stream'],
+  args: [
+    ...CHROMIUM_ARGUMENTS,
+    '--use-fake-device-for-media-stream',
+    // The headless shell refuses `getUserMedia` without this, even with the permission granted.
+    '--use-fake-ui-for-media-stream',
+  ],
 };
 
 /** A gradient from `red` and `green` towards blue. */

@@ -1,8 +1,18 @@
+import { ApiError } from './ApiError';
 import { httpClient } from './client';
 import type { UploadRequest } from './uploadTypes';
 
 /** Lets the largest file through at 45 KB/s. */
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
+async function readBlob(uri: string): Promise<Blob> {
+  try {
+    return await (await fetch(uri)).blob();
+  } catch (error) {
+    // Leaving the page aborts the read. As a transient error, that keeps the upload in the queue.
+    throw new ApiError({ code: 'network', message: String(error) });
+  }
+}
 
 /** Rejects with `ApiError`. */
 export async function uploadFile<Body>(request: UploadRequest): Promise<Body> {
@@ -11,7 +21,7 @@ export async function uploadFile<Body>(request: UploadRequest): Promise<Body> {
     method,
     url,
     params: query,
-    data: await (await fetch(uri)).blob(),
+    data: await readBlob(uri),
     headers: { 'Content-Type': 'application/octet-stream' },
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
