@@ -5,7 +5,7 @@ import { addModelRule, createChat, createUser, expect, test } from './support';
 import { askHostWithRule, buildToolCallRule, getDinnerTime } from './support/assistant';
 import { createPlace } from './support/plans';
 import { closePoll, createPoll, EVERY_EVENING } from './support/polls';
-import { findRow } from './support/thread';
+import { findRow, openMessageActions } from './support/thread';
 
 // A city that no other test and no demo place uses.
 const TALLINN = { lat: 59.437, lng: 24.7535 };
@@ -28,6 +28,19 @@ test('a member starts a poll and sees a vote arrive', async ({ openApp }) => {
   await noorPage.getByRole('radio', { name: 'Pizza' }).click();
 
   await expect(samPage.getByRole('radio', { name: 'Pizza, 1 vote, Noor' })).toBeVisible();
+});
+
+test('the creator deletes a poll with a long press', async ({ openApp }) => {
+  const sam = await createUser('Sam');
+  const chat = await createChat(sam);
+  await createPoll(sam, chat.id, 'Dinner?', ['Sushi', 'Pizza']);
+  const page = await openApp(sam, `/chats/${chat.id}`);
+
+  await openMessageActions(page, 'Dinner?');
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByLabel('Delete this message?').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(findRow(page, 'Message deleted')).toBeVisible();
 });
 
 test('in a Friend Groups chat the host closes a poll with its reasoning', async ({ openApp }) => {

@@ -84,11 +84,22 @@ def quote_message(message: Message, labels: dict[UUID, str]) -> QuotedText:
     text = message.text
     if message.is_deleted:
         text = "[deleted message]"
+    elif poll := find_poll_of_message(message):
+        text = _summarize_poll(poll)
     elif message.card is not None and message.author_id is not None:
         text = f"[{message.card['type']}] {text}"
     elif message.kind is not MessageKind.TEXT:
         text = f"[{message.kind}] {text}".strip()
     return QuotedText(get_author_label(message, labels), text)
+
+
+def _summarize_poll(poll: Poll) -> str:
+    """Give counts and no voters, because a name inside the text could be forged by an option."""
+    results = "; ".join(
+        f"{option.text or format(option.starts_at, '%A %Y-%m-%d %H:%M %Z')}: {len(option.votes)}"
+        for option in poll.options
+    )
+    return f"[{'closed' if poll.is_closed else 'open'} poll] {poll.message.text} Votes: {results}"
 
 
 def _quote_case(case: Case, labels: dict[UUID, str]) -> CaseContext:

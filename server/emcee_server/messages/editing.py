@@ -15,7 +15,7 @@ from emcee_server.messages.service import get_message, publish_message_change
 
 def edit_message(locked_chat: LockedChat, user_id: UUID, message_id: UUID, text: str) -> Message:
     message = _get_alterable_message(locked_chat, user_id, message_id)
-    if message.is_deleted or message.kind is not MessageKind.TEXT:
+    if message.is_deleted or message.card is not None or message.kind is not MessageKind.TEXT:
         raise ConflictError("message_not_editable", f"Message {message_id} has no editable text.")
     if text != message.text:
         message.mentioned_user_ids = find_mentioned_user_ids(text, locked_chat.member_ids)
@@ -50,7 +50,9 @@ def erase_message(locked_chat: LockedChat, message: Message) -> None:
 
 def _get_alterable_message(locked_chat: LockedChat, user_id: UUID, message_id: UUID) -> Message:
     message = get_message(locked_chat.chat.id, message_id)
-    if message.author_id != user_id or message.card is not None:
+    # A poll belongs to its creator. Games and plans end through their own screens.
+    has_shared_card = message.card is not None and message.card["type"] != "poll"
+    if message.author_id != user_id or has_shared_card:
         raise ForbiddenError("author_required", f"The caller did not write message {message_id}.")
     if locked_chat.chat.room_type is RoomType.COPARENTING:
         raise ForbiddenError("record_unalterable", "A Co-Parenting message cannot be changed.")

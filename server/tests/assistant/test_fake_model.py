@@ -11,6 +11,8 @@ from dev.seed import seed_database
 from emcee_server.accounts.models import User
 from emcee_server.chats.models import Chat
 from emcee_server.database import db
+from emcee_server.games.host_prompts import CourtRuling, RevealComment
+from emcee_server.model_client.prompt import Prompt
 from emcee_server.model_client.slot import model_client_slot
 from emcee_server.polls.models import Poll
 from tests.places.factories import create_place
@@ -102,3 +104,24 @@ def test_catch_up_quotes_what_was_asked_of_the_reader(sam):
 
     assert "stand-in" in catch_up["summary"]
     assert catch_up["requests"][0]["text"] == "Noor: Sam, can you bring the big one?"
+
+
+def test_gift_suggestions_name_the_stand_in(sam):
+    path = f"/chats/{get_chat('Friday crew').id}/gifts/suggestions"
+
+    response = ApiClient(sam).post(path, {"budget": 5000, "currencyCode": "EUR"})
+
+    assert "stand-in" in response.text
+
+
+@pytest.mark.parametrize(
+    ("output_type", "data"),
+    [
+        (RevealComment, {"standings": [{"name": "Sam", "total": 100}]}),
+        (CourtRuling, {"first_side": {"argument": "Yes"}, "second_side": {"argument": "No"}}),
+    ],
+)
+def test_game_hosting_names_the_stand_in(output_type, data):
+    output = FakeModelClient().generate_structured(Prompt("", data), output_type, timeout_seconds=1)
+
+    assert "stand-in" in output.model_dump_json().lower()

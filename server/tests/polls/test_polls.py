@@ -9,7 +9,12 @@ from emcee_server.messages.editing import erase_message
 from emcee_server.polls.models import Poll
 from tests.factories import create_chat
 from tests.model_server import get_prompt_data, get_prompt_text
-from tests.support.assistant import fetch_thread, get_used_reply_count, set_used_reply_count
+from tests.support.assistant import (
+    ask_host,
+    fetch_thread,
+    get_used_reply_count,
+    set_used_reply_count,
+)
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.jobs import run_due_jobs
 
@@ -132,6 +137,22 @@ def test_removed_members_vote_is_withdrawn(chat, poll, sam, theo):
     assert count_votes(ApiClient(sam).get(get_path(poll)).json) == [0, 0]
 
 
+def test_creator_can_delete_the_poll(chat, poll, noor):
+    message_id = fetch_thread(chat, noor)[0]["id"]
+
+    ApiClient(noor).delete(f"/chats/{chat.id}/messages/{message_id}")
+
+    assert ApiClient(noor).get(get_path(poll)).status_code == 404
+
+
+def test_question_cannot_be_edited(chat, poll, noor):
+    message_path = f"/chats/{chat.id}/messages/{fetch_thread(chat, noor)[0]['id']}"
+
+    response = ApiClient(noor).patch(message_path, {"text": "Lunch?"})
+
+    assert response.json["code"] == "message_not_editable"
+
+
 def test_poll_is_erased_with_its_message(chat, poll, sam):
     erase_message(lock_chat(chat.id), db.session.get_one(Poll, poll["id"]).message)
 
@@ -154,6 +175,15 @@ def test_host_is_told_who_preferred_what_and_who_was_not_heard(model_server, pol
         ],
         "not_heard": ["Theo"],
     }
+
+
+def test_host_sees_the_results_of_a_poll_in_the_history(model_server, chat, poll, sam):
+    cast_vote(poll, sam, 0)
+
+    ask_host(chat, sam)
+
+    first_message = get_prompt_data(model_server.get_requests()[0])["messages"][0]
+    assert first_message["text"] == "[open poll] Dinner? Votes: Sushi: 1; Pizza: 0"
 
 
 def test_closing_twice_costs_one_reply(poll, noor):

@@ -77,7 +77,7 @@ export function MessageActionsSheet(props: MessageActionsSheetProps) {
           onPress={() => closeAndRun(() => copyText(message.text))}
         />
       )}
-      {canAlter && message.kind === 'text' && (
+      {canAlter && message.kind === 'text' && !message.card && (
         <ListRow
           icon="pencil-outline"
           title={t('common:actions.edit')}

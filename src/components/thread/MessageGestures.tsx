@@ -31,7 +31,7 @@ export function MessageGestures({ message, isOwn, children }: MessageGesturesPro
   const offset = useSharedValue(0);
   const isActionable = !message.isDeleted && message.status === 'complete';
   // A member's text bubble offers the actions to a screen reader itself.
-  const hasTextBubble = !message.isFromAssistant && message.text !== '';
+  const hasTextBubble = !message.isFromAssistant && !message.card && message.text !== '';
   const needsReaderButton = isScreenReaderEnabled && !hasTextBubble;
   const replyToMessage = () => startReply(message);
 

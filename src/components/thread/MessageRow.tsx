@@ -81,6 +81,16 @@ function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
       </>
     );
   }
+  if (Card && message.card?.type === 'poll') {
+    return (
+      <MessageGestures message={message} isOwn={false}>
+        <View key={message.id} style={styles.poll}>
+          <Card chatId={message.chatId} cardId={message.card.id} />
+        </View>
+        <ReactionBar message={message} />
+      </MessageGestures>
+    );
+  }
   if (card) return card;
   if (isSafetyNoticeCode(eventCode)) {
     return (
@@ -109,6 +119,7 @@ function SystemLine({ message }: { message: Message }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   highlighted: { backgroundColor: colors.accentSoft },
+  poll: { paddingVertical: spacing.xs },
   assistant: { paddingTop: 6, paddingBottom: 2 },
   block: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   systemLine: { paddingHorizontal: spacing.xl, paddingVertical: 2 },
