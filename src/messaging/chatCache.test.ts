@@ -44,6 +44,22 @@ it('moves a chat to the top with its new message, without a refetch', () => {
   expect(isListInvalidated()).toBe(false);
 });
 
+it('refetches the list when a reply fails, which changes the unread count', () => {
+  const { cache, isListInvalidated } = createSetup();
+
+  cache.applyMessage(buildMessage(1, { threadVersion: 2, status: 'failed' }));
+
+  expect(isListInvalidated()).toBe(true);
+});
+
+it('stops counting unread messages where the server does', () => {
+  const { cache, getUnreadCount } = createSetup();
+
+  for (let index = 2; index <= 120; index += 1) cache.applyMessage(buildMessage(index));
+
+  expect(getUnreadCount()).toBe(100);
+});
+
 it('counts a repeated event once', () => {
   const { cache, getUnreadCount } = createSetup();
 

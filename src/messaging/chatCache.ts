@@ -5,6 +5,9 @@ import type { Chat, ChatList, ChatSummary, Message, ReadState } from '../api/mes
 import { createLogger } from '../utils/logger';
 import { coalesceCalls } from './coalesceCalls';
 
+/** The server stops counting here. */
+const MAX_UNREAD_COUNT = 100;
+
 const logger = createLogger('sync');
 
 export type ChatCache = ReturnType<typeof createChatCache>;
@@ -41,6 +44,9 @@ export function createChatCache(queryClient: QueryClient, userId: string) {
     if (message.threadVersion !== summary.threadVersion + 1 || message.isDeleted) return null;
     const current = { ...summary, threadVersion: message.threadVersion };
     const lastSequenceNumber = summary.lastMessage?.sequenceNumber ?? 0;
+    // A reply stops counting as unread when it fails, and counts again when it is retried.
+    const isStored = message.sequenceNumber <= lastSequenceNumber;
+    if (isStored && message.status !== 'complete') return null;
     if (message.sequenceNumber < lastSequenceNumber) return current;
     if (message.sequenceNumber === lastSequenceNumber) return { ...current, lastMessage: message };
     const lastAuthorName = findAuthorName(summary, message);
@@ -54,7 +60,7 @@ export function createChatCache(queryClient: QueryClient, userId: string) {
       lastMessage: message,
       lastAuthorName,
       lastActivityAt: message.createdAt,
-      unreadCount: summary.unreadCount + Number(isUnread),
+      unreadCount: Math.min(MAX_UNREAD_COUNT, summary.unreadCount + Number(isUnread)),
     };
   }
 
