@@ -25,6 +25,7 @@ def notify_owner(request: JoinRequest, owner_id: UUID) -> None:
         route=f"/chats/{request.chat_id}/settings",
         collapse_key=f"join:{request.chat_id}",
         sender_id=request.user_id,
+        chat_id=request.chat_id,
     )
     notify_users([owner_id], notification)
 
@@ -36,5 +37,6 @@ def notify_added_users(chat: Chat, user_ids: list[UUID], added_by_id: UUID) -> N
         body=f"{db.session.get_one(User, added_by_id).display_name} added you to the chat",
         route=f"/chats/{chat.id}",
         sender_id=added_by_id,
+        chat_id=chat.id,
     )
     notify_users(user_ids, notification)

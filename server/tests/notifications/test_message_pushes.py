@@ -9,6 +9,7 @@ from emcee_server.messages.models import MessageKind
 from emcee_server.notifications.delivery import DISCREET_BODY, DISCREET_TITLE
 from emcee_server.notifications.unread_messages import READ_GRACE_PERIOD
 from tests.factories import create_chat, create_message
+from tests.invites.helpers import create_link, create_private_chat, join_by_link
 from tests.support.clients import ApiClient
 from tests.support.jobs import run_due_jobs, run_periodic_task
 
@@ -114,6 +115,15 @@ def test_deleted_message_is_not_pushed(collect_pushes, chat, sam):
 )
 def test_sensitive_room_shows_no_text(collect_pushes, sam, noor, room_type):
     create_message(create_chat(sam, noor, room_type=room_type), sam, "Private matter")
+
+    [push] = collect_pushes()
+
+    assert (push.title, push.body) == (DISCREET_TITLE, DISCREET_BODY)
+
+
+def test_join_request_for_a_sensitive_room_shows_no_name(collect_pushes, sam, noor):
+    chat = create_private_chat(sam, room_type=RoomType.RELATIONSHIPS)
+    join_by_link(noor, create_link(chat, sam))
 
     [push] = collect_pushes()
 
