@@ -15,6 +15,8 @@ logger = logging.getLogger(__name__)
 
 
 def convert_exception(exception: Exception) -> ApiError:
+    # Flask wraps an exception from an `after_request` function, such as a failed commit.
+    exception = getattr(exception, "original_exception", None) or exception
     if isinstance(exception, ApiError):
         return exception
     # webargs wraps a ValidationError in an HTTPException with the attribute `exc`.

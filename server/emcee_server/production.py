@@ -1,14 +1,19 @@
 """Builds the application with the real services, from the environment."""
 
+import logging
+import time
+
 from flask import Flask
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
+from sqlalchemy.exc import OperationalError
 
 from emcee_server.accounts.app_association import AppAssociationSettings
 from emcee_server.accounts.mailer import MailSettings, SmtpMailer
 from emcee_server.app import create_app
 from emcee_server.attachments.store import AttachmentSettings, DiskAttachmentStore
 from emcee_server.billing.settings import BillingSettings, create_purchase_verifiers
+from emcee_server.database import db
 from emcee_server.development_marker import is_development_database
 from emcee_server.generated_images.generator import ImageSettings, create_image_generator
 from emcee_server.model_client.settings import ModelSettings, create_model_client
@@ -17,6 +22,11 @@ from emcee_server.services import Services
 from emcee_server.settings import Settings
 from emcee_server.socket_server import AsyncMode
 from emcee_server.structured_logs import configure_logging
+
+logger = logging.getLogger(__name__)
+
+# Below the 30 s after which gunicorn kills a silent worker and hides the connection error.
+DATABASE_WAIT_SECONDS = 20
 
 
 def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
@@ -33,6 +43,7 @@ def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
     )
     app = create_app(Settings(), create_production_services(), async_mode=async_mode)
     with app.app_context():
+        wait_for_database()
         if is_development_database():
             raise SystemExit("DATABASE_URL names a development database, which has test logins.")
     return app
@@ -47,6 +58,20 @@ def create_production_services() -> Services:
         push_sender=create_push_sender(PushSettings()),
         purchase_verifiers=create_purchase_verifiers(BillingSettings()),
     )
+
+
+def wait_for_database() -> None:
+    """Return once PostgreSQL accepts a connection, which it does not while it restarts."""
+    deadline = time.monotonic() + DATABASE_WAIT_SECONDS
+    while True:
+        try:
+            db.engine.connect().close()
+            return
+        except OperationalError:
+            if time.monotonic() > deadline:
+                raise
+            logger.warning("Cannot connect to DATABASE_URL; retrying in 1 s")
+            time.sleep(1)
 
 
 def _require_valid_settings(settings_types: list[type[BaseSettings]]) -> None:
