@@ -5,7 +5,6 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from emcee_server.realtime import CLIENT_EVENTS
 from tests.fuzzing.helpers import FUZZ_SETTINGS
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.openapi import DOCUMENT, build_example, get_client_event_schemas
@@ -45,7 +44,7 @@ def socket(known_ids, sam):
     return SocketClient(sam)
 
 
-@pytest.mark.parametrize("name", CLIENT_EVENTS)
+@pytest.mark.parametrize("name", get_client_event_schemas())
 @settings(FUZZ_SETTINGS, max_examples=FUZZ_SETTINGS.max_examples * 10)
 @given(data=st.data())
 def test_acknowledgement_matches_the_schema(socket, known_ids, name, data):
