@@ -6,6 +6,7 @@ It prints its web ports and members as one JSON line. It then reads `stop SERVIC
 
 import json
 import os
+import signal
 import sys
 from contextlib import ExitStack
 from functools import partial
@@ -104,6 +105,8 @@ def start_deployment(exit_stack):
 
 
 def main():
+    # The default action would skip the cleanup and leave every child process running.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with ExitStack() as exit_stack:
         services, description = start_deployment(exit_stack)
         print(json.dumps(description), flush=True)
