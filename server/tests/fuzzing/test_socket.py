@@ -5,33 +5,9 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.fuzzing.helpers import FUZZ_SETTINGS
+from tests.fuzzing.helpers import FUZZ_SETTINGS, JSON_VALUES, SCHEMAS, corrupt_value
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.openapi import DOCUMENT, build_example, get_client_event_schemas
-
-SCHEMAS = DOCUMENT["components"]["schemas"]
-
-# The alphabet includes NUL and lone surrogates, which JSON can carry and PostgreSQL cannot store.
-TEXTS = st.text(st.characters() | st.sampled_from("\x00\ud800"))
-# Socket.IO sends bytes as binary attachments.
-SCALARS = st.none() | st.booleans() | st.integers() | st.floats() | st.binary() | TEXTS
-VALUES = SCALARS | st.recursive(
-    SCALARS, lambda values: st.lists(values) | st.dictionaries(TEXTS, values), max_leaves=4
-)
-
-
-def resolve_schema(schema):
-    return SCHEMAS[schema["$ref"].rpartition("/")[2]] if "$ref" in schema else schema
-
-
-@st.composite
-def corrupt_value(draw, value, schema):
-    """Replace `value`, or one property that `schema` declares at any depth."""
-    properties = resolve_schema(schema).get("properties", {})
-    name = draw(st.sampled_from([*properties, None]))
-    if name is None:
-        return draw(VALUES)
-    return value | {name: draw(corrupt_value(value.get(name, {}), properties[name]))}
 
 
 def validate_value(value, schema):
@@ -49,7 +25,9 @@ def socket(known_ids, sam):
 @given(data=st.data())
 def test_acknowledgement_matches_the_schema(socket, known_ids, name, data):
     schema = get_client_event_schemas()[name]
-    payload = data.draw(corrupt_value(build_example(schema, known_ids), schema))
+    # Socket.IO sends bytes as binary attachments.
+    replacements = JSON_VALUES | st.binary() | st.floats()
+    payload = data.draw(corrupt_value(build_example(schema, known_ids), schema, replacements))
 
     acknowledgement = socket.emit(name, payload)
 
