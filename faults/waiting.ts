@@ -4,6 +4,8 @@ import { ApiError } from '../src/api/ApiError';
 
 /** Covers two expired leases of a reply's job, with a margin for a loaded machine. */
 const TIMEOUT_MS = 300_000;
+/** In Node, axios reports a response whose body was cut off as `unknown`. */
+const RETRYABLE_CODES = new Set(['server_busy', 'unknown']);
 
 /** Repeats `check` until it does not throw. After the timeout, rejects with its last error. */
 export async function waitUntilPasses(check: () => unknown, intervalMs = 1000): Promise<void> {
@@ -27,7 +29,7 @@ export async function retryRequest<Result>(request: () => Promise<Result>): Prom
       return await request();
     } catch (error) {
       const isTransient =
-        error instanceof ApiError && (error.isTransient || error.code === 'server_busy');
+        error instanceof ApiError && (error.isTransient || RETRYABLE_CODES.has(error.code));
       if (!isTransient || Date.now() > deadline) throw error;
       await sleep(500);
     }
