@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import date, datetime, timedelta
 from functools import cache, partial
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, any_, delete, exists, literal, or_, select
@@ -37,12 +38,17 @@ HISTORY_DURATION = timedelta(weeks=12)
 _GENERATION_LOCK_KEY = "weekly idea generation"
 
 
+class _DueUser(NamedTuple):
+    id: UUID
+    lat: float | None
+    lng: float | None
+
+
 def generate_due_ideas() -> None:
     """Commit after each batch, so that an interrupted run resumes where it stopped."""
     now = get_current_time()
-    for week_start, user_ids in _find_due_user_ids(now).items():
-        # Earlier batches choose first from a shared friend's quota, so the order changes weekly.
-        random.Random(week_start.toordinal()).shuffle(user_ids)
+    for week_start, due_users in _find_due_users(now).items():
+        user_ids = _order_by_area(due_users, week_start)
         for start in range(0, len(user_ids), BATCH_SIZE):
             generate_ideas(user_ids[start : start + BATCH_SIZE], week_start)
             db.session.commit()
@@ -75,19 +81,30 @@ def generate_ideas(user_ids: Sequence[UUID], week_start: date) -> None:
     _announce_ideas(set(recipient_ids), week_start)
 
 
-def _find_due_user_ids(now: datetime) -> dict[date, list[UUID]]:
+def _find_due_users(now: datetime) -> dict[date, list[_DueUser]]:
     """Group by week the users who existed at their latest generation time and have had no run."""
-    due_user_ids: dict[date, list[UUID]] = defaultdict(list)
+    due_users: dict[date, list[_DueUser]] = defaultdict(list)
     for time_zone in db.session.scalars(select(User.time_zone).distinct()).all():
         week_start = compute_week_start(now, time_zone)
         has_run = exists().where(WeeklyRun.user_id == User.id, WeeklyRun.week_start >= week_start)
-        query = select(User.id).where(
+        query = select(User.id, User.lat, User.lng).where(
             User.time_zone == time_zone,
             User.created_at <= compute_generation_time(week_start, time_zone),
             ~has_run,
         )
-        due_user_ids[week_start].extend(db.session.scalars(query.order_by(User.id)))
-    return due_user_ids
+        rows = db.session.execute(query.order_by(User.id))
+        due_users[week_start].extend(_DueUser(*row) for row in rows)
+    return due_users
+
+
+def _order_by_area(due_users: Sequence[_DueUser], week_start: date) -> list[UUID]:
+    """Group users by cells of one degree, so that a batch shares its friends and its places.
+
+    Earlier batches choose first from a shared friend's quota, so a cell's order changes weekly.
+    """
+    users = random.Random(week_start.toordinal()).sample(due_users, len(due_users))
+    users.sort(key=lambda user: (round(user.lat or 0), round(user.lng or 0)))
+    return [user.id for user in users]
 
 
 def _claim_runs(user_ids: Sequence[UUID], week_start: date) -> list[UUID]:
