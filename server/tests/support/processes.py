@@ -1,10 +1,12 @@
 """The production web server and workers as child processes. They read `os.environ`."""
 
 import os
+import secrets
 import signal
 import socket
 import subprocess
 import sys
+import time
 from contextlib import contextmanager, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -14,11 +16,26 @@ import requests
 from emcee_server.jobs.service import get_queue_name
 
 STARTUP_TIMEOUT_SECONDS = 120
+PORT_RELEASE_TIMEOUT_SECONDS = 10
+# Below the ephemeral range, so that no outgoing connection takes the port of a stopped server.
+SERVER_PORTS = range(10_000, 30_000)
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    while True:
+        port = secrets.choice(SERVER_PORTS)
+        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
+            return port
+
+
+def create_listener(port):
+    """Retry while the port is in use: a killed gunicorn's worker can outlive it for a moment."""
+    deadline = time.monotonic() + PORT_RELEASE_TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        with suppress(OSError):
+            return socket.create_server(("127.0.0.1", port))
+        time.sleep(0.05)
+    raise TimeoutError(f"Port {port} is still in use")
 
 
 @contextmanager
@@ -42,7 +59,7 @@ def run_module(*arguments, pass_fds=()):
 @contextmanager
 def run_gunicorn(port=0, application="wsgi:app"):
     """Yield the address of a ready web server."""
-    with socket.create_server(("127.0.0.1", port)) as listener:
+    with create_listener(port) as listener:
         descriptor = listener.fileno()
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         with run_module(
