@@ -35,7 +35,7 @@ test('tabs and invitation', async ({ openApp }) => {
   await expect(page.getByText('Night Ferry Trio').first()).toBeVisible();
   await captureScreen(page, 'plans-shows');
   await page.getByRole('tab', { name: 'Weekly' }).click();
-  await expect(page.getByText('Walk with Noor')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Walk with Noor' })).toBeVisible();
   await captureScreen(page, 'plans-weekly');
   await page.getByRole('tab', { name: 'Yours' }).click();
   await captureScreen(page, 'plans-yours');
@@ -120,7 +120,9 @@ test('match', async ({ openApp }) => {
   const page = await openApp(kit, '/plans?tab=weekly');
   await page.getByRole('radio', { name: 'Yes' }).click();
   await (await openApp(noor, '/plans?tab=weekly')).getByRole('radio', { name: 'Yes' }).click();
-  await expect(page.getByText('It’s a match!')).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'A meal with Noor' }).getByText('It’s a match!'),
+  ).toBeVisible();
   await captureScreen(page, 'plans-match');
 });
 
