@@ -39,7 +39,7 @@ test('tabs and invitation', async ({ openApp }) => {
   await captureScreen(page, 'plans-weekly');
   await page.getByRole('tab', { name: 'Yours' }).click();
   await captureScreen(page, 'plans-yours');
-  await page.getByText('Game night at Theo’s').click();
+  await page.getByText('Game night at Theo’s').filter({ visible: true }).click();
   await expect(page.getByText('Hosted by Theo')).toBeVisible();
   await captureScreen(page, 'plans-invitation');
 });
