@@ -35,7 +35,7 @@ function buildEnvironment({ host, apiPort, appPort }: Addresses) {
 /** Returns whether `dev.prepare` succeeded. It prints the test logins, or its own error. */
 function prepareDatabase(): boolean {
   if (!existsSync(path.join(SERVER_DIRECTORY, '.venv'))) {
-    throw new SetupError('The server’s packages are missing. Run `poetry -C server install`.');
+    throw new SetupError('The server’s packages are missing. Run `poetry install` in server/.');
   }
   const { error, status } = spawnSync('poetry', ['run', 'python', '-m', 'dev.prepare'], {
     cwd: SERVER_DIRECTORY,
