@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
+import { runWithLargeText } from './largeText';
 import { SCREENSHOT_DIRECTORY } from './paths';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT, WIDE_VIEWPORT } from './viewports';
 
@@ -25,9 +26,16 @@ export async function checkAccessibility(page: Page, description: string): Promi
   expect.soft(findings, `Accessibility violations in ${description}`).toEqual([]);
 }
 
+async function saveScreenshot(page: Page, baseName: string): Promise<void> {
+  // Layout measurement and JavaScript-driven animations give no completion signal.
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${baseName}.png`) });
+}
+
 /**
  * Saves screenshots/<name>-<scheme>-<width>.png in both colour schemes at each width of
- * SCREENSHOT_WIDTHS, then restores the light scheme and the viewport. AXE=1 also runs axe.
+ * SCREENSHOT_WIDTHS, then restores the light scheme and the viewport. AXE=1 also runs axe, and
+ * LARGE_TEXT=1 also saves <name>-large-text.png.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const initialViewport = page.viewportSize() ?? PHONE_VIEWPORT;
@@ -37,13 +45,15 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      // Layout measurement and JavaScript-driven animations give no completion signal.
-      await page.waitForTimeout(SETTLE_TIME_MS);
-      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
-      if (process.env.AXE === '1') await checkAccessibility(page, fileName);
+      const baseName = `${name}-${colorScheme}-${viewport.width}`;
+      await saveScreenshot(page, baseName);
+      if (process.env.AXE === '1') await checkAccessibility(page, baseName);
     }
   }
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(initialViewport);
+  if (process.env.LARGE_TEXT === '1') {
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await runWithLargeText(page, () => saveScreenshot(page, `${name}-large-text`));
+  }
 }
