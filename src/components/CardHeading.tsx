@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../theme';
+import { Text } from './Text';
+
+interface CardHeadingProps {
+  /** Usually an `IconTile`. */
+  leading: ReactNode;
+  /** Uppercase text above the title. */
+  caption?: string;
+  title: string;
+  subtitle?: string | null;
+  /** `large` suits a card that is an item of a list, and `regular` a card in a thread. */
+  size?: 'regular' | 'large';
+  /** Truncates the title and the subtitle, which otherwise show in full. */
+  numberOfLines?: number;
+  /** An icon or a badge, which stays beside the texts. */
+  trailing?: ReactNode;
+  /** A button, which wraps below the texts when the row is too narrow for both. */
+  action?: ReactNode;
+}
+
+/** The first row of a card: a tile, a title and a subtitle. */
+export function CardHeading({
+  leading,
+  caption,
+  title,
+  subtitle,
+  size = 'regular',
+  numberOfLines,
+  trailing,
+  action,
+}: CardHeadingProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.row}>
+        {leading}
+        <View style={styles.texts}>
+          {caption ? (
+            <Text variant="overline" color="textMuted">
+              {caption}
+            </Text>
+          ) : null}
+          <Text
+            variant={size === 'large' ? 'heading' : 'body'}
+            weight="semibold"
+            numberOfLines={numberOfLines}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 196,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+}));
