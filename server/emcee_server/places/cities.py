@@ -16,6 +16,7 @@ MAX_SEARCH_RESULTS = 10
 METROPOLITAN_RADIUS_METERS = 25_000
 CITY_CENTER_RADIUS_METERS = 2_000
 
+_INDEXED_PREFIX_LENGTH = 2
 # GeoNames lists numbered districts, such as "Lyon 03", as cities.
 _NUMBERED_DISTRICT = re.compile(r"\S+ \d")
 _ABBREVIATED_SAINT = re.compile(r"\bst\b")
@@ -59,7 +60,7 @@ def search_cities(query: str) -> list[City]:
 
     `query` may name a country or a US state after a comma: `Paris, TX`.
     """
-    name, entries = _filter_by_qualifiers(query)
+    name, entries = _list_candidates(query)
     matches = [
         entry for entry in entries if entry.name.startswith(name) or entry.has_alternate_name(name)
     ]
@@ -69,7 +70,7 @@ def search_cities(query: str) -> list[City]:
 
 def find_cities_by_name(query: str) -> list[City]:
     """Return the cities whose whole name is `query`, largest first."""
-    name, entries = _filter_by_qualifiers(query)
+    name, entries = _list_candidates(query)
     exact_matches = [entry.city for entry in entries if entry.name == name]
     return exact_matches or [entry.city for entry in entries if entry.has_alternate_name(name)]
 
@@ -80,7 +81,7 @@ def find_nearest_city(origin: Coordinates) -> City:
 
 
 def list_cities_within(origin: Coordinates, radius_meters: float) -> dict[City, float]:
-    """Return the distance in metres of each city within a radius of less than one degree."""
+    """Return the distance in meters of each city within a radius of less than one degree."""
     distances = {
         city: compute_distance_meters(origin, city.coordinates)
         for city in _list_surrounding_cities(origin)
@@ -105,9 +106,10 @@ def _normalize_city_name(name: str) -> str:
     return _ABBREVIATED_SAINT.sub("saint", normalize_search_text(name))
 
 
-def _filter_by_qualifiers(query: str) -> tuple[str, list[_IndexEntry]]:
+def _list_candidates(query: str) -> tuple[str, list[_IndexEntry]]:
+    """Return the normalized name in `query`, and the entries that can match it, largest first."""
     name, *qualifiers = (_normalize_city_name(part) for part in query.split(","))
-    entries = _load_index() if name else []
+    entries = _load_prefix_index().get(name[:_INDEXED_PREFIX_LENGTH], []) if name else []
     for qualifier in qualifiers:
         entries = [
             entry
@@ -131,6 +133,17 @@ def _load_grid() -> dict[tuple[int, int], list[City]]:
     for entry in _load_index():
         grid[math.floor(entry.city.lat), math.floor(entry.city.lng)].append(entry.city)
     return dict(grid)
+
+
+@cache
+def _load_prefix_index() -> dict[str, list[_IndexEntry]]:
+    """Group the entries by their initial, and by the first characters of each of their names."""
+    prefix_index = defaultdict(list)
+    for entry in _load_index():
+        names = [entry.name[:1], entry.name, *entry.alternate_names.split("|")]
+        for prefix in {name[:_INDEXED_PREFIX_LENGTH] for name in names}:
+            prefix_index[prefix].append(entry)
+    return dict(prefix_index)
 
 
 @cache
