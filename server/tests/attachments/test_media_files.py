@@ -1,0 +1,119 @@
+from io import BytesIO
+
+import av
+import filetype
+import pytest
+from av.stream import Disposition
+
+from dev.sample_media import build_recording, build_video
+from tests.support.attachments import download_file, encode_image, send_file, upload_file
+
+LOCATION = "+45.7640+004.8357/"
+TAGS = {"location": LOCATION, "comment": LOCATION}
+VIDEO_FORMATS = [("avi", "mpeg4"), ("matroska", "libx264"), ("flv", "libx264"), ("asf", "wmv2")]
+AUDIO_FORMATS = [
+    ("mp3", "mp3"),
+    ("ipod", "aac"),
+    ("mp4", "aac"),
+    ("ogg", "libopus"),
+    ("webm", "libopus"),
+    ("flac", "flac"),
+    ("wav", "pcm_s16le"),
+    ("aiff", "pcm_s16be"),
+]
+
+
+def build_tagged_audio(format_name, codec_name, cover_art=None):
+    output = BytesIO()
+    with av.open(output, "w", format_name) as container:
+        container.metadata.update(TAGS)
+        stream = container.add_stream(codec_name, 48_000, layout="stereo")
+        if cover_art is not None:
+            packet = av.Packet(cover_art)
+            packet.stream = container.add_stream("mjpeg", width=40, height=20, pix_fmt="yuvj420p")
+            packet.stream.disposition = Disposition.attached_pic
+            container.mux(packet)
+        for frame in av.open(BytesIO(build_recording())).decode(audio=0):
+            container.mux(stream.encode(frame))
+        container.mux(stream.encode(None))
+    return output.getvalue()
+
+
+def contains_location(content):
+    return any(LOCATION.encode(encoding) in content for encoding in ("utf-8", "utf-16-le"))
+
+
+def count_samples(content):
+    return sum(frame.samples for frame in av.open(BytesIO(content)).decode(audio=0))
+
+
+@pytest.fixture
+def send_and_download(chat, sam, noor):
+    return lambda content: download_file(noor, send_file(chat, sam, content)).data
+
+
+@pytest.mark.parametrize(("format_name", "codec_name"), VIDEO_FORMATS)
+def test_video_file_loses_its_location(send_and_download, format_name, codec_name):
+    content = build_video(format_name=format_name, codec_name=codec_name, metadata=TAGS)
+    assert contains_location(content)
+
+    assert not contains_location(send_and_download(content))
+
+
+@pytest.mark.parametrize(("format_name", "codec_name"), VIDEO_FORMATS)
+def test_video_file_keeps_its_frames(send_and_download, format_name, codec_name):
+    content = send_and_download(build_video(format_name=format_name, codec_name=codec_name))
+
+    assert len(list(av.open(BytesIO(content)).decode(video=0))) == 10
+
+
+@pytest.mark.parametrize(("format_name", "codec_name"), AUDIO_FORMATS)
+def test_audio_file_loses_its_location(send_and_download, format_name, codec_name):
+    content = build_tagged_audio(format_name, codec_name)
+    assert contains_location(content)
+
+    assert not contains_location(send_and_download(content))
+
+
+@pytest.mark.parametrize(("format_name", "codec_name"), AUDIO_FORMATS)
+def test_audio_file_keeps_its_samples(send_and_download, format_name, codec_name):
+    content = build_tagged_audio(format_name, codec_name)
+
+    assert count_samples(send_and_download(content)) == count_samples(content)
+
+
+@pytest.mark.parametrize(("format_name", "codec_name"), AUDIO_FORMATS)
+def test_audio_file_keeps_its_format(send_and_download, format_name, codec_name):
+    content = build_tagged_audio(format_name, codec_name)
+
+    assert filetype.guess_mime(send_and_download(content)) == filetype.guess_mime(content)
+
+
+def test_mp3_file_loses_its_trailing_tag(send_and_download):
+    id3v1_tag = f"TAG{LOCATION}".encode().ljust(128, b"\0")
+
+    assert not contains_location(send_and_download(build_tagged_audio("mp3", "mp3") + id3v1_tag))
+
+
+@pytest.mark.parametrize(("format_name", "codec_name"), [("mp3", "mp3"), ("mp4", "aac")])
+def test_audio_file_loses_its_cover_art(send_and_download, format_name, codec_name):
+    cover_art = encode_image()
+    content = build_tagged_audio(format_name, codec_name, cover_art)
+    assert cover_art in content
+
+    assert cover_art not in send_and_download(content)
+
+
+def test_damaged_audio_file_is_refused(chat, sam):
+    content = build_tagged_audio("flac", "flac")[:100]
+
+    assert upload_file(chat, sam, content).json["code"] == "media_unreadable"
+
+
+@pytest.mark.parametrize(
+    "content",
+    [f"%PDF-1.7 {LOCATION}".encode(), b"ID3,name\n1,Sam\n"],
+    ids=["pdf", "text that starts like an mp3 file"],
+)
+def test_document_stays_byte_identical(send_and_download, content):
+    assert send_and_download(content) == content
