@@ -9,6 +9,7 @@ from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from emcee_server.model_client.interface import ModelError, ModelRefusalError, ModelTimeoutError
+from emcee_server.model_client.settings import build_endpoint
 from emcee_server.model_client.timeout import iterate_with_timeout
 from emcee_server.service_slot import ServiceSlot
 
@@ -66,12 +67,10 @@ class ImageSettings(BaseSettings):
 
 def create_image_generator(settings: ImageSettings) -> ImageGenerator | None:
     """Return the configured generator, or None if no image service is configured."""
-    if settings.image_base_url is None and settings.image_model_name is None:
-        return None
-    if settings.image_base_url is None or settings.image_model_name is None:
-        raise SystemExit("IMAGE_BASE_URL and IMAGE_MODEL_NAME must be set together.")
-    return OpenAICompatibleImageGenerator(
-        base_url=settings.image_base_url,
-        model_name=settings.image_model_name,
-        api_key=settings.image_api_key.get_secret_value(),
+    endpoint = build_endpoint(
+        settings.image_base_url,
+        settings.image_model_name,
+        settings.image_api_key,
+        setting_names="IMAGE_BASE_URL and IMAGE_MODEL_NAME",
     )
+    return OpenAICompatibleImageGenerator(**endpoint) if endpoint else None
