@@ -54,6 +54,9 @@ class Case(Model):
         cascade="all, delete-orphan", order_by=CaseSide.created_at
     )
 
+    def find_side(self, user_id: UUID) -> CaseSide | None:
+        return next((side for side in self.sides if side.user_id == user_id), None)
+
     @property
     def has_every_side(self) -> bool:
         return len(self.sides) >= MIN_PARTY_COUNT and all(side.statement for side in self.sides)

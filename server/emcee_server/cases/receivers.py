@@ -9,6 +9,7 @@ from emcee_server.cases.models import Case
 from emcee_server.cases.service import (
     close_case,
     erase_ruling,
+    erase_side,
     find_open_case,
     publish_case_change,
     remove_party,
@@ -48,9 +49,6 @@ def update_case_of_message(locked_chat: LockedChat, message: Message) -> None:
 
 @account_erasing.connect
 def erase_sides_of_user(user: User) -> None:
-    """Erase the user's sides, and the rulings that summarise them."""
     query = select(Case).where(Case.sides.any(user_id=user.id)).order_by(Case.chat_id)
     for case in db.session.scalars(query).all():
-        locked_chat = lock_chat(case.chat_id)
-        erase_ruling(locked_chat, case)
-        remove_party(locked_chat, case, user.id)
+        erase_side(lock_chat(case.chat_id), case, user.id)

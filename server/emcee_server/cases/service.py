@@ -62,17 +62,17 @@ def open_case(locked_chat: LockedChat, opener_id: UUID, question: Message) -> Ca
 
 
 def request_missing_side(locked_chat: LockedChat, case: Case) -> None:
-    silent_side = next((side for side in case.sides if not side.statement), None)
-    if silent_side is None:
+    missing_side = next((side for side in case.sides if not side.statement), None)
+    if missing_side is None:
         post_system_message(locked_chat, "case_needs_another_party")
     else:
-        post_system_message(locked_chat, "case_side_missing", userId=silent_side.user_id)
+        post_system_message(locked_chat, "case_side_missing", userId=missing_side.user_id)
 
 
 def give_side(locked_chat: LockedChat, case: Case, user_id: UUID, statement: str) -> None:
     """Store the user's statement. A member who is not yet a party becomes one."""
     _require_editable(case)
-    side = next((side for side in case.sides if side.user_id == user_id), None)
+    side = case.find_side(user_id)
     if side is not None:
         side.statement = statement
     elif len(case.sides) < MAX_PARTY_COUNT:
@@ -106,6 +106,13 @@ def close_case(locked_chat: LockedChat, case: Case, ruling: Message | None) -> N
     case.is_open = False
     case.ruling_message = ruling
     publish_case_change(locked_chat)
+
+
+def erase_side(locked_chat: LockedChat, case: Case, user_id: UUID) -> None:
+    """Erase the user's side without authorization, and the ruling that summarises it."""
+    if case.find_side(user_id) is not None:
+        erase_ruling(locked_chat, case)
+        remove_party(locked_chat, case, user_id)
 
 
 def erase_ruling(locked_chat: LockedChat, case: Case) -> None:

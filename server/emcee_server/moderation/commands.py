@@ -32,7 +32,7 @@ def dismiss_report(report_id: UUID) -> None:
 @reports.command("delete-message")
 @click.argument("report_id", type=click.UUID)
 def delete_message(report_id: UUID) -> None:
-    """Delete the reported message for everyone."""
+    """Delete the reported message, or side in a case, for everyone."""
     _run_action(review.delete_reported_message, report_id, "The message is deleted.")
 
 

@@ -23,7 +23,7 @@ class Resolution(StrEnum):
 
 
 class Report(Model):
-    """A user's report of a message or of another user."""
+    """A user's report of a message, of a side in a case, or of another user."""
 
     __tablename__ = "reports"
     __table_args__ = (UniqueConstraint("reporter_id", "client_id"),)
@@ -37,6 +37,10 @@ class Report(Model):
     )
     message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="SET NULL"), index=True
+    )
+    # Set if the subject is the reported user's side in this case.
+    case_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("cases.id", ondelete="SET NULL"), index=True
     )
     # A copy, so that an edit or a deletion does not destroy the evidence. Cleared on resolution.
     message_text: Mapped[str | None]

@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from emcee_server.accounts.sessions import end_session, list_sessions
+from emcee_server.cases.models import Case
+from emcee_server.cases.service import erase_side
 from emcee_server.chats.locking import lock_chat
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
@@ -30,13 +32,12 @@ def dismiss_report(report_id: UUID) -> None:
 
 def delete_reported_message(report_id: UUID) -> None:
     report = _get_report(report_id)
-    if report.message_id is None:
+    if report.message_id is not None:
+        _erase_message(report.message_id)
+    elif report.case_id is not None and report.reported_user_id is not None:
+        _erase_side(report.case_id, report.reported_user_id)
+    else:
         raise ReviewError(f"Report {report_id} names no existing message.")
-    message = db.session.get_one(Message, report.message_id)
-    locked_chat = lock_chat(message.chat_id)
-    db.session.refresh(message)
-    if not message.is_deleted:
-        erase_message(locked_chat, message)
     _resolve_report(report, Resolution.MESSAGE_DELETED)
 
 
@@ -56,6 +57,21 @@ def reinstate_user(user_id: UUID) -> None:
     if suspension is None:
         raise ReviewError(f"User {user_id} is not suspended.")
     db.session.delete(suspension)
+
+
+def _erase_message(message_id: UUID) -> None:
+    message = db.session.get_one(Message, message_id)
+    locked_chat = lock_chat(message.chat_id)
+    db.session.refresh(message)
+    if not message.is_deleted:
+        erase_message(locked_chat, message)
+
+
+def _erase_side(case_id: UUID, user_id: UUID) -> None:
+    case = db.session.get_one(Case, case_id)
+    locked_chat = lock_chat(case.chat_id)
+    db.session.refresh(case)
+    erase_side(locked_chat, case, user_id)
 
 
 def _get_report(report_id: UUID) -> Report:

@@ -17,6 +17,14 @@ def report_message(body: dict[str, Any], chat_id: UUID, message_id: UUID) -> Non
     service.report_message(service.Complaint(get_current_user_id(), **body), chat_id, message_id)
 
 
+@blueprint.post("/chats/<uuid:chat_id>/cases/<uuid:case_id>/sides/<uuid:user_id>/reports")
+@blueprint.arguments(NewReportSchema)
+@blueprint.response(204)
+def report_side(body: dict[str, Any], chat_id: UUID, case_id: UUID, user_id: UUID) -> None:
+    """Report a party's side in a Settle It case to the operator."""
+    service.report_side(service.Complaint(get_current_user_id(), **body), chat_id, case_id, user_id)
+
+
 @blueprint.post("/users/<uuid:user_id>/reports")
 @blueprint.arguments(NewReportSchema)
 @blueprint.response(204)

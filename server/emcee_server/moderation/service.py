@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from emcee_server.accounts.models import User
-from emcee_server.chats.access import get_readable_membership
+from emcee_server.cases.service import get_case
+from emcee_server.chats.access import get_chat_for_member, get_readable_membership
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError
 from emcee_server.messages.history import get_readable_message
@@ -33,6 +34,14 @@ def report_message(complaint: Complaint, chat_id: UUID, message_id: UUID) -> Non
         message_id=message.id,
         message_text=message.text,
     )
+
+
+def report_side(complaint: Complaint, chat_id: UUID, case_id: UUID, user_id: UUID) -> None:
+    chat = get_chat_for_member(chat_id, complaint.reporter_id)
+    side = get_case(chat.id, case_id).find_side(user_id)
+    if side is None or side.statement is None:
+        raise NotFoundError("case_side_not_found", f"Case {case_id} has no side of {user_id}.")
+    _store_report(complaint, reported_user_id=user_id, case_id=case_id, message_text=side.statement)
 
 
 def report_user(complaint: Complaint, user_id: UUID) -> None:

@@ -4,6 +4,7 @@ from emcee_server.chats.models import RoomType
 from tests.factories import create_chat, create_user
 from tests.model_server import get_prompt_data
 from tests.support.assistant import ask_host, fetch_thread, get_used_reply_count
+from tests.support.cases import fetch_case, fetch_party_ids, give_side, open_case
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.jobs import run_due_jobs
 
@@ -11,23 +12,6 @@ from tests.support.jobs import run_due_jobs
 @pytest.fixture
 def chat(sam, noor, theo, model_server):
     return create_chat(sam, noor, theo, room_type=RoomType.SETTLE)
-
-
-def open_case(chat, user, question="Should Noor do the dishes?"):
-    """Return the path of the new case."""
-    return f"/chats/{chat.id}/cases/{ask_host(chat, user, question)['card']['id']}"
-
-
-def give_side(case_path, user, statement="I cooked."):
-    return ApiClient(user).put(f"{case_path}/side", {"statement": statement})
-
-
-def fetch_case(case_path, user):
-    return ApiClient(user).get(case_path).json
-
-
-def fetch_party_ids(case_path, user):
-    return {side["userId"] for side in fetch_case(case_path, user)["sides"]}
 
 
 @pytest.fixture

@@ -9,6 +9,8 @@ from emcee_server.chats.models import RoomType
 from emcee_server.database import db
 from emcee_server.moderation.models import Report
 from tests.factories import create_chat, create_message
+from tests.support.assistant import ask_host, fetch_thread
+from tests.support.cases import fetch_party_ids, give_side, open_case
 from tests.support.clients import ApiClient, SocketClient, run_isolated
 
 
@@ -25,6 +27,18 @@ def run_command(app):
     return invoke_command
 
 
+@pytest.fixture
+def settle_chat(sam, noor, model_server):
+    return create_chat(sam, noor, room_type=RoomType.SETTLE)
+
+
+@pytest.fixture
+def case_path(settle_chat, sam, noor):
+    path = open_case(settle_chat, sam)
+    give_side(path, noor, "Sam is a fool.")
+    return path
+
+
 def send_report(reporter, path, **fields):
     body = {"clientId": str(uuid4()), "reason": "spam", "details": ""} | fields
     return ApiClient(reporter).post(f"{path}/reports", body)
@@ -32,6 +46,11 @@ def send_report(reporter, path, **fields):
 
 def report_message(reporter, message, **fields):
     send_report(reporter, f"/chats/{message.chat_id}/messages/{message.id}", **fields)
+    return db.session.scalars(select(Report)).one()
+
+
+def report_side(reporter, case_path, party):
+    send_report(reporter, f"{case_path}/sides/{party.id}")
     return db.session.scalars(select(Report)).one()
 
 
@@ -94,6 +113,33 @@ def test_list_names_the_file_of_a_reported_photo(sam, message, run_command):
     report_message(sam, message)
 
     assert f"image {file_key}" in run_command("list").output
+
+
+def test_report_keeps_the_side_that_its_author_then_replaces(case_path, sam, noor, run_command):
+    report_side(sam, case_path, noor)
+
+    give_side(case_path, noor, "I cooked.")
+
+    assert "'Sam is a fool.'" in run_command("list").output
+
+
+def test_side_that_was_not_given_cannot_be_reported(case_path, sam, noor):
+    assert send_report(noor, f"{case_path}/sides/{sam.id}").json["code"] == "case_side_not_found"
+
+
+def test_deleting_a_reported_side_removes_it_from_the_case(case_path, sam, noor, run_command):
+    run_command("delete-message", report_side(sam, case_path, noor).id)
+
+    assert fetch_party_ids(case_path, sam) == {str(sam.id)}
+
+
+def test_deleting_a_reported_side_erases_the_ruling(settle_chat, case_path, sam, noor, run_command):
+    give_side(case_path, sam)
+    ask_host(settle_chat, sam, "Please rule")
+
+    run_command("delete-message", report_side(sam, case_path, noor).id)
+
+    assert fetch_thread(settle_chat, sam)[-1]["isDeleted"]
 
 
 def test_user_is_reported_without_a_message(sam, noor, run_command):

@@ -19,13 +19,18 @@ const REASONS: Reason[] = ['spam', 'harassment', 'sexual', 'danger', 'other'];
 const MAX_DETAILS_LENGTH = 1000;
 
 interface ReportSheetProps {
-  /** The message or the user to report. Null closes the sheet. */
+  /** The message, the side or the user to report. Null closes the sheet. */
   target: ReportTarget | null;
   onClose: () => void;
 }
 
 export function ReportSheet({ target, onClose }: ReportSheetProps) {
   return target && <ReportForm target={target} onClose={onClose} />;
+}
+
+function getTitleKey(target: ReportTarget) {
+  if ('messageId' in target) return 'report.messageTitle';
+  return 'caseId' in target ? 'report.sideTitle' : 'report.userTitle';
 }
 
 function ReportForm({ target, onClose }: ReportSheetProps & { target: ReportTarget }) {
@@ -35,7 +40,7 @@ function ReportForm({ target, onClose }: ReportSheetProps & { target: ReportTarg
   const [clientId] = useState(randomUUID);
   const [reason, setReason] = useState<Reason | null>(null);
   const [details, setDetails] = useState('');
-  const title = t('messageId' in target ? 'report.messageTitle' : 'report.userTitle');
+  const title = t(getTitleKey(target));
 
   const confirmReport = () => {
     showToast(t('report.sent'));
