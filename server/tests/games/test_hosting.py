@@ -130,7 +130,7 @@ def hear_case(table):
     return table.get_last_event()["views"]["court"]
 
 
-def test_judge_summarises_each_side_and_rules(table, model_server):
+def test_judge_summarizes_each_side_and_rules(table, model_server):
     model_server.add_rule(marker="It needs a spoon.", reply=RULING)
 
     view = hear_case(table)
