@@ -2,26 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from emcee_server.chats.locking import lock_chat
-from emcee_server.chats.models import Membership
 from emcee_server.database import db
 from emcee_server.games.models import Game
-from emcee_server.games.steps import begin_step, save_step
+from emcee_server.games.steps import begin_step, save_step, select_player_games
 
 
 def erase_game_texts(user_id: UUID) -> None:
-    games = db.session.execute(
-        select(Game.chat_id, Game.id)
-        .join(Membership, Membership.chat_id == Game.chat_id)
-        .where(
-            Membership.user_id == user_id,
-            Game.state.contains({"players": [{"id": str(user_id)}]}),
-        )
-        .order_by(Game.chat_id)
-    ).all()
-    for chat_id, game_id in games:
+    query = select_player_games(user_id).with_only_columns(Game.chat_id, Game.id)
+    for chat_id, game_id in db.session.execute(query.order_by(Game.chat_id)).all():
         step = begin_step(lock_chat(chat_id), game_id)
         step.state.host_comment = None
         step.rules.erase_player_texts(step.state, str(user_id))

@@ -6,9 +6,10 @@ from random import SystemRandom
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from emcee_server.chats.locking import LockedChat
+from emcee_server.chats.models import Membership
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError
@@ -74,6 +75,18 @@ def get_game(chat_id: UUID, game_id: UUID) -> Game:
 
 def find_active_game(chat_id: UUID) -> Game | None:
     return db.session.scalar(select(Game).where(Game.chat_id == chat_id, Game.ended_at.is_(None)))
+
+
+def select_player_games(user_id: UUID) -> Select[Game]:
+    """Select the games that list `user_id` as a player. The join limits the scan to their chats."""
+    return (
+        select(Game)
+        .join(Membership, Membership.chat_id == Game.chat_id)
+        .where(
+            Membership.user_id == user_id,
+            Game.state.contains({"players": [{"id": str(user_id)}]}),
+        )
+    )
 
 
 def load_state(game: Game) -> GameState:

@@ -113,6 +113,10 @@ class CourtRules(PartyRules[CourtState]):
         if current.is_deliberating:
             self._reveal_verdict(state, context)
 
+    def list_player_texts(self, state: CourtState, player_id: str) -> list[str]:
+        text = state.current.arguments.get(player_id)
+        return [text] if text else []
+
     def erase_player_texts(self, state: CourtState, player_id: str) -> None:
         if player_id in state.current.arguments:
             state.current.arguments[player_id] = ERASED_TEXT

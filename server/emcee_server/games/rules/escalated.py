@@ -99,6 +99,10 @@ class EscalatedRules(PartyRules[EscalatedState]):
         else:
             self.reveal_round(state, score_votes(state.votes.values()), context)
 
+    def list_player_texts(self, state: EscalatedState, player_id: str) -> list[str]:
+        lines = (line for story in state.stories for line in story)
+        return [line.text for line in lines if line.author_id == player_id]
+
     def erase_player_texts(self, state: EscalatedState, player_id: str) -> None:
         for story in state.stories:
             for line in story:

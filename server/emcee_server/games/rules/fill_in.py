@@ -55,6 +55,10 @@ class FillInRules(PartyRules[FillInState]):
         else:
             self.reveal_round(state, score_votes(current.votes.values()), context)
 
+    def list_player_texts(self, state: FillInState, player_id: str) -> list[str]:
+        text = state.current.answers.get(player_id)
+        return [text] if text else []
+
     def erase_player_texts(self, state: FillInState, player_id: str) -> None:
         if player_id in state.current.answers:
             state.current.answers[player_id] = ERASED_TEXT

@@ -41,8 +41,12 @@ class GameRules(ABC, Generic[StateT]):
     def apply_roster_change(self, state: StateT, context: StepContext) -> None:
         """React to a player joining, leaving or returning. The default does nothing."""
 
+    def list_player_texts(self, state: StateT, player_id: str) -> list[str]:
+        """Return the stored texts that `player_id` wrote. By default, players write nothing."""
+        return []
+
     def erase_player_texts(self, state: StateT, player_id: str) -> None:
-        """Replace what `player_id` wrote with `ERASED_TEXT`. By default, players write nothing."""
+        """Replace what `player_id` wrote with `ERASED_TEXT`. The default does nothing."""
 
     @abstractmethod
     def start_game(self, state: StateT, context: StepContext) -> None:

@@ -73,6 +73,10 @@ class TwoTruthsRules(PartyRules[TwoTruthsState]):
         else:
             super().close_reveal(state, context)
 
+    def list_player_texts(self, state: TwoTruthsState, player_id: str) -> list[str]:
+        statement_set = state.current.statement_sets.get(player_id)
+        return list(statement_set.shuffled_statements) if statement_set else []
+
     def erase_player_texts(self, state: TwoTruthsState, player_id: str) -> None:
         if statement_set := state.current.statement_sets.get(player_id):
             statement_set.shuffled_statements = [ERASED_TEXT] * STATEMENT_COUNT

@@ -62,6 +62,10 @@ class WhoSaidRules(PartyRules[WhoSaidState]):
                 points[player_id] = points.get(player_id, 0) + CORRECT_GUESS_POINTS
         self.reveal_round(state, points, context)
 
+    def list_player_texts(self, state: WhoSaidState, player_id: str) -> list[str]:
+        text = state.current.quotes.get(player_id)
+        return [text] if text else []
+
     def erase_player_texts(self, state: WhoSaidState, player_id: str) -> None:
         if player_id in state.current.quotes:
             state.current.quotes[player_id] = ERASED_TEXT
