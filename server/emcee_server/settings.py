@@ -19,7 +19,7 @@ class Settings(BaseSettings):
     redis_url: str
     redis_prefix: str = "emcee"
     jwt_secret: SecretStr = Field(min_length=32)
-    public_url: str
+    public_url: str = Field(pattern=r"^https?://[^/\s]+/?$")
     allowed_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     web_directory: Path | None = None

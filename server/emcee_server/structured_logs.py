@@ -22,7 +22,7 @@ class JsonFormatter(logging.Formatter):
             "time": datetime.fromtimestamp(record.created, UTC).isoformat(),
             "level": record.levelname,
             "logger": record.name,
-            "message": record.getMessage(),
+            "message": _get_message(record),
             "requestId": g.get("request_id") if has_app_context() else None,
             **getattr(record, "fields", {}),
         }
@@ -33,12 +33,21 @@ class JsonFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
+def _get_message(record: logging.LogRecord) -> str:
+    # With an exception, Celery logs its message, and Flask and gunicorn log the request's URL.
+    if record.exc_info and not record.name.startswith("emcee_server."):
+        return "Unhandled exception"
+    return record.getMessage()
+
+
 def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     # Libraries stay at WARNING: at INFO, the HTTP client logs URLs that hold device tokens.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("emcee_server").setLevel(logging.INFO)
+    # This logger does not propagate, and its own handler writes plain text.
+    logging.getLogger("gunicorn.error").handlers = [handler]
 
 
 def register_request_logging(app: Flask) -> None:

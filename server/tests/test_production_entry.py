@@ -33,6 +33,12 @@ def test_missing_settings_are_named():
     assert all(name in result.stderr for name in ["DATABASE_URL", "JWT_SECRET", "MAIL_HOST"])
 
 
+def test_public_url_without_a_scheme_is_refused(environment):
+    result = run_python(["-c", "import worker"], environment | {"PUBLIC_URL": "emcee.example.com"})
+
+    assert "PUBLIC_URL" in result.stderr
+
+
 def test_development_code_is_not_loaded(environment):
     result = run_python(["-c", "import sys, worker; print('dev' in sys.modules)"], environment)
 

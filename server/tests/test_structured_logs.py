@@ -1,9 +1,14 @@
 import json
 import logging
+from unittest.mock import Mock
 
 import pytest
 
 from emcee_server.accounts import sign_in
+from emcee_server.database import db
+from emcee_server.jobs.celery_app import RUN_PERIODIC_TASK_NAME
+from emcee_server.jobs.definitions import PERIODIC_TASKS, PeriodicTask
+from emcee_server.jobs.service import celery_slot
 from emcee_server.structured_logs import JsonFormatter
 from tests.factories import create_chat
 from tests.support.clients import ApiClient
@@ -37,4 +42,26 @@ def test_exception_is_logged_without_its_message(logs, monkeypatch):
     ApiClient().post("/auth/codes", {"email": "sam@example.com"})
 
     assert json.loads(logs.text.splitlines()[0])["exception"] == "ValueError"
+    assert "sam@example.com" not in logs.text
+
+
+def test_failed_commit_is_logged_without_the_url(logs, sam, monkeypatch):
+    client, chat_id = ApiClient(sam), str(create_chat(sam).id)
+    with monkeypatch.context() as patch:
+        # The client commits the test's own rows first.
+        patch.setattr(db.session, "commit", Mock(side_effect=[None, ValueError()]))
+
+        client.get(f"/chats/{chat_id}")
+
+    assert "ValueError" in logs.text
+    assert chat_id not in logs.text
+
+
+def test_failed_periodic_task_is_logged_without_its_message(logs, monkeypatch):
+    handler = Mock(side_effect=ValueError("sam@example.com"))
+    monkeypatch.setitem(PERIODIC_TASKS, "failing", PeriodicTask(None, None, handler))
+
+    celery_slot.get().tasks[RUN_PERIODIC_TASK_NAME].apply(["failing"])
+
+    assert "ValueError" in logs.text
     assert "sam@example.com" not in logs.text
