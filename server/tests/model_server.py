@@ -1,18 +1,15 @@
 """A loopback OpenAI-compatible server, so that tests exercise the real model client.
 
-pytest uses `ModelServer` in process. Playwright runs `python -m tests.model_server PORT` and
-controls it over HTTP:
+pytest calls `ModelServer` directly. Playwright controls it over HTTP:
 
     POST /rules                 a `Rule` as JSON, with the same snake_case keys
     GET  /requests?marker=TEXT  the recorded request bodies whose prompt contains TEXT
-    GET  /health
 
 A rule applies only to prompts that contain its marker, so tests can share one server.
 """
 
 import json
 import re
-import sys
 import threading
 from contextlib import suppress
 from dataclasses import dataclass, field
@@ -91,8 +88,8 @@ def serialize_value(value):
 class ModelServer(ThreadingHTTPServer):
     """Serves on 127.0.0.1 for the duration of a `with` block."""
 
-    def __init__(self, port=0):
-        super().__init__(("127.0.0.1", port), ModelRequestHandler)
+    def __init__(self):
+        super().__init__(("127.0.0.1", 0), ModelRequestHandler)
         self.base_url = f"http://127.0.0.1:{self.server_port}/v1"
         self.stopped = threading.Event()
         self._lock = threading.Lock()
@@ -141,7 +138,7 @@ class ModelRequestHandler(BaseHTTPRequestHandler):
             marker = parse_qs(url.query).get("marker", [""])[0]
             self.send_json(200, self.server.get_requests(marker))
         else:
-            self.send_json(200 if url.path == "/health" else 404, {})
+            self.send_json(404, {})
 
     def do_POST(self):
         body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
@@ -183,7 +180,3 @@ class ModelRequestHandler(BaseHTTPRequestHandler):
 
     def log_message(self, *arguments):
         """Suppress the access log."""
-
-
-if __name__ == "__main__":
-    ModelServer(int(sys.argv[1])).serve_forever()

@@ -1,6 +1,5 @@
 """Walks every route and socket event. A new one fails here until it is protected or listed."""
 
-import re
 from datetime import timedelta
 from uuid import uuid4
 
@@ -23,6 +22,7 @@ from tests.support.openapi import (
     build_example,
     build_request,
     get_client_event_schemas,
+    get_path_template,
     list_operations,
 )
 
@@ -106,7 +106,7 @@ def call_operation(client, method, path, known_values):
 
 def test_openapi_document_lists_every_route(app):
     served_operations = {
-        (method.lower(), re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule))
+        (method.lower(), get_path_template(rule))
         for rule in app.url_map.iter_rules()
         for method in rule.methods - {"HEAD", "OPTIONS"}
     }

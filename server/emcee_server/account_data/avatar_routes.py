@@ -8,7 +8,12 @@ from emcee_server.accounts.models import User
 from emcee_server.accounts.schemas import AccountSchema
 from emcee_server.attachments.images import THUMBNAIL_CONTENT_TYPE, render_square_thumbnail
 from emcee_server.attachments.threads import run_in_thread
-from emcee_server.attachments.transfer import BINARY_BODY, receive_upload, send_stored_file
+from emcee_server.attachments.transfer import (
+    BINARY_BODY,
+    FILE_RESPONSE,
+    receive_upload,
+    send_stored_file,
+)
 from emcee_server.blueprints import allow_signed_out, create_blueprint
 from emcee_server.rate_limits import enforce_rate_limit
 
@@ -37,7 +42,7 @@ def remove_avatar() -> User:
 
 
 @blueprint.get("/avatars/<uuid:user_id>/<uuid:avatar_id>")
-@blueprint.doc(security=[], responses={200: {"description": "The photo.", **BINARY_BODY}})
+@blueprint.doc(security=[], responses={200: FILE_RESPONSE})
 @allow_signed_out
 def download_avatar(user_id: UUID, avatar_id: UUID) -> Response:
     """Serve a current `avatarUrl`. An image element cannot send a bearer token."""

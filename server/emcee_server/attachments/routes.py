@@ -19,7 +19,12 @@ from emcee_server.attachments.schemas import (
     DownloadQuerySchema,
     UploadQuerySchema,
 )
-from emcee_server.attachments.transfer import BINARY_BODY, receive_upload, send_stored_file
+from emcee_server.attachments.transfer import (
+    BINARY_BODY,
+    FILE_RESPONSE,
+    receive_upload,
+    send_stored_file,
+)
 from emcee_server.blueprints import allow_signed_out, create_blueprint
 from emcee_server.chats.access import get_chat_for_member
 from emcee_server.rate_limits import enforce_rate_limit
@@ -55,7 +60,7 @@ def get_attachment_links(chat_id: UUID, attachment_id: UUID) -> dict[str, str | 
 
 @blueprint.get("/downloads")
 @blueprint.arguments(DownloadQuerySchema, location="query")
-@blueprint.doc(security=[], responses={200: {"description": "The file.", **BINARY_BODY}})
+@blueprint.doc(security=[], responses={200: FILE_RESPONSE})
 @allow_signed_out
 def download_attachment(query: dict[str, Any]) -> Response:
     """Serve a signed URL while its session lasts and its user can read the message."""

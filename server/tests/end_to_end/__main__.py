@@ -8,13 +8,11 @@ import argparse
 import json
 import os
 import sys
-from contextlib import ExitStack, contextmanager, redirect_stdout
+from contextlib import ExitStack, redirect_stdout
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import flask_migrate
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Mailbox
 
 from dev.seed import seed_database
 from emcee_server.database import db
@@ -28,29 +26,8 @@ from tests.support.environment import (
 )
 from tests.support.image_service import respond_to_image_request
 from tests.support.loopback import serve_http
-from tests.support.processes import (
-    STARTUP_TIMEOUT_SECONDS,
-    find_free_port,
-    run_celery,
-    run_gunicorn,
-)
-
-
-@contextmanager
-def run_smtp_server(mail_directory):
-    """Yield the port of an SMTP server that stores mail in the Maildir `mail_directory`."""
-    controller = Controller(
-        Mailbox(mail_directory),
-        hostname="127.0.0.1",
-        port=find_free_port(),
-        server_hostname="localhost",
-        ready_timeout=STARTUP_TIMEOUT_SECONDS,
-    )
-    controller.start()
-    try:
-        yield controller.port
-    finally:
-        controller.stop()
+from tests.support.processes import find_free_port, run_celery, run_gunicorn
+from tests.support.smtp import run_smtp_server
 
 
 def prepare_database(is_seeded):
@@ -67,19 +44,16 @@ def start_services(stack, web_directory, is_seeded):
     settings = stack.enter_context(create_isolated_settings())
     model_server = stack.enter_context(ModelServer())
     image_url = stack.enter_context(serve_http(respond_to_image_request))
-    smtp_port = stack.enter_context(run_smtp_server(mail_directory))
+    mail_environment = stack.enter_context(run_smtp_server(mail_directory))
     port = find_free_port()
     # Passkeys need a host name, not an IP address.
     app_url = f"http://localhost:{port}"
     os.environ.update(
-        build_environment(settings),
+        build_environment(settings) | mail_environment,
         PUBLIC_URL=app_url,
         WEB_DIRECTORY=web_directory,
         # Each test sends its own X-Forwarded-For, so that tests share no rate limit.
         TRUSTED_PROXY_COUNT="1",
-        MAIL_PORT=str(smtp_port),
-        MAIL_SECURITY="none",
-        MAIL_USERNAME="",
         MODEL_BASE_URL=model_server.base_url,
         MODEL_NAME="test",
         MODEL_API_KEY="",

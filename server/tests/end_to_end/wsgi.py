@@ -1,8 +1,6 @@
 """The production web entry, plus the routes that e2e/support/ arranges and inspects state with."""
 
-import email.policy
 import os
-from pathlib import Path
 
 from flask import request
 
@@ -11,6 +9,7 @@ from emcee_server.accounts.sessions import start_session
 from emcee_server.blueprints import allow_signed_out
 from emcee_server.chats.models import Membership
 from emcee_server.database import db
+from tests.support.smtp import read_mails
 from wsgi import app
 
 
@@ -36,13 +35,8 @@ def add_member(chat_id, user_id):
 @allow_signed_out
 def list_mail():
     """Return the mail for `recipient`, oldest first."""
-    paths = Path(os.environ["TEST_MAIL_DIRECTORY"], "new").iterdir()
-    mails = [
-        email.message_from_bytes(path.read_bytes(), policy=email.policy.default)
-        for path in sorted(paths, key=lambda path: path.stat().st_mtime_ns)
-    ]
+    mails = read_mails(os.environ["TEST_MAIL_DIRECTORY"], request.args["recipient"])
     return [
         {"subject": mail["Subject"], "text": mail.get_body(["plain"]).get_content()}
         for mail in mails
-        if mail["To"] == request.args["recipient"]
     ]

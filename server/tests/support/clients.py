@@ -99,6 +99,3 @@ class SocketClient:
         """Return the payloads of the `name` events so far, or all (name, payload) pairs."""
         events = [(event["name"], event["args"][0]) for event in self._client.queue]
         return [payload for event_name, payload in events if event_name == name] if name else events
-
-    def clear_events(self):
-        self._client.queue.clear()

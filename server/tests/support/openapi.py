@@ -1,7 +1,11 @@
-"""Builds the smallest valid request for any operation or event in the OpenAPI document."""
+"""The operations and events of the OpenAPI document, and the smallest valid request for each."""
 
 import json
+import re
+from urllib.parse import urlsplit
 from uuid import uuid4
+
+from flask import current_app
 
 from emcee_server.openapi import OPENAPI_PATH
 
@@ -61,6 +65,18 @@ def list_operations():
         for method in path_item
         if method != "parameters"
     ]
+
+
+def get_path_template(rule):
+    """Return the OpenAPI path of a Flask URL rule."""
+    return re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
+
+
+def match_operation(method, url):
+    """Return the item of `list_operations` that serves `url`, and its path parameters."""
+    router = current_app.url_map.bind("localhost")
+    rule, path_parameters = router.match(urlsplit(url).path, method, return_rule=True)
+    return (method.lower(), get_path_template(rule)), path_parameters
 
 
 def get_client_event_schemas():

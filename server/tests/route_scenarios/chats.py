@@ -1,7 +1,7 @@
 from uuid import uuid4
 
-from benchmarks.route_scenarios.group import MESSAGE_COUNT, MESSAGE_TEXT, Group
 from tests.factories import create_message, create_user
+from tests.route_scenarios.group import MESSAGE_COUNT, MESSAGE_TEXT, Group
 from tests.support.attachments import encode_image
 
 PHOTO = encode_image(size=(2048, 1536))

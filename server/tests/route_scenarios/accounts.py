@@ -1,12 +1,12 @@
-from mailbox import Maildir
 from uuid import uuid4
 
-from benchmarks.route_scenarios.client import Client
-from benchmarks.route_scenarios.group import Group
 from tests.billing.test_app_store import sign_transaction
 from tests.factories import create_user
 from tests.passkeys.authenticator import Authenticator
+from tests.route_scenarios.client import Client
+from tests.route_scenarios.group import Group
 from tests.support.attachments import encode_image
+from tests.support.smtp import read_mails
 
 AVATAR = encode_image(size=(1024, 1024))
 
@@ -21,7 +21,7 @@ def read_public_routes(group: Group) -> None:
 def sign_in_by_mail(group: Group) -> None:
     visitor, email = Client(group.session), f"{uuid4().hex}@example.com"
     visitor.post("/auth/codes", email=email)
-    _, mail = Maildir(group.services.mail_directory).popitem()
+    mail = read_mails(group.services.mail_directory, email)[-1]
     session = visitor.post("/auth/sessions", email=email, code=mail["Subject"].split()[0])
     renewal = Client(group.session, session["token"]).post("/auth/session/renewal")
     Client(group.session, renewal["token"]).delete("/auth/session")

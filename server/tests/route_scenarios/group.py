@@ -1,19 +1,17 @@
 """The users and the chat that one round of scenarios shares."""
 
-from dataclasses import dataclass
 from itertools import cycle, islice
-from pathlib import Path
 
-from benchmarks.route_scenarios.client import Client, TimedSession
 from emcee_server.accounts.models import Interest, User
 from emcee_server.accounts.sessions import start_session
 from emcee_server.chats.locking import lock_chat
 from emcee_server.chats.models import Chat, RoomType
 from emcee_server.messages.models import Message
 from emcee_server.messages.service import post_message
-from tests.billing.signing import SigningChain
 from tests.factories import create_chat
 from tests.friends.helpers import create_friendships
+from tests.route_scenarios.client import Client, Session
+from tests.route_scenarios.outside_services import OutsideServices
 from tests.weekly_ideas.factories import create_resident
 
 MEMBER_NAMES = ["Sam", "Noor", "Theo", "Ines", "Alex", "Maya", "Omar", "Lena"]
@@ -22,16 +20,10 @@ MESSAGE_COUNT = 50
 MESSAGE_TEXT = "Who is up for ramen on Friday, and should we book a table this time?"
 
 
-@dataclass(frozen=True)
-class OutsideServices:
-    mail_directory: Path
-    app_store_chain: SigningChain
-
-
 class Group:
     """New users, who are friends of the first one and members of that user's chat."""
 
-    def __init__(self, session: TimedSession, services: OutsideServices) -> None:
+    def __init__(self, session: Session, services: OutsideServices) -> None:
         self.session = session
         self.services = services
         self.users: list[User] = [

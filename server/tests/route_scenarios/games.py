@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from benchmarks.route_scenarios.group import MEMBER_NAMES, Group
 from emcee_server.games.service import join_game
+from tests.route_scenarios.group import MEMBER_NAMES, Group
 
 
 def play_game(group: Group) -> None:

@@ -1,4 +1,3 @@
-from benchmarks.route_scenarios.group import Group
 from emcee_server.action_cards.models import ActionCard, ActionType
 from emcee_server.cases.service import open_case
 from emcee_server.chats.locking import lock_chat
@@ -6,6 +5,7 @@ from emcee_server.chats.models import RoomType
 from emcee_server.database import db
 from emcee_server.messages.models import MessageKind, MessageStatus
 from tests.factories import create_chat, create_message
+from tests.route_scenarios.group import Group
 
 
 def retry_failed_replies(group: Group) -> None:

@@ -1,5 +1,5 @@
-from benchmarks.route_scenarios.group import Group
 from tests.gifts.client import ITEM, build_terms
+from tests.route_scenarios.group import Group
 
 
 def organize_gift(group: Group) -> None:
