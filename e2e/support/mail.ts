@@ -9,7 +9,7 @@ interface Mail {
 }
 
 /** Returns the mail that the SMTP server received for `recipient`, oldest first. */
-export async function getMail(recipient: string): Promise<Mail[]> {
+async function getMail(recipient: string): Promise<Mail[]> {
   const url = `${getServerAddresses().appUrl}/test/mail`;
   return (await axios.get<Mail[]>(url, { params: { recipient } })).data;
 }

@@ -20,7 +20,7 @@ function getRequestedViewports() {
 }
 
 /** Fails the test, without stopping it, for each WCAG 2.1 AA violation that axe finds. */
-export async function checkAccessibility(page: Page, description: string): Promise<void> {
+async function checkAccessibility(page: Page, description: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(findings, `Accessibility violations in ${description}`).toEqual([]);
