@@ -47,6 +47,7 @@ def argue_case(group: Group) -> None:
     group.owner.put(f"{path}/side", statement="It is bread around a filling.")
     group.member.get(f"/chats/{chat.id}/open-case")
     group.member.get(path)
+    group.member.create(f"{path}/sides/{group.user_ids[0]}/reports", reason="spam", details="")
     group.member.delete(f"{path}/side")
     group.owner.post(f"{path}/withdraw")
 
