@@ -40,7 +40,7 @@ def _build_catch_up(data: PromptData) -> dict[str, Any]:
     reader_name = re.compile(rf"(?<!\w){re.escape(data['reader'])}(?!\w)")
     mentions = [message for message in messages if reader_name.search(message["text"])]
     return {
-        "summary": "The development stand-in cannot summarise, so it quotes a few messages.",
+        "summary": "The development stand-in cannot summarize, so it quotes a few messages.",
         "decisions": [cite_message(message) for message in decisions[-3:]],
         "requests": [cite_message(message) for message in mentions[-3:]],
     }

@@ -100,7 +100,7 @@ def _match_keywords(data: PromptData) -> ToolCall | None:
 def _build_poll_call(text: str) -> SuggestPoll:
     choice = re.search(r"\b(\w{1,60}) or (?!\1\b)(\w{1,60})", text, re.I)
     if choice is None:
-        return SuggestPoll(question="What shall we watch?", options=["A comedy", "A thriller"])
+        return SuggestPoll(question="What should we watch?", options=["A comedy", "A thriller"])
     return SuggestPoll(question="Which one?", options=[word.title() for word in choice.groups()])
 
 

@@ -73,8 +73,7 @@ _CUSTODY_WORDS = re.compile(
 _IGNORED_CHARACTERS = regex.compile(
     r"['`\u00b4\u02bc\u2018\u2019*\p{Default_Ignorable_Code_Point}]"
 )
-_WORD_SEPARATORS = re.compile(r"[\s_-]+")
-_REPEATED_LETTER = re.compile(r"([a-z])\1{2,}")
+_REPEATED_LETTER = re.compile(r"([a-z])\1\1+")
 
 
 def contains_emergency_words(text: str) -> bool:
@@ -90,5 +89,7 @@ def contains_custody_words(text: str) -> bool:
 def _list_spellings(text: str) -> set[str]:
     """Normalize `text`. A letter that is typed three times or more can mean one or two."""
     visible_text = unicodedata.normalize("NFKC", _IGNORED_CHARACTERS.sub("", text))
-    words = _WORD_SEPARATORS.sub(" ", visible_text.casefold())
+    words = " ".join(visible_text.casefold().replace("_", " ").replace("-", " ").split())
+    if not _REPEATED_LETTER.search(words):
+        return {words}
     return {_REPEATED_LETTER.sub(replacement, words) for replacement in (r"\1", r"\1\1")}

@@ -20,7 +20,7 @@ from emcee_server.polls.time_search_service import create_time_search
 from emcee_server.realtime import define_server_event
 
 GAME_ROUND_COUNT = 3
-PLACE_POLL_QUESTION = "Where shall we go?"
+PLACE_POLL_QUESTION = "Where should we go?"
 
 ACTION_CARD_UPDATE = define_server_event("actionCard:update", ActionCardSchema)
 

@@ -15,9 +15,12 @@ from emcee_server.cases.service import close_case, find_case_awaiting_ruling, pu
 from emcee_server.chats.models import Chat
 from emcee_server.database import db
 from emcee_server.jobs.definitions import JobPayload, handle_job
-from emcee_server.messages.models import Message, MessageStatus
-from emcee_server.messages.pending import lock_pending_message
-from emcee_server.messages.service import publish_message_change
+from emcee_server.messages.models import Message
+from emcee_server.messages.pending import (
+    complete_pending_message,
+    fail_pending_message,
+    lock_pending_message,
+)
 from emcee_server.model_client.interface import ModelError, ModelRefusalError, ModelTimeoutError
 from emcee_server.model_client.slot import model_client_slot
 from emcee_server.quotas.limits import Quota
@@ -34,9 +37,7 @@ def fail_reply(payload: JobPayload, code: str = _DEFAULT_FAILURE_CODE) -> None:
     """Mark the reply as failed with the system event `code`, and refund its quota."""
     if locked_reply := lock_pending_message(UUID(payload["message_id"])):
         locked_chat, reply = locked_reply
-        reply.status = MessageStatus.FAILED
-        reply.system_event = {"code": code, "params": {}}
-        publish_message_change(locked_chat, reply)
+        fail_pending_message(locked_chat, reply, code)
         if find_case_awaiting_ruling(reply):
             publish_case_change(locked_chat)
     period_start = date.fromisoformat(payload["period_start"])
@@ -76,8 +77,6 @@ def _complete_reply(payload: JobPayload, text: str, card: ActionCard | None) -> 
     if card is not None:
         db.session.add(card)
         reply.card = {"type": "action", "id": str(card.id)}
-    reply.status = MessageStatus.COMPLETE
-    reply.system_event = None
     if case := find_case_awaiting_ruling(reply):
         close_case(locked_chat, case, ruling=reply)
-    return publish_message_change(locked_chat, reply)
+    return complete_pending_message(locked_chat, reply)

@@ -15,9 +15,12 @@ from emcee_server.database import db
 from emcee_server.generated_images.generator import image_generator_slot
 from emcee_server.generated_images.service import IMAGE_JOB, IMAGE_TIMEOUT_SECONDS, find_prompt
 from emcee_server.jobs.definitions import JobPayload, handle_job
-from emcee_server.messages.models import Message, MessageStatus
-from emcee_server.messages.pending import lock_pending_message
-from emcee_server.messages.service import publish_message_change
+from emcee_server.messages.models import Message
+from emcee_server.messages.pending import (
+    complete_pending_message,
+    fail_pending_message,
+    lock_pending_message,
+)
 from emcee_server.model_client.interface import ModelError, ModelRefusalError
 from emcee_server.quotas.limits import Quota
 from emcee_server.quotas.service import refund_quota
@@ -29,9 +32,7 @@ def fail_image(payload: JobPayload, code: str = "image_failed") -> None:
     """Mark the message as failed with the system event `code`, and refund its quota."""
     if locked_reply := lock_pending_message(UUID(payload["message_id"])):
         locked_chat, reply = locked_reply
-        reply.status = MessageStatus.FAILED
-        reply.system_event = {"code": code, "params": {}}
-        publish_message_change(locked_chat, reply)
+        fail_pending_message(locked_chat, reply, code)
     period_start = date.fromisoformat(payload["period_start"])
     refund_quota(UUID(payload["user_id"]), Quota.IMAGES, period_start)
 
@@ -69,5 +70,4 @@ def _complete_image(payload: JobPayload, attachment: Attachment) -> None:
     locked_chat, reply = locked_reply
     attachment.sequence_number = reply.sequence_number
     reply.attachment = attachment
-    reply.status = MessageStatus.COMPLETE
-    return publish_message_change(locked_chat, reply)
+    return complete_pending_message(locked_chat, reply)

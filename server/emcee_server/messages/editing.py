@@ -19,9 +19,10 @@ def edit_message(locked_chat: LockedChat, user_id: UUID, message_id: UUID, text:
         raise ConflictError("message_not_editable", f"Message {message_id} has no editable text.")
     if text != message.text:
         message.mentioned_user_ids = find_mentioned_user_ids(text, locked_chat.member_ids)
-        message.text = text
+        previous_text, message.text = message.text, text
         message.edited_at = get_current_time()
         publish_message_change(locked_chat, message)
+        signals.message_edited.send(locked_chat, message=message, previous_text=previous_text)
     return message
 
 

@@ -10,26 +10,23 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from emcee_server.accounts.models import User
 from emcee_server.chats.access import IS_ACTIVE
 from emcee_server.chats.models import Chat, Membership
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.friends.models import Block
-from emcee_server.messages.models import Message, MessageKind, MessageStatus
+from emcee_server.messages.models import Message
+from emcee_server.notifications.message_pushes import (
+    READ_GRACE_PERIOD,
+    build_message_notification,
+    needs_push,
+)
 from emcee_server.notifications.models import NotificationCursor
-from emcee_server.push.service import Notification, NotificationCategory, notify_users
+from emcee_server.push.service import notify_users
 
-READ_GRACE_PERIOD = timedelta(seconds=3)
 MAX_MESSAGE_AGE = timedelta(minutes=10)
 
 _SWEEP_LOCK_ID = 1
-_KIND_DESCRIPTIONS = {
-    MessageKind.IMAGE: "Photo",
-    MessageKind.VIDEO: "Video",
-    MessageKind.FILE: "File",
-    MessageKind.VOICE: "Voice message",
-}
 
 
 def notify_unread_messages() -> None:
@@ -70,7 +67,7 @@ def _notify_chat(chat: Chat, after_sequence_number: int) -> None:
         user_id = membership.user_id
         unblocked_messages = [item for item in messages if (user_id, item.author_id) not in blocks]
         if message := _choose_message(membership, unblocked_messages):
-            notify_users([user_id], _build_notification(chat, message, user_id))
+            notify_users([user_id], build_message_notification(chat, message, user_id))
 
 
 def _list_blocks_of_authors(messages: Sequence[Message]) -> set[tuple[UUID, UUID]]:
@@ -85,32 +82,8 @@ def _choose_message(membership: Membership, messages: Sequence[Message]) -> Mess
     unread_messages = [
         message
         for message in messages
-        if message.sequence_number > membership.last_read_sequence_number
-        and message.author_id != membership.user_id
-        and message.status is MessageStatus.COMPLETE
-        and not message.is_deleted
-        and _describe_content(message)
+        # `requested_replies.py` pushes the host's reply to the member who asked for it.
+        if needs_push(message, membership) and message.requested_by_id != membership.user_id
     ]
     mentions = [item for item in unread_messages if membership.user_id in item.mentioned_user_ids]
     return next(reversed(mentions or unread_messages), None)
-
-
-def _build_notification(chat: Chat, message: Message, user_id: UUID) -> Notification:
-    author = db.session.get(User, message.author_id) if message.author_id else None
-    is_mention = user_id in message.mentioned_user_ids
-    return Notification(
-        category=NotificationCategory.MENTIONS if is_mention else NotificationCategory.MESSAGES,
-        title=chat.name,
-        body=f"{author.display_name if author else 'Emcee'}: {_describe_content(message)}",
-        route=f"/chats/{chat.id}",
-        collapse_key=f"chat:{chat.id}",
-        sender_id=message.author_id,
-        chat_id=chat.id,
-    )
-
-
-def _describe_content(message: Message) -> str:
-    """Return "" for a system message, a game or a bare card, whose feature sends its own push."""
-    if message.kind is MessageKind.GAME:
-        return ""
-    return message.text or _KIND_DESCRIPTIONS.get(message.kind, "")

@@ -216,6 +216,22 @@ def test_emergency_notice_shows_past_the_quota(chat, sam):
     assert fetch_system_event_codes(chat, sam) == ["emergency_notice"]
 
 
+def test_edit_that_adds_emergency_words_adds_the_notice(chat, sam):
+    message = SocketClient(sam).send_message(chat, "I can breathe")["data"]
+
+    ApiClient(sam).patch(f"/chats/{chat.id}/messages/{message['id']}", {"text": "I can't breathe"})
+
+    assert fetch_system_event_codes(chat, sam) == ["emergency_notice"]
+
+
+def test_edit_that_keeps_emergency_words_adds_no_second_notice(chat, sam):
+    message = SocketClient(sam).send_message(chat, "cant breathe")["data"]
+
+    ApiClient(sam).patch(f"/chats/{chat.id}/messages/{message['id']}", {"text": "I can't breathe"})
+
+    assert fetch_system_event_codes(chat, sam) == ["emergency_notice"]
+
+
 def test_custody_question_points_to_an_attorney(model_server, chat, sam):
     ask_host(chat, sam, "Can I get full custody?")
 

@@ -1,33 +1,13 @@
 import pytest
-import time_machine
 
 from emcee_server.chats.models import Membership, RoomType
-from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.friends.blocks import block_user
 from emcee_server.messages.models import MessageKind
 from emcee_server.notifications.delivery import DISCREET_BODY, DISCREET_TITLE
-from emcee_server.notifications.unread_messages import READ_GRACE_PERIOD
 from tests.factories import create_chat, create_message
 from tests.invites.helpers import create_link, create_private_chat, join_by_link
 from tests.support.clients import ApiClient
-from tests.support.jobs import run_due_jobs, run_periodic_task
-
-
-@pytest.fixture
-def chat(sam, noor):
-    return create_chat(sam, noor, name="Friday crew")
-
-
-@pytest.fixture
-def collect_pushes(push_sender):
-    def run_sweep_after_grace_period():
-        with time_machine.travel(get_current_time() + READ_GRACE_PERIOD):
-            run_periodic_task("notifications.unread_messages")
-            run_due_jobs()
-        return push_sender.pushes
-
-    return run_sweep_after_grace_period
 
 
 def disable_category(user, category):
