@@ -3,6 +3,7 @@ import pytest
 from emcee_server.chats.members import leave_chat
 from emcee_server.chats.models import RoomType
 from emcee_server.messages.search import SEARCH_PAGE_SIZE
+from emcee_server.messages.search_terms import INDEX_ENTRIES_PER_MESSAGE
 from tests.factories import create_chat, create_message
 from tests.support.clients import ApiClient
 
@@ -109,3 +110,28 @@ def test_search_hides_a_later_rename_from_a_former_member(sam, noor):
     [hit] = ApiClient(noor).get("/messages/search", text="pickup").json["hits"]
 
     assert (chat.name, hit["chatName"]) == ("New name", "School runs")
+
+
+def test_frequent_word_is_required_beside_a_rare_one(sam):
+    chat = create_chat(sam)
+    for _ in range(3 * INDEX_ENTRIES_PER_MESSAGE):
+        create_message(chat, sam, "dinner")
+    create_message(chat, sam, "ramen lunch")
+
+    assert search_texts(sam, "ramen dinner") == []
+
+
+def test_word_that_is_absent_from_the_sample_is_found_newest_first(sam, monkeypatch):
+    monkeypatch.setattr("emcee_server.messages.search_terms.SAMPLE_SIZE", 1)
+    chat = create_chat(sam)
+    for text in ("ramen one", "ramen two", "pizza"):
+        create_message(chat, sam, text)
+
+    assert search_texts(sam, "ramen") == ["ramen two", "ramen one"]
+
+
+def test_search_in_a_chat_of_others_finds_nothing(sam, noor):
+    chat = create_chat(noor)
+    create_message(chat, noor, "ramen")
+
+    assert search_texts(sam, "ramen", chatId=chat.id) == []
