@@ -1,12 +1,10 @@
-from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, true
-from sqlalchemy.orm import aliased, contains_eager
+from sqlalchemy import RowMapping, ScalarSelect, Select, func, select, true
+from sqlalchemy.orm import aliased, raiseload
 
 from emcee_server.accounts.models import User
-from emcee_server.chats.access import CAN_READ
+from emcee_server.chats.access import CAN_READ, IS_ACTIVE
 from emcee_server.chats.models import Chat, Membership
 from emcee_server.database import db
 from emcee_server.invites.join_requests import build_awaiting_owner_condition
@@ -17,38 +15,62 @@ from emcee_server.messages.models import Message
 MAX_UNREAD_COUNT = 100
 
 
-@dataclass(frozen=True)
-class ChatSummary:
-    membership: Membership
-    last_message: Message | None
-    last_author_name: str | None
-    unread_count: int
-    join_request_count: int
-
-    @property
-    def last_activity_at(self) -> datetime:
-        return self.last_message.created_at if self.last_message else self.membership.joined_at
-
-
-def list_chat_summaries(user_id: UUID) -> list[ChatSummary]:
+def list_chat_summaries(user_id: UUID) -> list[RowMapping]:
     """Return the user's chats, most recently active first, in one query."""
+    last_message = aliased(
+        Message, _select_latest_messages().limit(1).lateral(), name="last_message"
+    )
+    last_activity_at = func.coalesce(last_message.created_at, Membership.joined_at)
+    query = (
+        select(
+            Chat.id,
+            func.coalesce(Membership.kept_chat_name, Chat.name).label("name"),
+            Chat.room_type,
+            Chat.visibility,
+            Chat.owner_id,
+            Chat.created_at,
+            Chat.thread_version,
+            Membership.last_read_sequence_number,
+            Membership.is_muted,
+            (~IS_ACTIVE).label("is_read_only"),
+            last_message,
+            User.display_name.label("last_author_name"),
+            last_activity_at.label("last_activity_at"),
+            _count_unread_messages(user_id).label("unread_count"),
+            _count_join_requests(user_id).label("join_request_count"),
+        )
+        .select_from(Membership)
+        .join(Membership.chat)
+        .outerjoin(last_message, true())
+        .outerjoin(User, (User.id == last_message.author_id) & User.deletion_requested_at.is_(None))
+        .where(Membership.user_id == user_id, CAN_READ)
+        .options(raiseload(last_message.attachment))
+        .order_by(last_activity_at.desc())
+    )
+    return list(db.session.execute(query).mappings())
+
+
+def _select_latest_messages() -> Select[Message]:
+    """Select the readable messages of the enclosing query's chat, newest first."""
     last_readable_sequence_number = func.coalesce(
         Membership.last_readable_sequence_number, Chat.last_sequence_number
     )
-    visible_messages = (
+    return (
         select(Message)
         .where(
             Message.chat_id == Chat.id,
             Message.sequence_number <= last_readable_sequence_number,
             Message.deleted_at.is_(None),
         )
+        .order_by(Message.sequence_number.desc())
         .correlate(Chat, Membership)
     )
-    last_message = aliased(
-        Message, visible_messages.order_by(Message.sequence_number.desc()).limit(1).lateral()
-    )
+
+
+def _count_unread_messages(user_id: UUID) -> ScalarSelect[int]:
     unread_messages = (
-        visible_messages.with_only_columns(Message.id)
+        _select_latest_messages()
+        .with_only_columns(Message.id)
         .where(
             Message.sequence_number > Membership.last_read_sequence_number,
             Message.author_id.is_distinct_from(user_id),
@@ -57,8 +79,11 @@ def list_chat_summaries(user_id: UUID) -> list[ChatSummary]:
         .limit(MAX_UNREAD_COUNT)
         .subquery()
     )
-    unread_count = select(func.count()).select_from(unread_messages).scalar_subquery()
-    join_request_count = (
+    return select(func.count()).select_from(unread_messages).scalar_subquery()
+
+
+def _count_join_requests(user_id: UUID) -> ScalarSelect[int]:
+    return (
         select(func.count())
         .select_from(JoinRequest)
         .where(
@@ -69,13 +94,3 @@ def list_chat_summaries(user_id: UUID) -> list[ChatSummary]:
         .correlate(Chat)
         .scalar_subquery()
     )
-    rows = db.session.execute(
-        select(Membership, last_message, User.display_name, unread_count, join_request_count)
-        .join(Membership.chat)
-        .outerjoin(last_message, true())
-        .outerjoin(User, (User.id == last_message.author_id) & User.deletion_requested_at.is_(None))
-        .where(Membership.user_id == user_id, CAN_READ)
-        .options(contains_eager(Membership.chat))
-    )
-    summaries = [ChatSummary(*row) for row in rows]
-    return sorted(summaries, key=lambda summary: summary.last_activity_at, reverse=True)

@@ -31,20 +31,18 @@ class MemberSchema(ProfileSchema):
 
 
 class ChatBaseSchema(ResponseSchema):
-    """Serializes the viewer's `Membership` with its chat."""
+    """A chat with the viewer's own settings."""
 
-    id = fields.UUID(attribute="membership.chat_id")
-    name = fields.String(attribute="membership.chat_name")
-    room_type = fields.Enum(RoomType, by_value=True, attribute="membership.chat.room_type")
-    visibility = fields.Enum(Visibility, by_value=True, attribute="membership.chat.visibility")
-    owner_id = fields.UUID(allow_none=True, attribute="membership.chat.owner_id")
-    created_at = fields.AwareDateTime(attribute="membership.chat.created_at")
-    thread_version = fields.Integer(attribute="membership.chat.thread_version")
-    last_read_sequence_number = fields.Integer(attribute="membership.last_read_sequence_number")
-    is_muted = fields.Boolean(attribute="membership.is_muted")
-    is_read_only = fields.Function(
-        lambda view: not view.membership.is_active, metadata={"type": "boolean"}
-    )
+    id = fields.UUID()
+    name = fields.String()
+    room_type = fields.Enum(RoomType, by_value=True)
+    visibility = fields.Enum(Visibility, by_value=True)
+    owner_id = fields.UUID(allow_none=True)
+    created_at = fields.AwareDateTime()
+    thread_version = fields.Integer()
+    last_read_sequence_number = fields.Integer()
+    is_muted = fields.Boolean()
+    is_read_only = fields.Boolean()
 
 
 class ChatSchema(ChatBaseSchema):

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from emcee_server.accounts.models import User
-from emcee_server.chats.models import MemberRole, Membership
+from emcee_server.chats.models import MemberRole, Membership, RoomType, Visibility
 from emcee_server.database import db
 
 
@@ -24,7 +24,16 @@ class MemberView:
 
 @dataclass(frozen=True)
 class ChatView:
-    membership: Membership
+    id: UUID
+    name: str
+    room_type: RoomType
+    visibility: Visibility
+    owner_id: UUID | None
+    created_at: datetime
+    thread_version: int
+    last_read_sequence_number: int
+    is_muted: bool
+    is_read_only: bool
     pinned_plan_id: UUID | None
     members: list[MemberView]
     former_members: list[User]
@@ -38,15 +47,29 @@ def build_chat_view(viewer: Membership) -> ChatView:
         .options(contains_eager(Membership.user))
         .order_by(Membership.joined_at)
     ).all()
-    if viewer.left_at is not None:
+    chat = viewer.chat
+    if viewer.left_at is None:
+        pinned_plan_id = chat.pinned_plan_id
+        members = [_build_member_view(item) for item in memberships if item.is_active]
+        former_members = [item.user for item in memberships if not item.is_active]
+    else:
         # The reader of a kept record gets the authors' names and nothing of the chat's present.
-        authors = [item.user for item in memberships if item.joined_at <= viewer.left_at]
-        return ChatView(viewer, pinned_plan_id=None, members=[], former_members=authors)
+        pinned_plan_id, members = None, []
+        former_members = [item.user for item in memberships if item.joined_at <= viewer.left_at]
     return ChatView(
-        viewer,
-        pinned_plan_id=viewer.chat.pinned_plan_id,
-        members=[_build_member_view(item) for item in memberships if item.is_active],
-        former_members=[item.user for item in memberships if not item.is_active],
+        id=chat.id,
+        name=viewer.chat_name,
+        room_type=chat.room_type,
+        visibility=chat.visibility,
+        owner_id=chat.owner_id,
+        created_at=chat.created_at,
+        thread_version=chat.thread_version,
+        last_read_sequence_number=viewer.last_read_sequence_number,
+        is_muted=viewer.is_muted,
+        is_read_only=not viewer.is_active,
+        pinned_plan_id=pinned_plan_id,
+        members=members,
+        former_members=former_members,
     )
 
 
