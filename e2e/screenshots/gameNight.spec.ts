@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, createChat, createUser, expect, test, type TestUser } from '../support';
+import { captureScreen, createChat, createUser, expect, test } from '../support';
 import {
   addPlayers,
   emitSpeechEvent,
@@ -8,17 +8,16 @@ import {
   pressButton,
   sayAloud,
 } from '../support/gameNight';
+import { ARABIC_NAME, LONG_NAME, type OpenApp } from '../support/gameScreenshots';
 
 const NAMES = ['Sam', 'Mamie Odette', 'Lou', 'Theo'];
 
-test.describe.configure({ timeout: 240_000 });
-
-async function startGame(openApp: (user: TestUser, path: string) => Promise<Page>, name: string) {
+async function startGame(openApp: OpenApp, name: string, playerNames = NAMES) {
   const sam = await createUser('Sam');
   const chat = await createChat(sam, []);
   const page = await openApp(sam, `/chats/${chat.id}/host-mode`);
   await installSpeechStandIn(page);
-  await addPlayers(page, NAMES);
+  await addPlayers(page, playerNames);
   await page.getByRole('radio', { name }).click();
   await pressButton(page, `Start ${name}`);
   await expect(page.getByText(/^Welcome to/)).toBeVisible();
@@ -38,7 +37,7 @@ test('game night setup', async ({ openApp }) => {
   await expect(page.getByLabel('Player’s name')).toBeVisible();
   await captureScreen(page, 'host-setup-empty');
   await installSpeechStandIn(page);
-  await addPlayers(page, [...NAMES, 'Wolfeschlegelsteinhausenbergerdorff Sr.']);
+  await addPlayers(page, [...NAMES, LONG_NAME, ARABIC_NAME]);
   await pressButton(page, 'Start Trivia');
   await expect(page.getByText(/^Welcome to/)).toBeVisible();
   await page.goto('/game-night');
@@ -98,7 +97,10 @@ test('host mode Two Truths and a Lie', async ({ openApp }) => {
   await captureScreen(page, 'host-two-truths-writing');
   await pressButton(page, 'Done, read them out');
   await pressButton(page, 'Start voting');
-  await castVotes(page, NAMES.slice(1), (index) => pressButton(page, index ? /swan/ : /juggle/));
+  await castVotes(page, NAMES.slice(1), async (index) => {
+    if (index === 0) await captureScreen(page, 'host-two-truths-vote');
+    await pressButton(page, index ? /swan/ : /juggle/);
+  });
   await captureScreen(page, 'host-two-truths-reveal');
 });
 
@@ -118,4 +120,21 @@ test('host mode Charades', async ({ openApp }) => {
   await page.goto(`/chats/${chat.id}`);
   await expect(page.getByText('Game night on one phone')).toBeVisible();
   await captureScreen(page, 'host-result-card');
+});
+
+test('host mode with long names', async ({ openApp }) => {
+  const names = [LONG_NAME, ARABIC_NAME, ...NAMES];
+  const { page } = await startGame(openApp, 'Most Likely To', names);
+  await pressButton(page, 'Let’s play');
+  await pressButton(page, 'Start voting');
+  await expect(page.getByRole('button', { name: /^I’m/ })).toBeEnabled();
+  await captureScreen(page, 'host-long-name-handover');
+  await pressButton(page, /^I’m/);
+  await captureScreen(page, 'host-long-name-vote');
+});
+
+test('host mode without a game', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), '/game-night/play');
+  await expect(page.getByText('No game going')).toBeVisible();
+  await captureScreen(page, 'host-no-game');
 });

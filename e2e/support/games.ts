@@ -45,9 +45,17 @@ export function readGame(user: TestUser, game: Game): Promise<Game> {
   return user.api.get('/api/v1/chats/{chat_id}/games/{game_id}', { path });
 }
 
-export function startGame(user: TestUser, game: Game): Promise<Game> {
+export function sendGameCommand(
+  user: TestUser,
+  game: Game,
+  command: 'start' | 'leave' | 'end',
+): Promise<Game> {
   const path = { chat_id: game.chatId, game_id: game.id };
-  return user.api.post('/api/v1/chats/{chat_id}/games/{game_id}/start', { path });
+  return user.api.post(`/api/v1/chats/{chat_id}/games/{game_id}/${command}`, { path });
+}
+
+export function startGame(user: TestUser, game: Game): Promise<Game> {
+  return sendGameCommand(user, game, 'start');
 }
 
 /** Sends `action` for the current step, without a browser. */

@@ -1,5 +1,5 @@
+import { EMPTY_STATEMENTS } from './statements';
 import type { GameBase, HostContent, HostGame, HostGameType, VotingPrompt } from './types';
-import { EMPTY_STATEMENTS } from './voting';
 
 export const HOST_GAMES = {
   trivia: { minPlayers: 1, defaultRounds: 3 },

@@ -55,7 +55,7 @@ export interface VotingPrompt {
   statementOrder: number[];
 }
 
-/** The games in which the phone goes round for a secret vote. */
+/** The games in which each player votes in secret on the shared phone. */
 export interface VotingGame extends GameBase {
   type: 'wyr' | 'mostlikely' | 'twotruths';
   phase:

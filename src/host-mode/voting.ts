@@ -1,3 +1,4 @@
+import { areStatementsValid, EMPTY_STATEMENTS } from './statements';
 import {
   advanceTurn,
   getCyclicItem,
@@ -8,7 +9,6 @@ import {
 } from './turns';
 import type { HostAction, HostPlayer, VotingGame } from './types';
 
-export const EMPTY_STATEMENTS = ['', '', ''];
 const LIE_STATEMENT_INDEX = 2;
 
 export function reduceVoting(game: VotingGame, action: HostAction, now: number): VotingGame {
@@ -65,12 +65,6 @@ export function getLeadingOptionIndexes(game: VotingGame): number[] {
   return voteCounts.flatMap((voteCount, index) => (voteCount === highestCount ? [index] : []));
 }
 
-export function findStatementsProblem(statements: string[]): 'blank' | 'duplicate' | null {
-  const normalizedStatements = statements.map((statement) => statement.trim().toLowerCase());
-  if (normalizedStatements.includes('')) return 'blank';
-  return new Set(normalizedStatements).size < statements.length ? 'duplicate' : null;
-}
-
 function continueTurn(game: VotingGame, now: number): VotingGame {
   switch (game.phase) {
     case 'rules':
@@ -78,7 +72,7 @@ function continueTurn(game: VotingGame, now: number): VotingGame {
     case 'authorHandover':
       return { ...game, phase: 'writing' };
     case 'writing':
-      return findStatementsProblem(game.statements) ? game : { ...game, phase: 'reading' };
+      return areStatementsValid(game.statements) ? { ...game, phase: 'reading' } : game;
     case 'reading':
       return { ...game, phase: 'voterHandover' };
     case 'voterHandover':

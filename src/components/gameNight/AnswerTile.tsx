@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { useStageFont } from '../../hooks/gameNight/useStageFont';
+import { useStageFont } from '../../hooks/games/useStageFont';
 import { playHaptic } from '../../services/haptics';
 import { createStyles, tints, useTheme, type IconName, type Tint } from '../../theme';
 import { Icon } from '../Icon';
@@ -26,7 +26,9 @@ export function AnswerTile(props: AnswerTileProps) {
   const { text, letter, tint, emphasis = 'normal', icon, isFullWidth, onPress } = props;
   const { colors } = useTheme();
   const styles = useStyles();
-  const font = useStageFont(isFullWidth ? 24 : 20);
+  const font = useStageFont(
+    isFullWidth ? { size: 24, text, inset: 98 } : { size: 20, text, inset: 39, columnCount: 2 },
+  );
   const isMuted = emphasis === 'muted';
   const color = isMuted ? 'textMuted' : 'onTint';
   const chooseAnswer = () => {
@@ -47,7 +49,7 @@ export function AnswerTile(props: AnswerTileProps) {
       ]}
     >
       {letter ? (
-        <Text weight="bold" color={color} style={styles.letter}>
+        <Text allowFontScaling={false} weight="bold" color={color} style={styles.letter}>
           {letter}
         </Text>
       ) : null}
@@ -55,12 +57,12 @@ export function AnswerTile(props: AnswerTileProps) {
         weight="semibold"
         color={color}
         align="center"
-        maxFontSizeMultiplier={1.3}
-        style={[styles.text, font, isFullWidth && styles.insetText]}
+        allowFontScaling={false}
+        style={[font, isFullWidth && styles.insetText]}
       >
         {text}
       </Text>
-      {props.children}
+      {props.children ? <View style={styles.details}>{props.children}</View> : null}
       {icon && <Icon name={icon} size={22} color={color} style={styles.icon} />}
     </Touchable>
   );
@@ -78,7 +80,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexBasis: '40%',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: 6,
     paddingVertical: 20,
     borderWidth: 3,
@@ -88,7 +90,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   fullWidth: { flexBasis: '100%', paddingVertical: spacing.sm },
   readOnly: { opacity: 1 },
   strong: { borderColor: colors.text },
-  text: { maxWidth: '100%' },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   insetText: { paddingHorizontal: spacing.xl },
   letter: { position: 'absolute', top: 3, start: 9 },
   icon: { position: 'absolute', top: 3, end: 5 },

@@ -8,6 +8,7 @@ import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { toAvatarPerson } from '../games/scoreboard/standings';
 import { Stage } from './Stage';
+import { shortenName } from '../games/shortenName';
 
 const CONFIRM_DELAY_MS = 600;
 
@@ -19,7 +20,7 @@ export function HandoverStage({ player }: { player: HostPlayer }) {
       tint={getPersonTint(player.id)}
       figure={<Avatar person={toAvatarPerson(player)} size={104} style={styles.avatar} />}
       caption={t('handover.title')}
-      title={player.name}
+      title={shortenName(player.name)}
     />
   );
 }
@@ -29,7 +30,7 @@ export function HandoverControls({ player, isVoter }: { player: HostPlayer; isVo
   const { t } = useTranslation('gameNight');
   const dispatch = useHostDispatch();
   const [isEnabled, setIsEnabled] = useState(false);
-  const { name } = player;
+  const name = shortenName(player.name);
 
   useEffect(() => {
     const timeout = setTimeout(() => setIsEnabled(true), CONFIRM_DELAY_MS);

@@ -10,6 +10,7 @@ import { StackHeader } from '../StackHeader';
 import { Text } from '../Text';
 import { formatHostProgress, getHostGameName } from './catalog';
 import { RulesStage } from './RulesStage';
+import { FooterButtons } from '../games/FooterButtons';
 
 export function HostPause({ game }: { game: HostGame }) {
   const { t } = useTranslation(['gameNight', 'games']);
@@ -36,14 +37,14 @@ export function HostPause({ game }: { game: HostGame }) {
       }
       hideOfflineBanner
       footer={
-        <>
+        <FooterButtons>
           <Button
             label={t('controls.resume')}
             icon="play"
             onPress={() => dispatch({ type: 'resume' })}
           />
           <Button label={t('controls.end')} variant="secondary" onPress={() => void confirmEnd()} />
-        </>
+        </FooterButtons>
       }
     >
       <RulesStage game={game} title={t('paused.title')} icon="pause-circle-outline" />

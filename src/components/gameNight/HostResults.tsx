@@ -18,6 +18,7 @@ import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { Text } from '../Text';
 import { formatPlayerNames, getHostGameName } from './catalog';
+import { FooterButtons } from '../games/FooterButtons';
 
 export function HostResults({ game }: { game: HostGame }) {
   const { t } = useTranslation(['gameNight', 'games', 'common']);
@@ -61,12 +62,14 @@ export function HostResults({ game }: { game: HostGame }) {
               {t(`result.${postStatus}`)}
             </Text>
           )}
-          <Button label={t('games:results.playAgain')} disabled={!content} onPress={playAgain} />
-          <Button
-            label={t('common:actions.done')}
-            variant="secondary"
-            onPress={() => navigation.goBack()}
-          />
+          <FooterButtons>
+            <Button label={t('games:results.playAgain')} disabled={!content} onPress={playAgain} />
+            <Button
+              label={t('common:actions.done')}
+              variant="secondary"
+              onPress={() => navigation.goBack()}
+            />
+          </FooterButtons>
         </>
       }
     >

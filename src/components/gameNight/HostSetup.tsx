@@ -26,8 +26,8 @@ import { SkeletonRows } from '../Skeleton';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { formatHostProgress, getHostGameAppearance, getHostGameName } from './catalog';
-import { HostGameHeading } from './HostGameHeading';
 import { PlayerList } from './PlayerList';
+import { GameHeading } from '../games/GameHeading';
 
 interface HostSetupProps extends PropsWithChildren {
   /** The chat that receives the result, or null. */
@@ -114,13 +114,12 @@ function HostSetupForm({
       {children}
       {pausedGame && (
         <Card tone="soft">
-          <HostGameHeading
-            type={pausedGame.type}
+          <GameHeading
+            appearance={getHostGameAppearance(pausedGame.type)}
             title={t('setup.pausedGame', { game: getHostGameName(pausedGame.type) })}
             subtitle={formatHostProgress(pausedGame)}
-          >
-            <Button label={t('games:card.open')} size="small" onPress={onOpenGame} />
-          </HostGameHeading>
+            action={<Button label={t('games:card.open')} size="small" onPress={onOpenGame} />}
+          />
         </Card>
       )}
       <SectionLabel>{t('setup.players')}</SectionLabel>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { HostGame } from '../../host-mode/types';
-import { useStageFont } from '../../hooks/gameNight/useStageFont';
 import { createStyles, type IconName } from '../../theme';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { getHostGameAppearance, getHostGameName, getHostGameRules } from './catalog';
 import { Stage } from './Stage';
+import { StageText } from '../games/StageText';
+import { useIsShortScreen } from '../../hooks/games/useIsShortScreen';
 
 interface RulesStageProps {
   game: HostGame;
@@ -19,19 +19,24 @@ interface RulesStageProps {
 export function RulesStage({ game, title, icon }: RulesStageProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
-  const font = useStageFont(19);
+  const iconSize = useIsShortScreen() ? 36 : 52;
   const appearance = getHostGameAppearance(game.type);
   return (
     <Stage
       tint={appearance.tint}
-      figure={<Icon name={icon ?? appearance.icon} size={font.fontSize * 2.6} color="onTint" />}
+      figure={<Icon name={icon ?? appearance.icon} size={iconSize} color="onTint" />}
       title={title ?? getHostGameName(game.type)}
     >
       <View role="list" aria-label={t('lobby.howToPlay')} style={styles.rules}>
         {getHostGameRules(game).map((rule) => (
-          <Text key={rule} role="listitem" color="onTint" align="center" style={font}>
-            {rule}
-          </Text>
+          <StageText
+            key={rule}
+            role="listitem"
+            size={19}
+            text={rule}
+            weight="regular"
+            color="onTint"
+          />
         ))}
       </View>
     </Stage>

@@ -1,15 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useStageFont } from '../../hooks/gameNight/useStageFont';
 import { createStyles, tints, type Tint } from '../../theme';
 import { Appear } from '../games/scoreboard/Appear';
-import { Text } from '../Text';
+import { StageText } from '../games/StageText';
 
 const SHORT_TITLE_LENGTH = 28;
 
 interface StageProps extends PropsWithChildren {
-  /** Without a tint the title stands on the canvas, above coloured answers. */
+  /** Without a tint the title stands on the canvas, above colored answers. */
   tint?: Tint;
   figure?: ReactNode;
   caption?: string;
@@ -23,8 +22,7 @@ export function Stage({ tint, figure, caption, title, isCompact, children }: Sta
   const styles = useStyles();
   const isShort = !isCompact && title.length <= SHORT_TITLE_LENGTH;
   const baseFontSize = isShort ? 34 : 28;
-  const titleFont = useStageFont(tint ? baseFontSize + 8 : baseFontSize);
-  const captionFont = useStageFont(19);
+  const titleSize = tint ? baseFontSize + 8 : baseFontSize;
   const color = tint ? 'onTint' : 'text';
   return (
     <Appear
@@ -36,21 +34,8 @@ export function Stage({ tint, figure, caption, title, isCompact, children }: Sta
       ]}
     >
       {figure ? <View style={styles.figure}>{figure}</View> : null}
-      {caption ? (
-        <Text weight="medium" color={color} align="center" style={captionFont}>
-          {caption}
-        </Text>
-      ) : null}
-      <Text
-        role="heading"
-        weight="bold"
-        color={color}
-        align="center"
-        maxFontSizeMultiplier={1.3}
-        style={titleFont}
-      >
-        {title}
-      </Text>
+      {caption ? <StageText size={19} text={caption} weight="medium" color={color} /> : null}
+      <StageText role="heading" size={titleSize} text={title} weight="bold" color={color} />
       {children}
     </Appear>
   );

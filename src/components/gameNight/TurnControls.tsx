@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getPrompt, isLastTurn } from '../../host-mode/turns';
 import type { HostGame } from '../../host-mode/types';
-import { findStatementsProblem } from '../../host-mode/voting';
 import { useHostDispatch } from '../../hooks/gameNight/useHostMode';
 import { useStartTrivia } from '../../hooks/gameNight/useSpokenAnswer';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { AnswerListener, MicrophoneStatus } from './AnswerListener';
 import { CharadesControls } from './CharadesTurn';
+import { areStatementsValid } from '../../host-mode/statements';
 
 /** What moves the game on from its current phase, other than a handover. */
 export function TurnControls({ game }: { game: HostGame }) {
@@ -41,7 +41,7 @@ export function TurnControls({ game }: { game: HostGame }) {
       return (
         <Button
           label={t('voting.statementsDone')}
-          disabled={findStatementsProblem(game.statements) !== null}
+          disabled={!areStatementsValid(game.statements)}
           onPress={continueGame}
         />
       );

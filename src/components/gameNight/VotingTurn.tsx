@@ -16,6 +16,7 @@ import { toAvatarPerson } from '../games/scoreboard/standings';
 import { AnswerGrid, AnswerTile } from './AnswerTile';
 import { formatPlayerNames, getHostGameAppearance, getOptionLetter } from './catalog';
 import { Stage } from './Stage';
+import { shortenName } from '../games/shortenName';
 
 const SIDE_TINTS: Tint[] = ['sky', 'coral'];
 
@@ -39,7 +40,7 @@ export function VotingTurn({ game }: { game: VotingGame }) {
       </>
     );
   }
-  const { name } = getTurnPlayer(game);
+  const name = shortenName(getTurnPlayer(game).name);
   return (
     <>
       <Stage
@@ -62,7 +63,7 @@ function VotingOption({ game, text, optionIndex }: VotingOptionProps) {
   const dispatch = useHostDispatch();
   const { type, phase } = game;
   const tile = {
-    text,
+    text: type === 'mostlikely' ? shortenName(text) : text,
     letter: type === 'twotruths' ? getOptionLetter(optionIndex) : undefined,
     tint: getOptionTint(game, optionIndex),
     isFullWidth: type !== 'mostlikely',
@@ -88,7 +89,7 @@ function VotingOption({ game, text, optionIndex }: VotingOptionProps) {
       description={descriptions.filter(Boolean).join(', ')}
     >
       {isLie && <Stamp label={t('twoTruths.stampLie')} color="danger" />}
-      {voters.length > 0 && <FaceRow people={voters.map(toAvatarPerson)} />}
+      {voters.length > 0 && <FaceRow people={voters.map(toAvatarPerson)} maxCount={4} />}
     </AnswerTile>
   );
 }

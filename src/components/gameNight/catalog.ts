@@ -4,6 +4,7 @@ import { i18n } from '../../i18n';
 import type { IconName, Tint } from '../../theme';
 import { formatNames } from '../../utils/formatNames';
 import { GAME_CATALOG, getGameName } from '../games/catalog';
+import { shortenName } from '../games/shortenName';
 
 /** Charades is the only game that exists on one phone alone. */
 export function getHostGameAppearance(type: HostGameType): { icon: IconName; tint: Tint } {
@@ -23,7 +24,7 @@ export function formatHostProgress(game: HostGame): string {
 }
 
 export function formatPlayerNames(players: HostPlayer[]): string {
-  return formatNames(players.map((player) => player.name));
+  return formatNames(players.map((player) => shortenName(player.name)));
 }
 
 export function getOptionLetter(optionIndex: number): string {

@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { isGameOver, type Game } from '../../api/games';
@@ -10,28 +9,15 @@ import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { GAME_CATALOG, getGameName } from './catalog';
 
-/** One row that names a running game and leads into it. */
+/** One row that names a running game and opens it. It never wraps, because it is pinned. */
 export function ActiveGameBar({ chatId, gameId }: { chatId: string; gameId: string }) {
   const { data: game } = useGameQuery(chatId, gameId);
   return game && !isGameOver(game) ? <LoadedBar game={game} /> : null;
 }
 
 function LoadedBar({ game }: { game: Game }) {
-  const { statusText, buttonLabel, enterGame } = useGameEntry(game);
-  return (
-    <GameHeading game={game} statusText={statusText}>
-      <Button label={buttonLabel} size="small" onPress={enterGame} />
-    </GameHeading>
-  );
-}
-
-interface GameHeadingProps extends PropsWithChildren {
-  game: Game;
-  statusText: string;
-}
-
-export function GameHeading({ game, statusText, children }: GameHeadingProps) {
   const styles = useStyles();
+  const { statusText, buttonLabel, enterGame } = useGameEntry(game);
   const { icon, tint } = GAME_CATALOG[game.type];
   return (
     <View style={styles.row}>
@@ -44,7 +30,7 @@ export function GameHeading({ game, statusText, children }: GameHeadingProps) {
           {statusText}
         </Text>
       </View>
-      {children}
+      <Button label={buttonLabel} size="small" onPress={enterGame} />
     </View>
   );
 }

@@ -3,32 +3,27 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme';
 import { Avatar, type AvatarPerson } from '../Avatar';
 import { Text } from '../Text';
-import { Appear } from './scoreboard/Appear';
-
-const MAX_FACE_COUNT = 5;
 
 interface FaceRowProps {
   people: (AvatarPerson | undefined)[];
   size?: number;
-  /** The time before the first face pops in. */
-  delayMs?: number;
+  /** The number of avatars to show before a count of the others. */
+  maxCount?: number;
 }
 
 /** Overlapping avatars. The caller supplies the accessible text. */
-export function FaceRow({ people, size = 28, delayMs = 0 }: FaceRowProps) {
+export function FaceRow({ people, size = 28, maxCount = 5 }: FaceRowProps) {
   const styles = useStyles();
-  const hiddenCount = people.length - MAX_FACE_COUNT;
+  const hiddenCount = people.length - maxCount;
   return (
     <View aria-hidden style={styles.row}>
-      {people.slice(0, MAX_FACE_COUNT).map((person, index) => (
-        <Appear
+      {people.slice(0, maxCount).map((person, index) => (
+        <View
           key={person?.id ?? index}
-          effect="pop"
-          delayMs={delayMs + index * 110}
           style={[styles.face, index > 0 && { marginStart: -size / 4 }]}
         >
           <Avatar person={person} size={size} />
-        </Appear>
+        </View>
       ))}
       {hiddenCount > 0 && (
         <Text variant="caption" weight="medium" style={styles.overflow}>

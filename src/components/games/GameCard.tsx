@@ -1,4 +1,3 @@
-import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,18 +7,19 @@ import { useGameEntry } from '../../hooks/games/useGameEntry';
 import { useGameQuery } from '../../hooks/games/useGameQueries';
 import { createStyles } from '../../theme';
 import { Button } from '../Button';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Skeleton } from '../Skeleton';
 import { buildTeamStandings } from '../spades/teamStandings';
 import { Text } from '../Text';
-import { GameHeading } from './ActiveGameBar';
-import { formatScore, formatTopic } from './catalog';
+import { formatScore, formatTopic, GAME_CATALOG, getGameName } from './catalog';
 import { FaceRow } from './FaceRow';
-import { StandingAvatar } from './scoreboard/StandingAvatar';
+import { GameCardFrame } from './GameCardFrame';
+import { GameHeading } from './GameHeading';
+import { StandingLine } from './scoreboard/StandingLine';
 import { rankPlayers } from './scoreboard/standings';
 import { toScoredPlayer } from './scoredPlayers';
 import { StoryText } from './views/StoryText';
+
+const MAX_SHOWN_RANK = 3;
+const MAX_STANDING_COUNT = 5;
 
 interface GameCardProps {
   chatId: string;
@@ -27,41 +27,20 @@ interface GameCardProps {
 }
 
 /** The message that announces a game. It stays live until the game is over. */
-export function GameCard(props: GameCardProps) {
-  return <CardFrame {...props} Content={LiveContent} />;
+export function GameCard({ chatId, cardId }: GameCardProps) {
+  const query = useGameQuery(chatId, cardId);
+  return <GameCardFrame query={query}>{(game) => <LiveContent game={game} />}</GameCardFrame>;
 }
 
 /** The message that posts a game's final scores. */
-export function GameResultCard(props: GameCardProps) {
-  return <CardFrame {...props} Content={ResultContent} />;
+export function GameResultCard({ chatId, cardId }: GameCardProps) {
+  const query = useGameQuery(chatId, cardId);
+  return <GameCardFrame query={query}>{(game) => <ResultContent game={game} />}</GameCardFrame>;
 }
 
-function CardFrame({
-  chatId,
-  cardId,
-  Content,
-}: GameCardProps & { Content: ComponentType<{ game: Game }> }) {
-  const { t } = useTranslation(['games', 'common']);
-  const styles = useStyles();
-  const { data: game, isLoading, refetch } = useGameQuery(chatId, cardId);
+function Heading({ game: { type }, subtitle }: { game: Game; subtitle: string }) {
   return (
-    <Card style={styles.card}>
-      {game && <Content game={game} />}
-      {isLoading && <Skeleton height={88} />}
-      {!game && !isLoading && (
-        <View style={styles.row}>
-          <Text variant="secondary" color="textMuted" style={styles.fill}>
-            {t('card.unavailable')}
-          </Text>
-          <Button
-            label={t('common:actions.retry')}
-            variant="secondary"
-            size="small"
-            onPress={() => void refetch()}
-          />
-        </View>
-      )}
-    </Card>
+    <GameHeading appearance={GAME_CATALOG[type]} title={getGameName(type)} subtitle={subtitle} />
   );
 }
 
@@ -69,16 +48,16 @@ function LiveContent({ game }: { game: Game }) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { statusText, buttonLabel, canWatchInstead, enterGame, openGame } = useGameEntry(game);
-  if (isGameOver(game)) return <GameHeading game={game} statusText={statusText} />;
+  if (isGameOver(game)) return <Heading game={game} subtitle={statusText} />;
   return (
     <>
-      <GameHeading game={game} statusText={statusText} />
+      <Heading game={game} subtitle={statusText} />
       <Text variant="secondary">
         {game.topic
           ? t('picker.topicButton', { topic: formatTopic(game.topic) })
           : t(`catalog.${game.type}.tagline`)}
       </Text>
-      <View style={[styles.row, styles.actions]}>
+      <View style={styles.actions}>
         <View style={styles.faces}>
           <FaceRow people={game.players.filter(({ status }) => status !== 'left')} />
         </View>
@@ -92,8 +71,7 @@ function LiveContent({ game }: { game: Game }) {
 }
 
 function ResultContent({ game }: { game: Game }) {
-  const { t } = useTranslation(['games', 'common']);
-  const styles = useStyles();
+  const { t } = useTranslation('games');
   const userId = useCurrentUserId();
   const { buttonLabel, openGame } = useGameEntry(game);
   const standings = rankPlayers(
@@ -103,27 +81,18 @@ function ResultContent({ game }: { game: Game }) {
   );
   return (
     <>
-      <GameHeading game={game} statusText={t('results.subtitle')} />
+      <Heading game={game} subtitle={t('results.subtitle')} />
       {game.views.escalated?.stories.map((story, index) => (
         <StoryText key={index} lines={story.lines} />
       ))}
       {standings
-        .filter(({ rank }, index) => rank <= 3 && index < 5)
+        .filter(({ rank }, index) => rank <= MAX_SHOWN_RANK && index < MAX_STANDING_COUNT)
         .map((player) => (
-          <View key={player.id} style={styles.row}>
-            <View style={styles.rank}>
-              {player.rank === 1 && player.score > 0 ? (
-                <Icon name="trophy" size={18} color="accent" />
-              ) : (
-                <Text color="textMuted">{player.rank}</Text>
-              )}
-            </View>
-            <StandingAvatar player={player} size={28} />
-            <Text numberOfLines={player.members ? 2 : 1} style={styles.fill}>
-              {player.isViewer ? t('common:you') : player.name}
-            </Text>
-            <Text weight="semibold">{formatScore(game.type, player.score)}</Text>
-          </View>
+          <StandingLine
+            key={player.id}
+            player={player}
+            scoreText={formatScore(game.type, player.score)}
+          />
         ))}
       <Button label={buttonLabel} variant="secondary" size="small" onPress={openGame} />
     </>
@@ -131,10 +100,6 @@ function ResultContent({ game }: { game: Game }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  actions: { flexWrap: 'wrap', rowGap: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   faces: { flexGrow: 1 },
-  fill: { flex: 1 },
-  rank: { minWidth: 22, alignItems: 'center' },
 }));

@@ -4,6 +4,7 @@ import { createStyles, tints, type IconName, type Tint } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 
 interface GameTileProps {
   name: string;
@@ -14,23 +15,28 @@ interface GameTileProps {
   onPress: () => void;
 }
 
-/** Fills half the width of a wrapping row. */
+/** One of two tiles in a wrapping row, or one of five in the wide layout. */
 export function GameTile({ name, detail, icon, tint, selected, onPress }: GameTileProps) {
   const styles = useStyles();
+  const flexBasis = useIsWideLayout() ? '17%' : '40%';
   return (
     <Touchable
       role="radio"
       aria-label={`${name}, ${detail}`}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: tints[tint] }, selected && styles.selected]}
+      style={[
+        styles.tile,
+        { flexBasis, backgroundColor: tints[tint] },
+        selected && styles.selected,
+      ]}
     >
       <View style={styles.icons}>
         <Icon name={icon} size={24} color="onTint" />
         {selected && <Icon name="checkmark-circle" size={22} color="onTint" />}
       </View>
       <View>
-        <Text weight="semibold" color="onTint">
+        <Text weight="semibold" color="onTint" maxFontSizeMultiplier={1.5}>
           {name}
         </Text>
         <Text variant="caption" color="onTint">
@@ -44,7 +50,6 @@ export function GameTile({ name, detail, icon, tint, selected, onPress }: GameTi
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     minHeight: 108,
     justifyContent: 'space-between',
     gap: spacing.sm,

@@ -37,7 +37,7 @@ export function Lobby({ children = <LobbyPlayers /> }: { children?: ReactNode })
               : `${t('rounds', { count: game.rounds })} · ${timerText}`}
           </Text>
         </View>
-        <Text variant="title" color="onTint">
+        <Text variant="title" color="onTint" maxFontSizeMultiplier={1.5}>
           {t(`catalog.${game.type}.tagline`)}
         </Text>
         <GameRulesList type={game.type} color="onTint" />
@@ -73,6 +73,11 @@ export function LobbyPlayers() {
           </View>
         ))}
       </View>
+      {openSeatCount > 0 && (
+        <Text variant="caption" color="textMuted">
+          {t('lobby.inviteHint')}
+        </Text>
+      )}
     </>
   );
 }

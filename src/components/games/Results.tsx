@@ -8,7 +8,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { playHaptic } from '../../services/haptics';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { ActiveGameBar } from './ActiveGameBar';
@@ -16,8 +15,10 @@ import { formatScore, GAME_CATALOG, getGameName } from './catalog';
 import { Podium } from './scoreboard/Podium';
 import { rankPlayers } from './scoreboard/standings';
 import { toScoredPlayer } from './scoredPlayers';
+import { FooterButtons } from './FooterButtons';
+import { LeaderboardButton } from './LeaderboardButton';
 
-/** The frame of a game that is over, with the ways on from it. */
+/** The frame of a game that is over, with the buttons that leave it. */
 export function Results({ children }: PropsWithChildren) {
   const { t } = useTranslation('games');
   const navigation = useAppNavigation();
@@ -32,6 +33,10 @@ export function Results({ children }: PropsWithChildren) {
       { onSuccess: (nextGame) => navigation.navigate('Game', { chatId, gameId: nextGame.id }) },
     );
 
+  const backButton = (
+    <Button label={t('results.backToChat')} variant="secondary" onPress={returnToChat} />
+  );
+
   return (
     <Screen
       header={
@@ -40,29 +45,26 @@ export function Results({ children }: PropsWithChildren) {
           subtitle={game.state === 'finished' ? t('results.subtitle') : undefined}
           backIcon="close"
           onBack={returnToChat}
-          actions={
-            <IconButton
-              icon="podium-outline"
-              label={t('leaderboard.title')}
-              onPress={() => navigation.navigate('Leaderboard', { chatId })}
-            />
-          }
+          actions={<LeaderboardButton chatId={chatId} />}
         />
       }
       footer={
-        <>
-          {activeGameId && activeGameId !== game.id ? (
+        activeGameId && activeGameId !== game.id ? (
+          <>
             <ActiveGameBar chatId={chatId} gameId={activeGameId} />
-          ) : (
+            {backButton}
+          </>
+        ) : (
+          <FooterButtons>
             <Button
               label={t('results.playAgain')}
               disabled={!isLive}
               loading={createGame.isPending}
               onPress={playAgain}
             />
-          )}
-          <Button label={t('results.backToChat')} variant="secondary" onPress={returnToChat} />
-        </>
+            {backButton}
+          </FooterButtons>
+        )
       }
     >
       {children}

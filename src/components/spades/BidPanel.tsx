@@ -8,8 +8,7 @@ import { Button } from '../Button';
 import { Appear } from '../games/scoreboard/Appear';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
-
-const MAX_BID = 13;
+import { HAND_SIZE } from './table';
 
 export function BidPanel({ suggestedBid }: { suggestedBid: number }) {
   const { t } = useTranslation('spades');
@@ -28,7 +27,7 @@ export function BidPanel({ suggestedBid }: { suggestedBid: number }) {
           value={bid}
           valueText={isNil ? t('nil') : undefined}
           min={0}
-          max={MAX_BID}
+          max={HAND_SIZE}
           onChange={setBid}
           style={styles.control}
         />

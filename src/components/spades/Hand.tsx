@@ -102,8 +102,8 @@ function HandCard({ card, width, offset, maxOffset, ...props }: HandCardProps) {
   );
 }
 
-const useStyles = createStyles(() => ({
-  hand: { alignSelf: 'center' },
+const useStyles = createStyles(({ spacing }) => ({
+  hand: { alignSelf: 'center', marginBottom: spacing.sm },
   card: { position: 'absolute', top: SELECTED_LIFT, left: 0 },
   // A translucent card would show the cards beneath it.
   opaque: { opacity: 1 },

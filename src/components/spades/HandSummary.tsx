@@ -16,9 +16,10 @@ import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { ScoreSheet } from './ScoreSheet';
-import { formatScore, formatScoreChange, type SpadesView } from './table';
+import { formatScore, type SpadesView } from './table';
 import type { TeamStanding } from './teamStandings';
 import { useSpadesNames } from './useSpadesNames';
+import { formatScoreChange } from '../games/scoreboard/formatScoreChange';
 
 /** The screen between two hands: each team's distance to the target, and the score sheet. */
 export function HandSummary({ view }: { view: SpadesView }) {
@@ -71,11 +72,11 @@ function TeamProgress({ view, team }: { view: SpadesView; team: TeamStanding }) 
   return (
     <View style={styles.team}>
       <StandingAvatar player={team} size={44} />
-      <Text variant="label" color="white" numberOfLines={1}>
+      <Text variant="label" color="white" align="center" numberOfLines={2}>
         {team.name}
       </Text>
       <View style={styles.score}>
-        <Text variant="display" color="white">
+        <Text variant="display" color="white" maxFontSizeMultiplier={1}>
           {formatScore(team.score)}
         </Text>
         <Appear effect="pop" delayMs={300}>

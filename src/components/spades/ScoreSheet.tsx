@@ -5,8 +5,9 @@ import type { Schemas } from '../../api/client';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { formatScore, formatScoreChange, type SpadesView } from './table';
+import { formatScore, MAX_TABLE_FONT_SCALE, type SpadesView } from './table';
 import { useSpadesNames } from './useSpadesNames';
+import { formatScoreChange } from '../games/scoreboard/formatScoreChange';
 
 type TeamResult = Schemas['SpadesTeamResult'];
 
@@ -87,6 +88,7 @@ function ScoreRow({ label, values, emphasis = 'none' }: ScoreRowProps) {
         role="rowheader"
         variant={isPlain ? 'secondary' : 'heading'}
         color={isPlain ? 'textMuted' : 'text'}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         style={styles.cell}
       >
         {label}
@@ -98,7 +100,8 @@ function ScoreRow({ label, values, emphasis = 'none' }: ScoreRowProps) {
           variant={VALUE_VARIANTS[emphasis]}
           weight={isPlain ? undefined : 'semibold'}
           align="right"
-          numberOfLines={2}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           style={styles.cell}
         >
           {value}

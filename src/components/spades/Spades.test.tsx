@@ -144,7 +144,7 @@ it('shows the bag penalty on the score sheet after a hand', async () => {
 
 it.each([
   [[120, 80], 'You and Theo lead by 40, with 180 to go.'],
-  [[305, 305], 'All square at 305.'],
+  [[305, 305], 'Tied at 305.'],
   [[301, 320], 'That’s 300. Noor and Ines take the game!'],
 ])('comments on the scores %p after a hand', async (scores, expectedComment) => {
   const teams = scores.map((score) => ({ score, bags: 0 }));

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useGameSession } from '../../hooks/games/useGameSession';
 import { playHaptic } from '../../services/haptics';
@@ -22,6 +22,8 @@ import { TableSeat } from './TableSeat';
 import { TeamScores } from './TeamScores';
 import { Trick } from './Trick';
 import { TurnStatus } from './TurnStatus';
+import { scrollViewProps } from '../scrollViewProps';
+import { BidTotal } from './BidTotal';
 
 const MIN_REGULAR_HEIGHT = 740;
 const MIN_REGULAR_WIDTH = 360;
@@ -34,12 +36,12 @@ export function SpadesPlay({ view }: { view: SpadesView }) {
 function SpadesTable({ view }: { view: SpadesView }) {
   const { t } = useTranslation('spades');
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { game, canAct, submitAction } = useGameSession();
   const [openSheet, setOpenSheet] = useState<'scores' | 'lastTrick' | null>(null);
   // A selection lasts for one step, so that a turn that timed out leaves no card selected.
   const [selection, setSelection] = useState<{ card: string; step: number } | null>(null);
-  const isCompact = height < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
   const cardWidths = CARD_WIDTHS[isCompact ? 'compact' : 'regular'];
   const playableCards = canAct ? view.legalCards : [];
   const selectedCard = canAct && selection?.step === game.step ? selection.card : null;
@@ -85,30 +87,40 @@ function SpadesTable({ view }: { view: SpadesView }) {
           }
         />
       }
-      contentStyle={[styles.content, isCompact && styles.compactContent]}
+      scroll={false}
     >
-      <TeamScores view={view} isCompact={isCompact} />
-      <View style={[styles.felt, isCompact && styles.compactFelt]}>
-        <TableSeat view={view} position="top" isInline={isCompact} />
-        <View style={styles.middle}>
-          <TableSeat view={view} position="left" />
-          {!isBidding && <Trick view={view} cardWidth={cardWidths.trick} />}
-          <TableSeat view={view} position="right" />
-        </View>
-        <TableSeat view={view} position="bottom" isInline />
-        {renderTurnControl()}
-        {view.lastTrick && (
-          <View style={styles.lastTrickButton}>
-            <IconButton
-              icon="albums-outline"
-              color="white"
-              label={t('lastTrick.title')}
-              onPress={() => setOpenSheet('lastTrick')}
-            />
+      {/* Only the table scrolls, so that large text never moves the hand out of view. */}
+      <ScrollView
+        {...scrollViewProps}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+      >
+        <TeamScores view={view} isCompact={isCompact} />
+        <View style={[styles.felt, isCompact && styles.compactFelt]}>
+          <TableSeat view={view} position="top" isInline={isCompact} />
+          <View style={styles.middle}>
+            <TableSeat view={view} position="left" />
+            {isBidding ? (
+              <BidTotal view={view} />
+            ) : (
+              <Trick view={view} cardWidth={cardWidths.trick} />
+            )}
+            <TableSeat view={view} position="right" />
           </View>
-        )}
-      </View>
-      <RoundNotice />
+          <TableSeat view={view} position="bottom" isInline />
+          {renderTurnControl()}
+          {view.lastTrick && (
+            <View style={styles.lastTrickButton}>
+              <IconButton
+                icon="albums-outline"
+                color="white"
+                label={t('lastTrick.title')}
+                onPress={() => setOpenSheet('lastTrick')}
+              />
+            </View>
+          )}
+        </View>
+        <RoundNotice />
+      </ScrollView>
       {view.mySeat !== null && (
         <Hand
           cards={view.hand}
@@ -135,8 +147,8 @@ function SpadesTable({ view }: { view: SpadesView }) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  content: { gap: spacing.md, padding: spacing.md },
-  compactContent: { gap: 6, padding: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
+  compactContent: { gap: 6, padding: spacing.sm, paddingBottom: spacing.xs },
   felt: {
     flexGrow: 1,
     gap: spacing.sm,

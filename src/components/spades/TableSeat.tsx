@@ -6,7 +6,7 @@ import { createStyles } from '../../theme';
 import { Avatar } from '../Avatar';
 import { CountdownRing } from '../games/scoreboard/CountdownRing';
 import { Text } from '../Text';
-import { getSeatAt, type SpadesView, type TablePosition } from './table';
+import { getSeatAt, MAX_TABLE_FONT_SCALE, type SpadesView, type TablePosition } from './table';
 import { useSpadesNames } from './useSpadesNames';
 
 const AVATAR_SIZE = 40;
@@ -56,10 +56,22 @@ export function TableSeat({ view, position, isInline }: TableSeatProps) {
         })}
         style={styles.texts}
       >
-        <Text variant="caption" color="white" align={align} numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="white"
+          align={align}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        >
           {name}
         </Text>
-        <Text variant="caption" weight="semibold" color="white" align={align}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="white"
+          align={align}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        >
           {isAway ? `${getProgressText()} · ${t('seat.away')}` : getProgressText()}
         </Text>
       </View>

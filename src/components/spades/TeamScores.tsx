@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { formatScore, getContractProgress, type SpadesView } from './table';
+import { formatScore, getContractProgress, MAX_TABLE_FONT_SCALE, type SpadesView } from './table';
 import { useSpadesNames } from './useSpadesNames';
 
 export function TeamScores({ view, isCompact }: { view: SpadesView; isCompact: boolean }) {
@@ -21,16 +21,22 @@ export function TeamScores({ view, isCompact }: { view: SpadesView; isCompact: b
         ].filter(Boolean);
         return (
           <Card key={teamIndex} style={[styles.team, isCompact && styles.compactTeam]}>
-            <Text variant="overline" color="textMuted" numberOfLines={1}>
+            <Text
+              variant="overline"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            >
               {name}
             </Text>
             <View style={isCompact && styles.compactScore}>
-              <Text variant="title" weight="bold">
+              <Text variant="title" weight="bold" maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
                 {formatScore(score)}
               </Text>
               <Text
                 variant={isCompact ? 'micro' : 'caption'}
                 color="textMuted"
+                maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
                 style={isCompact && styles.compactDetails}
               >
                 {details.join(isCompact ? '\n' : ' · ')}

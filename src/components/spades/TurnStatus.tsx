@@ -45,6 +45,7 @@ export function TurnStatus({ view }: { view: SpadesView }) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   status: {
     minHeight: 36,
+    maxWidth: '100%',
     alignSelf: 'center',
     justifyContent: 'center',
     marginVertical: spacing.xs,

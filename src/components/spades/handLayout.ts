@@ -3,7 +3,7 @@ const MIN_EXPOSED_WIDTH = 17;
 const MAX_EXPOSED_WIDTH = 44;
 
 /**
- * Returns the left edge of each card of a centred fan. Cards that cannot be played overlap more,
+ * Returns the left edge of each card of a centered fan. Cards that cannot be played overlap more,
  * so that the playable ones get as much of a full touch target as `handWidth` allows.
  */
 export function getCardOffsets(

@@ -4,11 +4,14 @@ export type SpadesView = Schemas['SpadesView'];
 export type TablePosition = 'bottom' | 'left' | 'top' | 'right';
 
 export const TEAM_INDEXES = [0, 1];
+export const HAND_SIZE = 13;
+/** The table is a fixed layout, which has room for text up to this scale. */
+export const MAX_TABLE_FONT_SCALE = 1.3;
 const SEAT_COUNT = 4;
 /** Clockwise, which is the order of play. */
 const TABLE_POSITIONS: TablePosition[] = ['bottom', 'left', 'top', 'right'];
 
-/** The viewer sits at the bottom. A watcher looks over the shoulder of seat 0. */
+/** The viewer sits at the bottom. A watcher sees the table from seat 0. */
 export function getSeatAt(view: SpadesView, position: TablePosition): number {
   return ((view.mySeat ?? 0) + TABLE_POSITIONS.indexOf(position)) % SEAT_COUNT;
 }
@@ -41,8 +44,4 @@ export function getContractProgress(view: SpadesView, teamIndex: number) {
 
 export function formatScore(score: number): string {
   return score < 0 ? `−${-score}` : String(score);
-}
-
-export function formatScoreChange(points: number): string {
-  return points > 0 ? `+${points}` : formatScore(points);
 }

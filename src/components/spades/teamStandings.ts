@@ -3,6 +3,7 @@ import { i18n } from '../../i18n';
 import { formatNames } from '../../utils/formatNames';
 import type { ScoredPlayer } from '../games/scoreboard/standings';
 import { getTeamOrder, getTeamSeats, type SpadesView } from './table';
+import { shortenName } from '../games/shortenName';
 
 export interface TeamStanding extends ScoredPlayer {
   teamIndex: number;
@@ -13,7 +14,7 @@ export interface TeamStanding extends ScoredPlayer {
 export function buildTeamStandings(view: SpadesView, players: GamePlayer[]): TeamStanding[] {
   const viewerId = view.mySeat === null ? null : view.seats[view.mySeat]?.playerId;
   const getLabel = ({ id, displayName }: GamePlayer) =>
-    id === viewerId ? i18n.t('you') : displayName || i18n.t('deletedUser');
+    id === viewerId ? i18n.t('you') : shortenName(displayName) || i18n.t('deletedUser');
 
   return getTeamOrder(view).map((teamIndex) => {
     const members = getTeamSeats(view, teamIndex).flatMap(

@@ -1,12 +1,14 @@
 import { useGameSession } from '../../hooks/games/useGameSession';
 import type { SpadesView } from './table';
 import { buildTeamStandings } from './teamStandings';
+import { shortenName } from '../games/shortenName';
 
 /** Names seats and teams, with "You" for the viewer. `teams` starts with the viewer's team. */
 export function useSpadesNames(view: SpadesView) {
   const { game, getLabel } = useGameSession();
   return {
-    getSeatName: (seatIndex: number) => getLabel(view.seats[seatIndex]?.playerId ?? ''),
+    getSeatName: (seatIndex: number) =>
+      shortenName(getLabel(view.seats[seatIndex]?.playerId ?? '')),
     teams: buildTeamStandings(view, game.players),
   };
 }

@@ -20,6 +20,7 @@ import { useIsConnected } from '../realtime/useIsConnected';
 import { useSocket } from '../realtime/useSocket';
 import { useIsOnline } from '../useIsOnline';
 import { storeGame } from './gameCache';
+import { shortenName } from '../../components/games/shortenName';
 
 export interface GameSession {
   game: Game;
@@ -34,7 +35,7 @@ export interface GameSession {
   pendingAction: GameAction | undefined;
   submitAction: (action: GameAction) => void;
   getPlayer: (playerId: string) => GamePlayer | undefined;
-  /** Returns the display name, for a sentence. */
+  /** Returns the display name, shortened for a sentence. */
   getName: (playerId: string) => string;
   getNames: (playerIds: string[]) => string;
   /** Returns the display name or "You", for a label. */
@@ -81,7 +82,8 @@ export function useCreateGameSession(game: Game): GameSession {
       : undefined;
 
   const getPlayer = (playerId: string) => game.players.find(({ id }) => id === playerId);
-  const getName = (playerId: string) => getPlayer(playerId)?.displayName || t('deletedUser');
+  const getFullName = (playerId: string) => getPlayer(playerId)?.displayName || t('deletedUser');
+  const getName = (playerId: string) => shortenName(getFullName(playerId));
   const me = getPlayer(userId);
 
   return {
@@ -99,7 +101,7 @@ export function useCreateGameSession(game: Game): GameSession {
     getPlayer,
     getName,
     getNames: (playerIds) => formatNames(playerIds.map(getName)),
-    getLabel: (playerId) => (playerId === userId ? t('you') : getName(playerId)),
+    getLabel: (playerId) => (playerId === userId ? t('you') : getFullName(playerId)),
   };
 }
 

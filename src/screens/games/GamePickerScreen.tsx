@@ -9,7 +9,6 @@ import { ActiveGameBar } from '../../components/games/ActiveGameBar';
 import { GAME_CATALOG, GAME_TYPES, getGameName } from '../../components/games/catalog';
 import { GameSettingsForm } from '../../components/games/GameSettingsForm';
 import { GameTile } from '../../components/games/GameTile';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
@@ -18,6 +17,7 @@ import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { playHaptic } from '../../services/haptics';
 import { createStyles } from '../../theme';
+import { LeaderboardButton } from '../../components/games/LeaderboardButton';
 
 export function GamePickerScreen({ navigation, route }: ScreenProps<'GamePicker'>) {
   const { chatId } = route.params;
@@ -38,13 +38,7 @@ export function GamePickerScreen({ navigation, route }: ScreenProps<'GamePicker'
           title={t('picker.title')}
           subtitle={chat?.name}
           backIcon="close"
-          actions={
-            <IconButton
-              icon="podium-outline"
-              label={t('leaderboard.title')}
-              onPress={() => navigation.navigate('Leaderboard', { chatId })}
-            />
-          }
+          actions={<LeaderboardButton chatId={chatId} />}
         />
       }
       footer={

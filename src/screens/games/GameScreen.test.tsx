@@ -135,6 +135,76 @@ it('submits a typed answer just before the deadline', async () => {
   expect(server.receivedEvents).toMatchObject([{ payload: { action: { text: 'a goose' } } }]);
 });
 
+it('shows the viewer’s points beside Next on a short screen', async () => {
+  const players = [buildGamePlayer('Sam', { score: 450, roundPoints: 150 })];
+
+  await renderGame(buildGame({ state: 'reveal', players }));
+
+  expect(screen.getByText('Total: 450')).toBeTruthy();
+});
+
+it('lists the viewer first among the scores', async () => {
+  await renderGame(buildGame({ players: [buildGamePlayer('Noor'), buildGamePlayer('Sam')] }));
+
+  expect(screen.getAllByRole('listitem')[0]).toHaveAccessibleName('You: 0');
+});
+
+it('reminds a player of their bet while the performer answers', async () => {
+  const view = {
+    performerId: 'user-noor',
+    category: 'Space',
+    wagerIncrement: 10,
+    question: 'Which planet is closest to the Sun?',
+    options: ['Mercury', 'Venus'],
+    bets: [{ playerId: 'user-sam', wager: 50, predictsCorrect: false }],
+    performerOptionIndex: null,
+    correctIndex: null,
+    isCancelled: false,
+    toppedUpIds: [],
+  };
+
+  await renderGame(buildGame({ type: 'betonme', views: { betonme: view } }));
+
+  expect(screen.getByText('You bet 50 chips that Noor gets it wrong.')).toBeTruthy();
+});
+
+describe('Who Said It', () => {
+  const quote = {
+    text: 'Cheese',
+    isMine: false,
+    myGuessId: null,
+    authorId: null,
+    correctGuesserIds: [],
+  };
+  const view = {
+    question: 'What is your battle cry?',
+    maxLength: 100,
+    myAnswer: null,
+    candidateIds: ['user-noor', 'user-theo'],
+    quotes: [quote, { ...quote, text: 'Naps' }],
+  };
+  const players = ['Sam', 'Noor', 'Theo'].map((name) => buildGamePlayer(name));
+
+  it('counts the answers that have no guess yet', async () => {
+    await renderGame(
+      buildGame({ type: 'whosaid', state: 'voting', players, views: { whosaid: view } }),
+    );
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Noor said “Cheese”' }));
+
+    expect(screen.getByRole('button', { name: 'Match 1 more answer' })).toBeDisabled();
+  });
+
+  it('shows the viewer’s wrong guess at the reveal', async () => {
+    const quotes = [{ ...quote, authorId: 'user-noor', myGuessId: 'user-theo' }];
+    const views = { whosaid: { ...view, quotes } };
+
+    await renderGame(buildGame({ type: 'whosaid', state: 'reveal', players, views }));
+
+    expect(screen.getByText('You guessed Theo')).toBeTruthy();
+  });
+});
+
 it('says when the questions come from the packs instead of the topic', async () => {
   const views = { trivia: { source: 'fallback', round: null } } as const;
 

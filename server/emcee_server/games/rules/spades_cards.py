@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from random import Random
 
 RANKS = "23456789TJQKA"
-# Display order: the colours alternate.
+# Display order: the colors alternate.
 SUITS = "SHCD"
 SPADES = "S"
 DECK = tuple(rank + suit for suit in SUITS for rank in reversed(RANKS))

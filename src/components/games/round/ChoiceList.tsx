@@ -27,7 +27,11 @@ export function ChoiceList({ options, selectedIndex, correctIndex }: ChoiceListP
         }
         onPress={canChoose ? () => submitAction({ optionIndex: index }) : undefined}
       >
-        {playerIds.length > 0 && <FaceRow people={playerIds.map(getPlayer)} size={24} />}
+        {playerIds.length > 0 && (
+          <Appear effect="pop">
+            <FaceRow people={playerIds.map(getPlayer)} size={24} maxCount={3} />
+          </Appear>
+        )}
       </OptionButton>
     </Appear>
   ));

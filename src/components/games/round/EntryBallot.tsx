@@ -66,7 +66,11 @@ export function EntryResults({ entries, formatWinners }: EntryResultsProps) {
         return (
           <Appear key={authorId} delayMs={delayMs} effect={isWinner ? 'pop' : 'rise'}>
             <Card style={[styles.entry, isWinner && styles.winner]}>
-              <Text variant={isWinner ? 'title' : 'body'} color={color}>
+              <Text
+                variant={isWinner ? 'title' : 'body'}
+                color={color}
+                maxFontSizeMultiplier={isWinner ? 1.5 : 2}
+              >
                 {entry.text}
               </Text>
               <View style={styles.row}>
@@ -74,7 +78,7 @@ export function EntryResults({ entries, formatWinners }: EntryResultsProps) {
                 <Text variant="label" color={color} numberOfLines={1} style={styles.author}>
                   {getLabel(authorId)}
                 </Text>
-                <FaceRow people={entry.voterIds.map(getPlayer)} size={22} delayMs={delayMs + 200} />
+                <FaceRow people={entry.voterIds.map(getPlayer)} size={22} maxCount={3} />
                 <Text variant="label" weight="semibold" color={color}>
                   {t('votes', { count: entry.voterIds.length })}
                 </Text>

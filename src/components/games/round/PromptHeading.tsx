@@ -3,26 +3,33 @@ import { View } from 'react-native';
 
 import { createStyles, tints, type Tint } from '../../../theme';
 import { Text } from '../../Text';
+import { StageText } from '../StageText';
+
+const FONT_SIZES = { regular: 25, large: 30 };
 
 interface PromptHeadingProps extends PropsWithChildren {
   caption?: string;
-  /** Puts the prompt on a card, for a screen that has few other controls. */
+  /** The prompt. `children` can replace it with a styled version. */
+  text: string;
   tint?: Tint;
+  /** `large` is for a screen without a list of options. */
+  size?: keyof typeof FONT_SIZES;
 }
 
-/** The round's question, centred in the space that the controls leave. */
-export function PromptHeading({ caption, tint, children }: PromptHeadingProps) {
+/** The round's question, centered in the space that the controls leave. */
+export function PromptHeading(props: PromptHeadingProps) {
+  const { caption, text, tint, size = 'regular', children } = props;
   const styles = useStyles();
   return (
     <View style={[styles.prompt, tint && [styles.card, { backgroundColor: tints[tint] }]]}>
       {caption ? (
-        <Text variant="overline" color={tint ? 'onTint' : 'textMuted'} align="center">
+        <Text variant="label" color={tint ? 'onTint' : 'textMuted'} align="center">
           {caption}
         </Text>
       ) : null}
-      <Text role="heading" variant="title" color={tint ? 'onTint' : 'text'} align="center">
+      <StageText role="heading" size={FONT_SIZES[size]} text={text} color={tint && 'onTint'}>
         {children}
-      </Text>
+      </StageText>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGameSession } from '../../../hooks/games/useGameSession';
@@ -8,9 +9,16 @@ import { Text } from '../../Text';
 import { GAME_CATALOG } from '../catalog';
 import { Appear } from '../scoreboard/Appear';
 import { RoundScreen } from './RoundScreen';
+import { StageText } from '../StageText';
+
+interface RoundIntroProps extends PropsWithChildren {
+  caption?: string;
+  /** The prompt. `children` can replace it with a styled version. */
+  text: string;
+}
 
 /** The prompt phase: a few seconds to read before the clock starts. */
-export function RoundIntro({ caption, text }: { caption?: string; text: string }) {
+export function RoundIntro({ caption, text, children }: RoundIntroProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { game } = useGameSession();
@@ -28,13 +36,13 @@ export function RoundIntro({ caption, text }: { caption?: string; text: string }
         <Badge label={getRoundLabel()} tone="inverse" />
         <Appear delayMs={300} style={styles.texts}>
           {caption ? (
-            <Text variant="overline" color="onTint" align="center">
+            <Text variant="label" color="onTint" align="center">
               {caption}
             </Text>
           ) : null}
-          <Text aria-live="polite" variant="title" color="onTint" align="center">
-            {text}
-          </Text>
+          <StageText aria-live="polite" size={30} text={text} color="onTint">
+            {children}
+          </StageText>
         </Appear>
       </Appear>
     </RoundScreen>
@@ -47,7 +55,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.xl,
+    padding: spacing.lg,
     borderRadius: radii.xxl,
   },
   texts: { gap: spacing.sm, maxWidth: '100%' },

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useGameSession } from '../../../hooks/games/useGameSession';
 import { playHaptic } from '../../../services/haptics';
@@ -11,8 +11,8 @@ import { ScoreStrip } from '../scoreboard/ScoreStrip';
 import { toScoredPlayer } from '../scoredPlayers';
 import { ReadyButton } from './ReadyButton';
 import { RoundNotice } from './RoundNotice';
-
-const TALL_SCREEN_HEIGHT = 720;
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
+import { RoundPoints } from './RoundPoints';
 
 interface RoundScreenProps extends PropsWithChildren {
   /** Leads the content with a large ring if the screen has room. The default is in the header. */
@@ -26,21 +26,23 @@ interface RoundScreenProps extends PropsWithChildren {
 /** The frame of a party game's round: header, countdown, scores and the button to move on. */
 export function RoundScreen({ largeRing, controls, scroll, children }: RoundScreenProps) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const { game, me, countdown } = useGameSession();
   const isReveal = game.state === 'reveal';
-  const isTall = height >= TALL_SCREEN_HEIGHT;
-  const hasLargeRing = largeRing && !isReveal && isTall;
-  // A short screen needs its height for the reveal, so the scores scroll with the content.
-  const hasInlineScores = isReveal && !isTall;
+  const hasLargeRing = largeRing && !isReveal && !isShort;
+  // A short screen needs its height for the options, so the scores scroll with the content.
+  const hasInlineScores = isShort && !controls;
   const hasScored = isReveal && !!me && me.roundPoints > 0;
   const hasHeaderRing = !hasLargeRing && game.state !== 'prompt';
-  const stripPlayers = game.players.map((player) => ({
-    ...toScoredPlayer(player, me?.id),
-    hasAnswered: player.hasActed,
-    scoreChange: isReveal ? player.roundPoints : 0,
-    isAway: player.status === 'left',
-  }));
+  // The viewer comes first, because the strip of a large group scrolls.
+  const stripPlayers = [...game.players]
+    .sort((a, b) => Number(b === me) - Number(a === me))
+    .map((player) => ({
+      ...toScoredPlayer(player, me?.id),
+      hasAnswered: player.hasActed,
+      scoreChange: isReveal ? player.roundPoints : 0,
+      isAway: player.status === 'left',
+    }));
 
   useEffect(() => {
     if (hasScored) playHaptic('success');
@@ -63,7 +65,14 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
           <RoundNotice />
           {controls}
           {!controls && !hasInlineScores && <ScoreStrip players={stripPlayers} />}
-          {isReveal && <ReadyButton />}
+          {isReveal && (me?.isPending || me?.hasActed) && (
+            <View style={styles.revealControls}>
+              {isShort && <RoundPoints player={me} />}
+              <View style={styles.readyButton}>
+                <ReadyButton />
+              </View>
+            </View>
+          )}
         </>
       }
       scroll={scroll}
@@ -76,7 +85,11 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
         </View>
       )}
       {children}
-      {hasInlineScores && <ScoreStrip players={stripPlayers} />}
+      {hasInlineScores && (
+        <View style={styles.inlineScores}>
+          <ScoreStrip players={stripPlayers} />
+        </View>
+      )}
     </Screen>
   );
 }
@@ -84,4 +97,7 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
 const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.md, paddingBottom: spacing.xs },
   ring: { flexGrow: 1, justifyContent: 'flex-end' },
+  inlineScores: { marginTop: 'auto' },
+  revealControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  readyButton: { flex: 1 },
 }));

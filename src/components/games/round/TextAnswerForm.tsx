@@ -8,7 +8,7 @@ import { TextField } from '../../TextField';
 
 const LOW_CHARACTER_COUNT = 20;
 
-interface TextAnswerFormProps {
+export interface TextAnswerFormProps {
   label: string;
   submitLabel: string;
   maxLength: number;

@@ -10,6 +10,8 @@ import { Confetti } from './Confetti';
 import { StandingAvatar } from './StandingAvatar';
 import { StandingRow } from './StandingRow';
 import { getWinners, rankPlayers, type Ranked, type ScoredPlayer } from './standings';
+import { shortenName } from '../shortenName';
+import { StageText } from '../StageText';
 
 const WINNER_STEP_SCREEN_FRACTION = 0.2;
 const STEP_HEIGHT_FRACTIONS = [1, 0.74, 0.55];
@@ -36,9 +38,13 @@ export function Podium({ players, headline, subtitle, formatScore }: PodiumProps
     const [winner] = winners;
     if (!winner) return t('podium.noWinner');
     if (winners.length > 1) return t('podium.tie');
-    return winner.isViewer ? t('podium.youWin') : t('podium.wins', { name: winner.name });
+    return winner.isViewer
+      ? t('podium.youWin')
+      : t('podium.wins', { name: shortenName(winner.name) });
   };
-  const winnerNames = winners.map(({ name, isViewer }) => (isViewer ? t('common:you') : name));
+  const winnerNames = winners.map(({ name, isViewer }) =>
+    isViewer ? t('common:you') : shortenName(name),
+  );
   const tieSubtitle =
     winners.length > 1 ? t('podium.shared', { names: formatNames(winnerNames) }) : undefined;
 
@@ -46,9 +52,13 @@ export function Podium({ players, headline, subtitle, formatScore }: PodiumProps
     <View style={styles.podium}>
       {winners.length > 0 && <Confetti />}
       <Appear effect="pop" style={styles.titles}>
-        <Text role="heading" variant="display" align="center" numberOfLines={3}>
-          {headline ?? getDefaultHeadline()}
-        </Text>
+        <StageText
+          role="heading"
+          size={36}
+          weight="bold"
+          inset={80}
+          text={headline ?? getDefaultHeadline()}
+        />
         <Text variant="message" color="textMuted" align="center">
           {subtitle ?? tieSubtitle}
         </Text>
@@ -107,7 +117,7 @@ function PodiumStep({ player, isWinner, scoreText }: PodiumStepProps) {
           { minHeight: winnerStepHeight * (STEP_HEIGHT_FRACTIONS[player.rank - 1] ?? 0) },
         ]}
       >
-        <Text variant="title" weight="bold" color={color}>
+        <Text variant="title" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
           {player.rank}
         </Text>
         <Text variant="caption" color={color} align="center">
@@ -124,7 +134,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingTop: 44,
+    paddingTop: 36,
     paddingHorizontal: spacing.xl,
   },
   steps: {

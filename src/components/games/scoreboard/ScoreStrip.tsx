@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useCountUp } from '../../../hooks/games/useCountUp';
-import { createStyles } from '../../../theme';
+import { createStyles, layout, spacing } from '../../../theme';
 import { Avatar } from '../../Avatar';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Appear } from './Appear';
 import { toAvatarPerson, type ScoredPlayer } from './standings';
+import { formatScoreChange } from './formatScoreChange';
+
+// At the minimum, a phone shows part of the next column, which indicates that the strip scrolls.
+const MIN_COLUMN_WIDTH = 63;
+const MAX_COLUMN_WIDTH = 110;
+const MAX_FONT_SCALE = 1.3;
 
 export interface StripPlayer extends ScoredPlayer {
   hasAnswered?: boolean;
@@ -19,6 +25,11 @@ export interface StripPlayer extends ScoredPlayer {
 export function ScoreStrip({ players }: { players: StripPlayer[] }) {
   const { t } = useTranslation('games');
   const styles = useStyles();
+  const stripWidth = Math.min(useWindowDimensions().width, layout.maxContentWidth) - 2 * spacing.lg;
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    Math.min(MAX_COLUMN_WIDTH, stripWidth / players.length),
+  );
   return (
     <ScrollView
       horizontal
@@ -30,13 +41,13 @@ export function ScoreStrip({ players }: { players: StripPlayer[] }) {
       contentContainerStyle={styles.content}
     >
       {players.map((player) => (
-        <PlayerScore key={player.id} player={player} />
+        <PlayerScore key={player.id} player={player} width={columnWidth} />
       ))}
     </ScrollView>
   );
 }
 
-function PlayerScore({ player }: { player: StripPlayer }) {
+function PlayerScore({ player, width }: { player: StripPlayer; width: number }) {
   const { t } = useTranslation(['games', 'common']);
   const styles = useStyles();
   const displayedScore = useCountUp(player.score);
@@ -48,7 +59,7 @@ function PlayerScore({ player }: { player: StripPlayer }) {
       accessible
       role="listitem"
       aria-label={t(`playerScore.${status}`, { name, score: player.score })}
-      style={styles.player}
+      style={[styles.player, { width }]}
     >
       <View>
         <Avatar person={toAvatarPerson(player)} style={player.isAway && styles.away} />
@@ -58,16 +69,25 @@ function PlayerScore({ player }: { player: StripPlayer }) {
           </Appear>
         )}
       </View>
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {name}
       </Text>
-      <Text weight="semibold" color={player.isAway ? 'textMuted' : 'text'}>
+      <Text
+        weight="semibold"
+        color={player.isAway ? 'textMuted' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {displayedScore}
       </Text>
       {scoreChange !== 0 && (
         <Appear effect="pop" delayMs={300} style={[styles.change, scoreChange < 0 && styles.loss]}>
           <Text allowFontScaling={false} variant="micro" weight="bold" color="onInverse">
-            {scoreChange > 0 ? `+${scoreChange}` : `−${-scoreChange}`}
+            {formatScoreChange(scoreChange)}
           </Text>
         </Appear>
       )}
@@ -75,10 +95,10 @@ function PlayerScore({ player }: { player: StripPlayer }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, justifyContent: 'space-evenly' },
-  player: { width: 70, alignItems: 'center', paddingTop: spacing.sm, paddingHorizontal: 2 },
+  player: { alignItems: 'center', paddingTop: spacing.sm, paddingHorizontal: 2 },
   away: { opacity: 0.35 },
   check: {
     position: 'absolute',
@@ -95,9 +115,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   change: {
     position: 'absolute',
-    top: 1,
-    end: 1,
-    paddingHorizontal: 5,
+    top: 0,
+    start: '42%',
+    paddingHorizontal: 4,
     paddingVertical: 1,
     borderRadius: radii.pill,
     backgroundColor: colors.success,

@@ -1,42 +1,18 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { ComponentProps } from 'react';
 
 import { createStyles } from '../../../theme';
-import { Avatar } from '../../Avatar';
 import { Card } from '../../Card';
-import { Text } from '../../Text';
-import { toAvatarPerson, type Ranked, type ScoredPlayer } from './standings';
+import { StandingLine } from './StandingLine';
 
-interface StandingRowProps {
-  player: Ranked<ScoredPlayer>;
-  scoreText: string;
-  detail?: string;
-}
-
-export function StandingRow({ player, scoreText, detail }: StandingRowProps) {
-  const { t } = useTranslation();
+/** A standing on a card of its own, for a screen's list. */
+export function StandingRow(props: ComponentProps<typeof StandingLine>) {
   const styles = useStyles();
+  const { rank, score } = props.player;
   return (
-    <Card tone={player.rank === 1 && player.score > 0 ? 'soft' : 'panel'} style={styles.row}>
-      <Text color="textMuted" style={styles.rank}>
-        {player.rank}
-      </Text>
-      <Avatar person={toAvatarPerson(player)} size={32} />
-      <View style={styles.names}>
-        <Text numberOfLines={1}>{player.isViewer ? t('you') : player.name}</Text>
-        {detail ? (
-          <Text variant="caption" color="textMuted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      <Text weight="semibold">{scoreText}</Text>
+    <Card tone={rank === 1 && score > 0 ? 'soft' : 'panel'} style={styles.row}>
+      <StandingLine avatarSize={32} {...props} />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  rank: { minWidth: 14 },
-  names: { flex: 1 },
-}));
+const useStyles = createStyles(() => ({ row: { paddingVertical: 10 } }));

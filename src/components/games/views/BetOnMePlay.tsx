@@ -6,6 +6,7 @@ import { useGameSession } from '../../../hooks/games/useGameSession';
 import { createStyles } from '../../../theme';
 import { Avatar } from '../../Avatar';
 import { Badge } from '../../Badge';
+import { Card } from '../../Card';
 import { Text } from '../../Text';
 import { ChoiceList } from '../round/ChoiceList';
 import { HostLine, RevealComment } from '../round/HostLine';
@@ -17,6 +18,9 @@ import { WaitingLine } from '../round/WaitingLine';
 import { Appear } from '../scoreboard/Appear';
 import { BettingTable } from './BettingTable';
 import { PokerChip } from './PokerChip';
+import { formatScoreChange } from '../scoreboard/formatScoreChange';
+import { StageText } from '../StageText';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
 
 interface BetOnMeProps {
   view: GameViews['betonme'];
@@ -26,6 +30,7 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { game, me, getName, getPlayer } = useGameSession();
+  const isShort = useIsShortScreen();
   const isPerformer = view.performerId === me?.id;
   const hotSeatText = isPerformer
     ? t('betOnMe.yourHotSeat')
@@ -33,27 +38,47 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
 
   if (game.state === 'prompt') return <RoundIntro caption={view.category} text={hotSeatText} />;
   if (game.state === 'reveal') return <Settlement view={view} />;
+
+  // Before the reveal, the view holds no bet but the viewer's.
+  const [myBet] = view.bets;
+  const betReminder = myBet && (
+    <HostLine
+      text={t(myBet.predictsCorrect ? 'betOnMe.placedRight' : 'betOnMe.placedWrong', {
+        count: myBet.wager,
+        name: getName(view.performerId),
+      })}
+    />
+  );
   if (view.question !== null) {
     return (
-      <RoundScreen largeRing>
-        <PromptHeading caption={hotSeatText}>{view.question}</PromptHeading>
-        <ChoiceList
-          options={view.options.map((text) => ({ text, playerIds: [] }))}
-          selectedIndex={null}
-          correctIndex={null}
-        />
+      <RoundScreen largeRing={isPerformer}>
+        <PromptHeading caption={hotSeatText} text={view.question} />
+        {isPerformer ? (
+          <ChoiceList
+            options={view.options.map((text) => ({ text, playerIds: [] }))}
+            selectedIndex={null}
+            correctIndex={null}
+          />
+        ) : (
+          view.options.map((text, index) => (
+            <OptionButton key={text} index={index} text={text} status="muted" />
+          ))
+        )}
+        {betReminder}
       </RoundScreen>
     );
   }
 
   const hotSeat = (
-    <View style={styles.hotSeat}>
-      <Avatar person={getPlayer(view.performerId)} size={72} />
-      <Text role="heading" variant="title" align="center">
-        {hotSeatText}
-      </Text>
-      <Badge label={t('betOnMe.category', { category: view.category })} tone="soft" />
-    </View>
+    <Card tint="sage" style={styles.hotSeat}>
+      <Avatar
+        person={getPlayer(view.performerId)}
+        size={isShort ? 56 : 96}
+        style={styles.performer}
+      />
+      <StageText role="heading" size={25} text={hotSeatText} color="onTint" />
+      <Badge label={t('betOnMe.category', { category: view.category })} tone="inverse" />
+    </Card>
   );
   if (me?.isPending) {
     return (
@@ -62,19 +87,11 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
       </BettingTable>
     );
   }
-  const [myBet] = view.bets;
   return (
-    <RoundScreen largeRing>
+    <RoundScreen>
       {hotSeat}
       {isPerformer && <HostLine text={t('betOnMe.beingBetOn')} />}
-      {myBet && (
-        <HostLine
-          text={t('betOnMe.placed', {
-            chips: t('chips', { count: myBet.wager }),
-            side: t(myBet.predictsCorrect ? 'betOnMe.right' : 'betOnMe.wrong'),
-          })}
-        />
-      )}
+      {betReminder}
       <WaitingLine />
     </RoundScreen>
   );
@@ -89,7 +106,7 @@ function Settlement({ view }: BetOnMeProps) {
   const outcome = isCorrect ? 'nailed' : 'missed';
   return (
     <RoundScreen>
-      <PromptHeading caption={view.category}>{view.question}</PromptHeading>
+      <PromptHeading caption={view.category} text={view.question ?? ''} />
       {view.options.map((text, index) => {
         const status = getOptionStatus(index, performerOptionIndex, correctIndex);
         return (
@@ -125,7 +142,7 @@ function Settlement({ view }: BetOnMeProps) {
                   </Text>
                 </View>
                 <Text variant="title" color="white">
-                  {hasWon ? `+${wager}` : `−${wager}`}
+                  {formatScoreChange(hasWon ? wager : -wager)}
                 </Text>
               </Appear>
             );
@@ -137,7 +154,14 @@ function Settlement({ view }: BetOnMeProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  hotSeat: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  hotSeat: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.xxl,
+  },
+  performer: { borderWidth: 4, borderColor: colors.white },
   felt: {
     gap: spacing.md,
     padding: spacing.lg,

@@ -15,15 +15,17 @@ import { PromptHeading } from '../round/PromptHeading';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { Stamp } from '../round/Stamp';
-import { TextAnswerForm } from '../round/TextAnswerForm';
 import { Appear } from '../scoreboard/Appear';
 import { JudgeBench } from './JudgeBench';
+import { WritingScreen } from '../round/WritingScreen';
+import { StageText } from '../StageText';
 
 type CourtView = GameViews['court'];
 
 export function CourtPlay({ view }: { view: CourtView }) {
   const { t } = useTranslation('games');
   const { colors } = useTheme();
+  const styles = useStyles();
   const { game, me } = useGameSession();
   const [draft, setDraft] = useState('');
   const mySide = view.sides.find(({ playerId }) => playerId === me?.id);
@@ -31,24 +33,23 @@ export function CourtPlay({ view }: { view: CourtView }) {
   if (game.state === 'prompt') return <RoundIntro caption={t('court.intro')} text={view.case} />;
   if (game.state === 'answering' && mySide && me?.isPending) {
     return (
-      <RoundScreen
-        controls={
-          <TextAnswerForm
-            label={t('court.argument')}
-            submitLabel={t('court.rest')}
-            maxLength={view.maxLength}
-            value={draft}
-            onChange={setDraft}
-          />
-        }
+      <WritingScreen
+        label={t('court.argument')}
+        submitLabel={t('court.rest')}
+        maxLength={view.maxLength}
+        value={draft}
+        onChange={setDraft}
       >
-        <Text color="textMuted" align="center">
+        <Text variant="heading" align="center">
           {view.case}
         </Text>
-        <PromptHeading tint="amber" caption={t('court.yourSide')}>
-          {mySide.position}
-        </PromptHeading>
-      </RoundScreen>
+        <PromptHeading
+          tint="amber"
+          size="large"
+          caption={t('court.yourSide')}
+          text={mySide.position}
+        />
+      </WritingScreen>
     );
   }
 
@@ -63,9 +64,7 @@ export function CourtPlay({ view }: { view: CourtView }) {
         {view.verdict ? (
           <Verdict view={view} verdict={view.verdict} />
         ) : (
-          <Text role="heading" variant="heading" color="onTint" align="center">
-            {view.case}
-          </Text>
+          <StageText role="heading" size={20} text={view.case} color="onTint" />
         )}
       </JudgeBench>
       {view.isDeliberating && <ActivityIndicator aria-hidden color={colors.accentText} />}
@@ -74,11 +73,13 @@ export function CourtPlay({ view }: { view: CourtView }) {
           {getStatusText()}
         </Text>
       )}
-      {view.sides.map((side, index) => (
-        <Appear key={side.playerId} delayMs={index * 150}>
-          <LitigantStand view={view} side={side} index={index} />
-        </Appear>
-      ))}
+      <View style={styles.stands}>
+        {view.sides.map((side, index) => (
+          <Appear key={side.playerId} delayMs={index * 150} style={styles.standColumn}>
+            <LitigantStand view={view} side={side} index={index} />
+          </Appear>
+        ))}
+      </View>
     </RoundScreen>
   );
 }
@@ -97,9 +98,12 @@ function Verdict({ view, verdict }: VerdictProps) {
   return (
     <>
       <Appear effect="pop" delayMs={300}>
-        <Text role="heading" variant="title" color="onTint" align="center">
-          {winner ? t('court.wins', { name: getName(winner.playerId) }) : t('court.dismissed')}
-        </Text>
+        <StageText
+          role="heading"
+          size={25}
+          color="onTint"
+          text={winner ? t('court.wins', { name: getName(winner.playerId) }) : t('court.dismissed')}
+        />
       </Appear>
       <Text variant="secondary" color="onTint" align="center">
         {verdict.reasoning ?? (verdict.source === 'jury' ? juryReason : defaultReason)}
@@ -168,7 +172,10 @@ function LitigantStand({ view, side, index }: LitigantStandProps) {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  stand: { gap: spacing.sm, borderRadius: radii.lg },
+  stands: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // Two columns fit only in the wide layout.
+  standColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  stand: { flexGrow: 1, gap: spacing.sm, borderRadius: radii.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 }));

@@ -18,6 +18,7 @@ import { RoundScreen } from '../round/RoundScreen';
 import { TextAnswerForm } from '../round/TextAnswerForm';
 import { Appear } from '../scoreboard/Appear';
 import { StoryText, type StoryLines } from './StoryText';
+import { scrollViewProps } from '../../scrollViewProps';
 
 interface EscalatedProps {
   view: GameViews['escalated'];
@@ -57,9 +58,11 @@ export function EscalatedPlay({ view }: EscalatedProps) {
   }
   return (
     <RoundScreen>
-      <PromptHeading caption={game.state === 'voting' ? t('escalated.vote') : undefined}>
-        {hostText}
-      </PromptHeading>
+      <PromptHeading
+        caption={game.state === 'voting' ? t('escalated.vote') : undefined}
+        tint="rose"
+        text={hostText}
+      />
       {game.state === 'voting' ? (
         <EntryBallot entries={view.entries} />
       ) : (
@@ -96,15 +99,14 @@ function StakesMeter({ view }: EscalatedProps) {
 function GrowingStory({ lines }: { lines: StoryLines }) {
   const { t } = useTranslation('games');
   const styles = useStyles();
-  const { game, me, getLabel, getPlayer } = useGameSession();
+  const { game, me, getLabel, getName, getPlayer } = useGameSession();
   const scrollView = useRef<ScrollView>(null);
   const scrollToEnd = () => scrollView.current?.scrollToEnd();
   const writer = game.players.find(({ isPending }) => isPending);
   return (
     <ScrollView
       ref={scrollView}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      {...scrollViewProps}
       onLayout={scrollToEnd}
       onContentSizeChange={scrollToEnd}
       contentContainerStyle={styles.story}
@@ -133,7 +135,7 @@ function GrowingStory({ lines }: { lines: StoryLines }) {
         <Appear key={writer.id} style={[styles.line, styles.playerLine]}>
           <Avatar person={writer} size={28} />
           <Text role="status" color="textMuted" style={styles.fill}>
-            {t('escalated.writing', { name: getLabel(writer.id) })}
+            {t('escalated.writing', { name: getName(writer.id) })}
           </Text>
         </Appear>
       )}

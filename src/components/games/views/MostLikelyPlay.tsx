@@ -15,6 +15,11 @@ import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { getTopItems } from '../round/topItems';
 import { Appear } from '../scoreboard/Appear';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+
+/** More candidates than this get small cells, so that they fit without scrolling. */
+const MAX_LARGE_CELL_COUNT = 4;
 
 interface MostLikelyProps {
   view: GameViews['mostlikely'];
@@ -28,8 +33,8 @@ export function MostLikelyPlay({ view }: MostLikelyProps) {
     return <RoundIntro caption={t('mostLikely.intro')} text={question} />;
   }
   return (
-    <RoundScreen largeRing>
-      <PromptHeading caption={t('mostLikely.intro')}>{question}</PromptHeading>
+    <RoundScreen largeRing={view.candidates.length <= MAX_LARGE_CELL_COUNT}>
+      <PromptHeading caption={t('mostLikely.intro')} text={question} />
       {game.state === 'reveal' ? <Spotlight view={view} /> : <Lineup view={view} />}
     </RoundScreen>
   );
@@ -39,21 +44,33 @@ function Lineup({ view }: MostLikelyProps) {
   const styles = useStyles();
   const { canAct, pendingAction, submitAction, getLabel, getPlayer } = useGameSession();
   const votedId = view.myVoteId ?? pendingAction?.playerId;
+  const isCompact = view.candidates.length > MAX_LARGE_CELL_COUNT;
+  const phoneColumnCount = isCompact ? 3 : 2;
+  const columnCount = useIsWideLayout() ? 4 : phoneColumnCount;
   return (
     <View style={styles.lineup}>
       {view.candidates.map(({ playerId }, index) => {
         const isSelected = playerId === votedId;
         return (
-          <Appear key={playerId} delayMs={index * 60} style={styles.cell}>
+          <Appear
+            key={playerId}
+            delayMs={index * 60}
+            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+          >
             <Touchable
               role="radio"
               aria-label={getLabel(playerId)}
               aria-checked={isSelected}
               disabled={!canAct}
               onPress={() => submitAction({ playerId })}
-              style={[styles.candidate, !canAct && styles.readOnly, isSelected && styles.selected]}
+              style={[
+                styles.candidate,
+                isCompact && styles.compactCandidate,
+                !canAct && styles.readOnly,
+                isSelected && styles.selected,
+              ]}
             >
-              <Avatar person={getPlayer(playerId)} size={64} />
+              <Avatar person={getPlayer(playerId)} size={isCompact ? 44 : 64} />
               <Text weight="medium" color={isSelected ? 'onInverse' : 'text'} numberOfLines={1}>
                 {getLabel(playerId)}
               </Text>
@@ -72,6 +89,7 @@ function Spotlight({ view }: MostLikelyProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { getLabel, getNames, getPlayer } = useGameSession();
+  const isShort = useIsShortScreen();
   const winners = getTopItems(view.candidates, ({ voterIds }) => voterIds.length);
   const runnersUp = view.candidates
     .filter((candidate) => candidate.voterIds.length > 0 && !winners.includes(candidate))
@@ -86,13 +104,13 @@ function Spotlight({ view }: MostLikelyProps) {
             <Appear key={playerId} effect="pop" delayMs={400} style={styles.winner}>
               <Avatar
                 person={getPlayer(playerId)}
-                size={winners.length === 1 ? 112 : 64}
+                size={winners.length === 1 && !isShort ? 112 : 64}
                 style={styles.winnerAvatar}
               />
-              <Text variant="title" color="onTint" numberOfLines={1}>
+              <Text variant="title" color="onTint" align="center" numberOfLines={1}>
                 {getLabel(playerId)}
               </Text>
-              <FaceRow people={voterIds.map(getPlayer)} delayMs={700} />
+              <FaceRow people={voterIds.map(getPlayer)} />
               <Text variant="label" color="onTint">
                 {t('votes', { count: voterIds.length })}
               </Text>
@@ -106,7 +124,7 @@ function Spotlight({ view }: MostLikelyProps) {
           <Text numberOfLines={1} style={styles.fill}>
             {getLabel(playerId)}
           </Text>
-          <FaceRow people={voterIds.map(getPlayer)} size={22} />
+          <FaceRow people={voterIds.map(getPlayer)} size={22} maxCount={3} />
           <Text variant="label">{t('votes', { count: voterIds.length })}</Text>
         </Appear>
       ))}
@@ -117,7 +135,7 @@ function Spotlight({ view }: MostLikelyProps) {
 
 const useStyles = createStyles(({ colors, radii, spacing, tints }) => ({
   lineup: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -5 },
-  cell: { width: '50%', maxWidth: 220, padding: 5 },
+  cell: { padding: 5 },
   candidate: {
     alignItems: 'center',
     gap: spacing.sm,
@@ -127,15 +145,16 @@ const useStyles = createStyles(({ colors, radii, spacing, tints }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.panel,
   },
+  compactCandidate: { gap: spacing.xs, padding: spacing.sm },
   readOnly: { opacity: 1 },
   selected: { borderColor: colors.inverse, backgroundColor: colors.inverse },
-  lock: { position: 'absolute', top: spacing.md, end: spacing.md },
+  lock: { position: 'absolute', top: spacing.sm, end: spacing.sm },
   spotlight: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.xl,
+    padding: spacing.lg,
     borderRadius: radii.xxl,
     backgroundColor: tints.rose,
   },

@@ -32,7 +32,7 @@ export function TriviaPlay({ view: { round, source } }: { view: TriviaView }) {
   if (game.state === 'prompt') return <RoundIntro caption={caption} text={round.question} />;
   return (
     <RoundScreen largeRing>
-      <PromptHeading caption={caption}>{round.question}</PromptHeading>
+      <PromptHeading caption={caption} text={round.question} />
       {game.state === 'reveal' && <TriviaComment round={round} />}
       <ChoiceList
         options={round.options}

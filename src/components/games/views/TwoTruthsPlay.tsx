@@ -18,6 +18,8 @@ import { RoundScreen } from '../round/RoundScreen';
 import { Stamp } from '../round/Stamp';
 import { WaitingLine } from '../round/WaitingLine';
 import { StatementsForm } from './StatementsForm';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
+import { StageText } from '../StageText';
 
 interface TwoTruthsProps {
   view: GameViews['twotruths'];
@@ -27,6 +29,7 @@ export function TwoTruthsPlay({ view }: TwoTruthsProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { game, me, getName, getPlayer } = useGameSession();
+  const isShort = useIsShortScreen();
   const { authorId } = view;
 
   if (game.state === 'prompt') {
@@ -36,9 +39,7 @@ export function TwoTruthsPlay({ view }: TwoTruthsProps) {
   if (authorId === null) {
     return (
       <RoundScreen>
-        <PromptHeading tint="coral" caption={t('twoTruths.theme')}>
-          {view.theme}
-        </PromptHeading>
+        <PromptHeading tint="coral" size="large" caption={t('twoTruths.theme')} text={view.theme} />
         {game.state === 'answering' && me?.hasActed && <HostLine text={t('twoTruths.submitted')} />}
         <RevealComment fallback={t('round.noAnswers')} />
         <WaitingLine />
@@ -53,10 +54,13 @@ export function TwoTruthsPlay({ view }: TwoTruthsProps) {
   return (
     <RoundScreen>
       <View style={styles.author}>
-        <Avatar person={getPlayer(authorId)} size={isReveal ? 56 : 80} />
-        <Text role="heading" variant="title" align="center">
-          {isReveal ? t('twoTruths.revealTitle', { name }) : question}
-        </Text>
+        {!(isShort && isReveal) && <Avatar person={getPlayer(authorId)} size={isShort ? 64 : 96} />}
+        <StageText
+          role="heading"
+          size={25}
+          inset={32}
+          text={isReveal ? t('twoTruths.revealTitle', { name }) : question}
+        />
       </View>
       {isReveal && <StampedStatements view={view} name={name} />}
       {!isReveal && !isAuthor && (
@@ -98,7 +102,7 @@ function StampedStatements({ view, name }: TwoTruthsProps & { name: string }) {
               <Text weight="medium">{text}</Text>
               {playerIds.length > 0 && (
                 <View style={styles.voters}>
-                  <FaceRow people={playerIds.map(getPlayer)} size={22} />
+                  <FaceRow people={playerIds.map(getPlayer)} size={22} maxCount={3} />
                   <Text variant="caption" color="textMuted" style={styles.statementText}>
                     {t('round.pickedBy', { names: getNames(playerIds) })}
                   </Text>

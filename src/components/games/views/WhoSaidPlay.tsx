@@ -16,10 +16,10 @@ import { RevealComment } from '../round/HostLine';
 import { PromptHeading } from '../round/PromptHeading';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
-import { TextAnswerForm } from '../round/TextAnswerForm';
 import { getTopItems } from '../round/topItems';
 import { WaitingLine } from '../round/WaitingLine';
 import { Appear } from '../scoreboard/Appear';
+import { WritingScreen } from '../round/WritingScreen';
 
 interface WhoSaidProps {
   view: GameViews['whosaid'];
@@ -27,34 +27,26 @@ interface WhoSaidProps {
 
 export function WhoSaidPlay({ view }: WhoSaidProps) {
   const { t } = useTranslation('games');
-  const { game, me } = useGameSession();
+  const { game } = useGameSession();
   const [draft, setDraft] = useState('');
 
   if (game.state === 'prompt') {
     return <RoundIntro caption={t('whoSaid.intro')} text={view.question} />;
   }
   if (game.state === 'voting') return <Guessing view={view} />;
-  if (game.state === 'reveal') return <Unmasking view={view} />;
+  if (game.state === 'reveal') return <AuthorReveal view={view} />;
   return (
-    <RoundScreen
-      controls={
-        me?.isPending && (
-          <TextAnswerForm
-            label={t('whoSaid.answer')}
-            submitLabel={t('round.lockIn')}
-            maxLength={view.maxLength}
-            value={draft}
-            onChange={setDraft}
-          />
-        )
-      }
+    <WritingScreen
+      label={t('whoSaid.answer')}
+      submitLabel={t('round.lockIn')}
+      maxLength={view.maxLength}
+      value={draft}
+      onChange={setDraft}
     >
-      <PromptHeading tint="lilac" caption={t('whoSaid.intro')}>
-        {view.question}
-      </PromptHeading>
+      <PromptHeading tint="lilac" size="large" caption={t('whoSaid.intro')} text={view.question} />
       {view.myAnswer && <QuoteBubble text={view.myAnswer} />}
       <WaitingLine />
-    </RoundScreen>
+    </WritingScreen>
   );
 }
 
@@ -64,7 +56,9 @@ function Guessing({ view }: WhoSaidProps) {
   const { me, canAct, pendingAction, submitAction, getName, getPlayer } = useGameSession();
   const [guesses, setGuesses] = useState(view.quotes.map(({ myGuessId }) => myGuessId));
   const candidateIds = view.candidateIds.filter((candidateId) => candidateId !== me?.id);
-  const isComplete = view.quotes.every(({ isMine }, index) => isMine || guesses[index]);
+  const unmatchedCount = view.quotes.filter(
+    ({ isMine }, index) => !isMine && !guesses[index],
+  ).length;
   useSubmitBeforeDeadline(guesses.some(Boolean) ? { authorGuesses: guesses } : null);
 
   const selectAuthor = (quoteIndex: number, authorId: string) => {
@@ -77,15 +71,19 @@ function Guessing({ view }: WhoSaidProps) {
       controls={
         me?.isPending && (
           <Button
-            label={t('whoSaid.submit')}
-            disabled={!canAct || !isComplete}
+            label={
+              unmatchedCount > 0
+                ? t('whoSaid.unmatched', { count: unmatchedCount })
+                : t('whoSaid.submit')
+            }
+            disabled={!canAct || unmatchedCount > 0}
             loading={!!pendingAction}
             onPress={() => submitAction({ authorGuesses: guesses })}
           />
         )
       }
     >
-      <PromptHeading caption={t('whoSaid.guess')}>{view.question}</PromptHeading>
+      <PromptHeading caption={view.question} text={t('whoSaid.guess')} />
       {view.quotes.map(({ text, isMine }, quoteIndex) => (
         <QuoteBubble key={quoteIndex} text={text} delayMs={quoteIndex * 90}>
           {isMine ? (
@@ -102,14 +100,14 @@ function Guessing({ view }: WhoSaidProps) {
                   aria-checked={isSelected}
                   disabled={!canAct}
                   onPress={() => selectAuthor(quoteIndex, candidateId)}
-                  style={[styles.suspect, isSelected && styles.selectedSuspect]}
+                  style={[styles.candidate, isSelected && styles.selectedCandidate]}
                 >
                   <Avatar person={getPlayer(candidateId)} size={32} />
                   <Text
                     variant="label"
                     color={isSelected ? 'onInverse' : 'text'}
                     numberOfLines={1}
-                    style={styles.suspectName}
+                    style={styles.name}
                   >
                     {name}
                   </Text>
@@ -119,29 +117,30 @@ function Guessing({ view }: WhoSaidProps) {
           )}
         </QuoteBubble>
       ))}
+      <WaitingLine />
     </RoundScreen>
   );
 }
 
-function Unmasking({ view }: WhoSaidProps) {
+function AuthorReveal({ view }: WhoSaidProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
-  const { game, getLabel, getNames, getPlayer } = useGameSession();
+  const { game, getLabel, getName, getNames, getPlayer } = useGameSession();
   const bestIds = getTopItems(game.players, ({ roundPoints }) => roundPoints).map(({ id }) => id);
   const emptyComment = t(view.quotes.length === 0 ? 'round.noAnswers' : 'whoSaid.nobody');
   return (
     <RoundScreen>
-      <PromptHeading>{view.question}</PromptHeading>
+      <PromptHeading caption={view.question} text={t('whoSaid.revealTitle')} />
       <RevealComment
         fallback={
           bestIds.length > 0 ? t('whoSaid.best', { names: getNames(bestIds) }) : emptyComment
         }
       />
-      {view.quotes.map(({ text, authorId, correctGuesserIds }, index) => (
+      {view.quotes.map(({ text, authorId, correctGuesserIds, isMine, myGuessId }, index) => (
         <QuoteBubble key={index} text={text}>
           <Appear effect="pop" delayMs={300 + index * 350} style={styles.author}>
             <Avatar person={getPlayer(authorId ?? '')} size={36} />
-            <View style={styles.suspectName}>
+            <View style={styles.name}>
               <Text weight="semibold" numberOfLines={1}>
                 {getLabel(authorId ?? '')}
               </Text>
@@ -150,6 +149,17 @@ function Unmasking({ view }: WhoSaidProps) {
                   ? t('whoSaid.guessedBy', { names: getNames(correctGuesserIds) })
                   : t('whoSaid.unguessed')}
               </Text>
+              {myGuessId && !isMine && (
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  color={myGuessId === authorId ? 'success' : 'danger'}
+                >
+                  {myGuessId === authorId
+                    ? t('whoSaid.rightGuess')
+                    : t('whoSaid.wrongGuess', { name: getName(myGuessId) })}
+                </Text>
+              )}
             </View>
           </Appear>
         </QuoteBubble>
@@ -181,13 +191,15 @@ function QuoteBubble({ text, delayMs, children }: QuoteBubbleProps) {
 const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
   quote: { gap: 6 },
   bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     padding: 14,
     borderRadius: radii.xl,
     borderBottomStartRadius: spacing.xs,
     backgroundColor: tints.lilac,
   },
   speakers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  suspect: {
+  candidate: {
     maxWidth: 160,
     minHeight: layout.touchTarget,
     flexDirection: 'row',
@@ -198,7 +210,7 @@ const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.inset,
   },
-  selectedSuspect: { backgroundColor: colors.inverse, opacity: 1 },
-  suspectName: { flexShrink: 1 },
+  selectedCandidate: { backgroundColor: colors.inverse, opacity: 1 },
+  name: { flexShrink: 1 },
   author: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -16,6 +16,8 @@ import { GamePodium } from '../Results';
 import { RevealComment } from '../round/HostLine';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
+import { StageText } from '../StageText';
+import { Appear } from '../scoreboard/Appear';
 
 interface WouldYouRatherProps {
   view: GameViews['wyr'];
@@ -43,9 +45,7 @@ export function WouldYouRatherPlay({ view }: WouldYouRatherProps) {
 
   return (
     <RoundScreen>
-      <Text role="heading" variant="title" align="center">
-        {t('wouldYouRather.intro')}
-      </Text>
+      <StageText role="heading" size={22} text={t('wouldYouRather.intro')} />
       <View style={styles.sides}>
         <Side view={view} index={0} />
         <View style={styles.divider}>
@@ -60,7 +60,7 @@ export function WouldYouRatherPlay({ view }: WouldYouRatherProps) {
   );
 }
 
-/** One half of the screen. At the reveal it grows with its share of the players. */
+/** One of the two options. At the reveal it grows with its share of the players. */
 function Side({ view, index }: WouldYouRatherProps & { index: number }) {
   const { t } = useTranslation('games');
   const styles = useStyles();
@@ -96,15 +96,18 @@ function Side({ view, index }: WouldYouRatherProps & { index: number }) {
         ]}
       >
         {isReveal && (
-          <Text variant="display" color="onTint">
-            {t('wouldYouRather.percent', { percent })}
-          </Text>
+          <StageText
+            size={36}
+            weight="bold"
+            color="onTint"
+            text={t('wouldYouRather.percent', { percent })}
+          />
         )}
-        <Text variant={isReveal ? 'heading' : 'title'} color="onTint" align="center">
-          {text}
-        </Text>
+        <StageText size={isReveal ? 19 : 27} text={text} color="onTint" inset={72} />
         {playerIds.length > 0 && (
-          <FaceRow people={playerIds.map(getPlayer)} size={40} delayMs={250} />
+          <Appear effect="pop" delayMs={250}>
+            <FaceRow people={playerIds.map(getPlayer)} size={32} />
+          </Appear>
         )}
         {isSelected && <Icon name="lock-closed" size={18} color="onTint" style={styles.lock} />}
       </Touchable>
@@ -149,7 +152,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 20,
     borderWidth: 3,
     borderColor: colors.transparent,
     borderRadius: radii.xxl,

@@ -1,0 +1,9 @@
+import { shortenName } from './shortenName';
+
+it.each([
+  ['Alexandra Johnson', 'Alexandra Johnson'],
+  ['Alexandra Johnson-Whitfield', 'Alexandra'],
+  ['Wolfeschlegelsteinhausenbergerdorff Sr.', 'Wolfeschlege…'],
+])('shortens "%s" to "%s"', (name, expectedName) => {
+  expect(shortenName(name)).toBe(expectedName);
+});
