@@ -1,5 +1,10 @@
 import gc
 
+import gevent
+
+# Each socket event starts a greenlet, and by default gevent records its stack for debugging.
+gevent.config.track_greenlet_tree = False
+
 # The gevent worker patches the standard library before it imports the application. With
 # `preload_app`, psycopg would be imported first and each query would block the whole process.
 worker_class = "gevent"

@@ -44,6 +44,8 @@ def create_app(
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_timeout": 10,
+            # The most recently used connection has the statements prepared and its caches warm.
+            "pool_use_lifo": True,
             # Keeps message text out of logged exceptions.
             "hide_parameters": True,
         },

@@ -13,6 +13,8 @@ from emcee_server.database import run_after_commit
 socketio = SocketIO()
 
 ClientEventHandler = Callable[[dict[str, Any]], object]
+# Takes the socket's session id, which it must check itself. None leaves the event to the handler.
+FastEventHandler = Callable[[UUID, dict[str, Any]], object | None]
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -45,6 +47,10 @@ class ClientEvent:
     request_schema: Schema
     response_schema: Schema | None
     handler: ClientEventHandler
+    fast_handler: FastEventHandler | None
+
+    def serialize_result(self, result: object) -> object:
+        return self.response_schema.dump(result) if self.response_schema else None
 
 
 SERVER_EVENTS: dict[str, ServerEvent] = {}
@@ -63,13 +69,16 @@ def define_server_event(name: str, schema: type[Schema]) -> ServerEvent:
 
 
 def handle_client_event(
-    name: str, request_schema: type[Schema], response_schema: type[Schema] | None = None
+    name: str,
+    request_schema: type[Schema],
+    response_schema: type[Schema] | None = None,
+    fast_handler: FastEventHandler | None = None,
 ) -> Callable[[ClientEventHandler], ClientEventHandler]:
     """Register a handler that gets the validated payload of a signed-in caller."""
 
     def register_handler(handler: ClientEventHandler) -> ClientEventHandler:
         CLIENT_EVENTS[name] = ClientEvent(
-            request_schema(), response_schema() if response_schema else None, handler
+            request_schema(), response_schema() if response_schema else None, handler, fast_handler
         )
         return handler
 

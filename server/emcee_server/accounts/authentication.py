@@ -13,7 +13,7 @@ from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import UnauthorizedError
 
-_SELECT_SESSION_USER_ID = select(UserSession.user_id).where(
+SELECT_SESSION_USER_ID = select(UserSession.user_id).where(
     UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now")
 )
 
@@ -41,7 +41,7 @@ def authenticate_token(token: str | None) -> Caller:
 
 def authenticate_session(session_id: UUID) -> Caller:
     parameters = {"session_id": session_id, "now": get_current_time()}
-    user_id = db.session.connection().scalar(_SELECT_SESSION_USER_ID, parameters)
+    user_id = db.session.connection().scalar(SELECT_SESSION_USER_ID, parameters)
     if user_id is None:
         raise UnauthorizedError("unauthorized", "The session has ended.")
     g.caller = Caller(user_id, session_id)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from jwt.types import Options
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
 from emcee_server.accounts.models import UserSession
 from emcee_server.accounts.schemas import EndedSessionSchema
@@ -44,10 +44,21 @@ def renew_session(session_id: UUID) -> str:
 def end_session(session_id: UUID) -> None:
     """Revoke the session's tokens and disconnect its sockets on every process."""
     db.session.delete(db.session.get_one(UserSession, session_id))
+    run_after_commit(lambda: emit_session_end(session_id))
+
+
+def emit_session_end(session_id: UUID) -> None:
     data = SESSION_ENDED.schema.dump({"session_id": session_id})
-    run_after_commit(
-        lambda: emit_to_rooms(SESSION_ENDED.name, data, [get_session_room(session_id)])
+    emit_to_rooms(SESSION_ENDED.name, data, [get_session_room(session_id)])
+
+
+def find_ended_session_ids(session_ids: set[UUID]) -> set[UUID]:
+    """Return those of `session_ids` that were revoked or have expired."""
+    select_valid_ids = select(UserSession.id).where(
+        UserSession.id == any_(literal(list(session_ids), ARRAY(Uuid))),
+        UserSession.expires_at > get_current_time(),
     )
+    return session_ids - set(db.session.scalars(select_valid_ids))
 
 
 def list_sessions(user_id: UUID) -> list[UserSession]:

@@ -17,6 +17,15 @@ from emcee_server.safety_words import contains_custody_words, contains_emergency
 _HOST_MENTION = re.compile(r"(?<![\w./])@emcee\b", re.IGNORECASE)
 
 
+def needs_response(message: Message) -> bool:
+    """Whether `respond_to_message` acts on `message` although its author did not tap Ask AI."""
+    return (
+        contains_emergency_words(message.text)
+        or is_image_request(message)
+        or _addresses_host(message)
+    )
+
+
 def respond_to_message(locked_chat: LockedChat, message: Message, asks_assistant: bool) -> None:
     """Post the safety notices, and start a reply if `message` addresses the host."""
     is_emergency = contains_emergency_words(message.text)
@@ -25,7 +34,7 @@ def respond_to_message(locked_chat: LockedChat, message: Message, asks_assistant
     elif is_image_request(message):
         request_image(locked_chat, message)
         return
-    if not (asks_assistant or _HOST_MENTION.search(message.text) or _replies_to_host(message)):
+    if not (asks_assistant or _addresses_host(message)):
         return
     author = db.session.get_one(User, message.author_id)
     if locked_chat.chat.room_type is RoomType.SETTLE and not is_emergency:
@@ -48,6 +57,10 @@ def _respond_as_judge(locked_chat: LockedChat, message: Message, author: User) -
     else:
         case.ruling_message = request_reply(locked_chat, message, author)
         case_service.publish_case_change(locked_chat)
+
+
+def _addresses_host(message: Message) -> bool:
+    return _HOST_MENTION.search(message.text) is not None or _replies_to_host(message)
 
 
 def _replies_to_host(message: Message) -> bool:

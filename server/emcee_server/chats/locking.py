@@ -25,15 +25,16 @@ from emcee_server.realtime import define_server_event
 CHAT_UPDATE = define_server_event("chat:update", ChatVersionSchema)
 
 _snapshot_chat = aliased(Chat)
-# The subqueries see the database as it was before the wait for the lock.
+# These subqueries see the database as it was before the statement's wait for the lock. Every
+# change of members increments the version, so an equal version proves the members current.
+SNAPSHOT_MEMBER_IDS = func.array(SELECT_MEMBER_IDS.scalar_subquery(), type_=ARRAY(Uuid))
+SNAPSHOT_VERSION = (
+    select(_snapshot_chat.thread_version)
+    .where(_snapshot_chat.id == bindparam("chat_id"))
+    .scalar_subquery()
+)
 _LOCK_CHAT = (
-    select(
-        Chat,
-        func.array(SELECT_MEMBER_IDS.scalar_subquery(), type_=ARRAY(Uuid)),
-        select(_snapshot_chat.thread_version)
-        .where(_snapshot_chat.id == bindparam("chat_id"))
-        .scalar_subquery(),
-    )
+    select(Chat, SNAPSHOT_MEMBER_IDS, SNAPSHOT_VERSION)
     .where(Chat.id == bindparam("chat_id"))
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
@@ -58,7 +59,6 @@ def lock_chat(chat_id: UUID) -> LockedChat:
     if row is None:
         raise ChatNotFoundError(chat_id)
     chat, member_ids, snapshot_version = row
-    # Every change of members increments the version, so an equal version proves them current.
     if chat.thread_version != snapshot_version:
         member_ids = list_member_ids(chat_id)
     return LockedChat(chat, member_ids)

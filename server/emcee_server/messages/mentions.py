@@ -9,9 +9,13 @@ from emcee_server.accounts.models import User
 from emcee_server.database import db
 
 
+def can_mention_members(text: str) -> bool:
+    return "@" in text
+
+
 def find_mentioned_user_ids(text: str, member_ids: list[UUID]) -> list[UUID]:
     """Return the mentioned members. Members who share a name are all mentioned."""
-    if "@" not in text or not member_ids:
+    if not can_mention_members(text) or not member_ids:
         return []
     members = db.session.execute(
         select(User.id, User.display_name).where(User.id.in_(member_ids)).order_by(User.id)

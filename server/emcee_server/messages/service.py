@@ -7,9 +7,9 @@ from sqlalchemy import bindparam, select
 
 from emcee_server.attachments.service import lock_unsent_attachment
 from emcee_server.chats.locking import LockedChat
+from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError
-from emcee_server.messages.appending import append_message
 from emcee_server.messages.mentions import find_mentioned_user_ids
 from emcee_server.messages.models import Message, MessageKind
 from emcee_server.messages.schemas import MessageSchema
@@ -61,11 +61,26 @@ def post_message(locked_chat: LockedChat, message: Message) -> Message:
     """Append `message` to the thread and deliver it to the members."""
     if message.author_id is not None and message.text:
         message.mentioned_user_ids = find_mentioned_user_ids(message.text, locked_chat.member_ids)
-    append_message(locked_chat.chat, message)
+    _append_message(locked_chat, message)
     if message.attachment is not None:
         message.attachment.sequence_number = message.sequence_number
     MESSAGE_NEW.emit_after_commit(locked_chat.member_ids, message)
     return message
+
+
+def _append_message(locked_chat: LockedChat, message: Message) -> None:
+    # The rows that `message` refers to by id must be stored first.
+    db.session.flush()
+    chat = locked_chat.chat
+    chat.last_sequence_number += 1
+    chat.last_message_at = message.created_at = get_current_time()
+    message.chat_id = chat.id
+    message.sequence_number = chat.last_sequence_number
+    message.thread_version = locked_chat.increment_version()
+    # An assigned collection is not loaded again for the event.
+    message.reactions = []
+    db.session.add(message)
+    db.session.flush()
 
 
 def post_system_message(locked_chat: LockedChat, code: str, **params: object) -> Message:

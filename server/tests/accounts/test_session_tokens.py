@@ -3,8 +3,11 @@ from datetime import timedelta
 import jwt
 import time_machine
 
-from emcee_server.accounts.sessions import SESSION_DURATION
+from emcee_server.accounts.models import UserSession
+from emcee_server.accounts.sessions import SESSION_DURATION, decode_session_id
 from emcee_server.clock import get_current_time
+from emcee_server.database import db
+from emcee_server.socket_sessions import disconnect_ended_sessions
 from tests.support.clients import ApiClient, SocketClient
 
 
@@ -23,6 +26,24 @@ def test_sign_out_disconnects_only_that_sessions_sockets(sam):
     client.delete("/auth/session")
 
     assert (same_device.is_connected, other_device.is_connected) == (False, True)
+
+
+def test_session_check_disconnects_a_socket_that_missed_its_revocation(sam):
+    revoked_device, other_device = SocketClient(sam), SocketClient(sam)
+    db.session.delete(db.session.get(UserSession, decode_session_id(revoked_device.token)))
+
+    disconnect_ended_sessions()
+
+    assert (revoked_device.is_connected, other_device.is_connected) == (False, True)
+
+
+def test_session_check_disconnects_a_socket_of_an_expired_session(sam):
+    device = SocketClient(sam)
+
+    with time_machine.travel(get_current_time() + SESSION_DURATION + timedelta(seconds=1)):
+        disconnect_ended_sessions()
+
+    assert not device.is_connected
 
 
 def test_token_expires(sam):

@@ -1,16 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from sqlalchemy import text
-
 from emcee_server.chats import members
 from emcee_server.chats.locking import lock_chat
 from emcee_server.database import db
+from tests.chats.locks import commit_when_blocked
 from tests.factories import create_chat
-
-COUNT_BLOCKED_SESSIONS = text(
-    "SELECT count(*) FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 def test_lock_sees_a_removal_committed_while_it_waited(app, sam, noor):
@@ -24,8 +18,6 @@ def test_lock_sees_a_removal_committed_while_it_waited(app, sam, noor):
 
     with ThreadPoolExecutor() as executor:
         member_ids = executor.submit(read_member_ids)
-        while not member_ids.done() and not db.session.scalar(COUNT_BLOCKED_SESSIONS):
-            pass
-        db.session.commit()
+        commit_when_blocked(member_ids)
 
     assert member_ids.result() == [sam.id]
