@@ -51,12 +51,20 @@ def import_places(file: Path, dry_run: bool) -> None:
 @click.option("--city", "city_name", required=True, help='Such as Lyon or "Durham, NC".')
 @click.option("--venue", help="The venue of events that have no LOCATION.")
 @click.option(
+    "--venue-filter", default="", help="Import only the events whose venue contains this text."
+)
+@click.option(
     "--from-date", type=click.DateTime(["%Y-%m-%d"]), help="The first day. Default: today."
 )
 @_dry_run_option
 @with_appcontext
 def import_shows(
-    file: Path, city_name: str, venue: str | None, from_date: datetime | None, dry_run: bool
+    file: Path,
+    city_name: str,
+    venue: str | None,
+    venue_filter: str,
+    from_date: datetime | None,
+    dry_run: bool,
 ) -> None:
     """Import a city's shows from an iCalendar file."""
     with _read_file(file) as text:
@@ -64,7 +72,7 @@ def import_shows(
         city = _resolve_city(city_name, ical.get_declared_time_zone(calendars[0]))
         zone = ZoneInfo(city.time_zone)
         first_day = from_date or get_current_time().astimezone(zone)
-        options = ical.ShowOptions(zone, first_day.date(), venue)
+        options = ical.ShowOptions(zone, first_day.date(), venue, venue_filter)
         result = ical.parse_shows(calendars, options)
     if dry_run:
         for record in result.records:

@@ -49,6 +49,15 @@ def list_active_show_days():
     return sorted(starts_at.day for starts_at in starts)
 
 
+@pytest.mark.parametrize(
+    ("location", "expected_days"), [("Halle Tony Garnier\\, LYON", [7, 14]), ("Paris", [])]
+)
+def test_venue_filter_keeps_only_matching_events(import_shows, location, expected_days):
+    import_shows(build_calendar_text(*WEEKLY, f"LOCATION:{location}"), "--venue-filter", "Lyon")
+
+    assert list_active_show_days() == expected_days
+
+
 def test_second_place_import_updates_rows_in_place(run_import):
     run_import("import-places", build_osm_text("Old name"))
     place_id = db.session.scalars(select(Place.id)).one()

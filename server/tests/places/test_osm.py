@@ -115,6 +115,26 @@ def test_tags_map_to_field(tags, field_name, expected):
     assert getattr(parse_record(tags), field_name) == expected
 
 
+@pytest.mark.parametrize(
+    ("typed_hours", "expected_hours"),
+    [
+        ("Mo-Fr 10:00\u201316:00", "Mo-Fr 10:00-16:00"),
+        ("Tue-Sun 11:00-23:00", "Tu-Su 11:00-23:00"),
+        ("Tu 08:00-15:00,Th 18:00-23:00", "Tu 08:00-15:00, Th 18:00-23:00"),
+        ("Fr,Sa11:00-01:00", "Fr,Sa 11:00-01:00"),
+        ("Su 12:00-14:00; ", "Su 12:00-14:00"),
+    ],
+)
+def test_typo_in_opening_hours_is_corrected(typed_hours, expected_hours):
+    assert parse_record({"opening_hours": typed_hours}).opening_hours == expected_hours
+
+
+def test_coordinates_given_as_text_are_read():
+    record = parse_record(geometry={"type": "Point", "coordinates": ["4.83", "45.76"]})
+
+    assert (record.lat, record.lng) == (45.76, 4.83)
+
+
 def test_house_number_follows_street_in_austria():
     salzburg = {"type": "Point", "coordinates": [13.04, 47.8]}
 
@@ -133,6 +153,7 @@ def test_house_number_follows_street_in_austria():
         (build_feature(geometry=None), "no coordinates"),
         (build_feature(geometry={"coordinates": [842e3, 6519e3]}), "invalid coordinates"),
         (build_feature(geometry={"coordinates": [float("nan"), 45]}), "invalid coordinates"),
+        (build_feature(geometry={"coordinates": ["4,83", "45,76"]}), "invalid coordinates"),
         (build_feature(feature_id="node/2"), "duplicate id"),
     ],
 )

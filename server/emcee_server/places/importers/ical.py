@@ -17,6 +17,7 @@ from emcee_server.places.importers.records import (
     clean_text,
     clean_web_url,
 )
+from emcee_server.places.search_text import normalize_search_text
 
 RECURRENCE_HORIZON = timedelta(days=365)
 MAX_DAILY_COUNT = 24
@@ -48,6 +49,8 @@ class ShowOptions:
     time_zone: ZoneInfo
     from_date: date
     default_venue: str | None = None
+    # Text that an event's venue must contain. Empty accepts every event.
+    venue_filter: str = ""
 
     @property
     def window_start(self) -> datetime:
@@ -183,6 +186,9 @@ def _build_record(
     starts_at = _convert_to_instant(start, floating_zone, options.time_zone)
     if starts_at < options.window_start:
         raise SkippedRecordError("in the past")
+    venue = clean_text(occurrence.get("LOCATION")) or options.default_venue
+    if normalize_search_text(options.venue_filter) not in normalize_search_text(venue or ""):
+        raise SkippedRecordError("at another venue")
     recurrence_id = ""
     if original_start := occurrence.get("RECURRENCE-ID"):
         recurrence_id = str(
@@ -192,7 +198,7 @@ def _build_record(
         uid=uid,
         recurrence_id=recurrence_id,
         title=title,
-        venue=clean_text(occurrence.get("LOCATION")) or options.default_venue,
+        venue=venue,
         starts_at=starts_at,
         is_all_day=not isinstance(start, datetime),
         # Feeds that are generated from web pages leave their URLs HTML-escaped.

@@ -177,9 +177,14 @@ def _compute_center(positions: list[tuple[object, object]]) -> Coordinates:
 
 
 def _parse_degrees(value: object, limit: int) -> float:
-    if not isinstance(value, int | float) or not -limit <= value <= limit:
+    """Accept a number or its text, which files converted from a spreadsheet hold."""
+    try:
+        degrees = float(str(value))
+    except ValueError as error:
+        raise SkippedRecordError("invalid coordinates") from error
+    if not -limit <= degrees <= limit:
         raise SkippedRecordError("invalid coordinates")
-    return float(value)
+    return degrees
 
 
 def _as_object(value: object) -> JsonObject:

@@ -46,6 +46,15 @@ _CLASSIFYING_KEYS = ("amenity", "leisure", "tourism", "shop", "natural")
 _PHONE_KEYS = ("phone", "contact:phone", "mobile", "contact:mobile")
 _WEBSITE_KEYS = ("website", "contact:website", "url")
 _PHONE_SEPARATORS = re.compile(r"[;,]|(?<=\d)[\s/]+(?=\+)")
+# Typos that have only one reading: a typographic dash, a three-letter weekday, a missing space
+# before or after a weekday, and a final semicolon.
+_OPENING_HOURS_CORRECTIONS = (
+    (r"[\u2010-\u2015]", "-"),
+    (r"\b(?=Mon|Tue|Wed|Thu|Fri|Sat|Sun)(..).\b", r"\1"),
+    (r"(?<=\d),(?=[A-Z])", ", "),
+    (r"(?<=Mo|Tu|We|Th|Fr|Sa|Su)(?=\d)", " "),
+    (r"[; ]+$", ""),
+)
 # Countries that write the house number before the street. Most others write it after.
 _NUMBER_FIRST_COUNTRIES = {"AU", "CA", "FR", "GB", "IE", "IN", "LU", "NZ", "PH", "SG", "US", "ZA"}
 
@@ -96,9 +105,13 @@ def extract_website(tags: Tags) -> str | None:
 
 
 def extract_opening_hours(tags: Tags) -> str | None:
-    """Return the opening hours if they are valid. Invalid ones count as unknown."""
+    """Return the opening hours if they are valid once common typos are corrected, or else None."""
     expression = clean_text(tags.get("opening_hours"), MAX_OPENING_HOURS_LENGTH)
-    return expression if expression and opening_hours.validate(expression) else None
+    if expression is None or opening_hours.validate(expression):
+        return expression
+    for pattern, replacement in _OPENING_HOURS_CORRECTIONS:
+        expression = re.sub(pattern, replacement, expression)
+    return expression if opening_hours.validate(expression) else None
 
 
 def _split_values(value: object) -> list[str]:
