@@ -18,7 +18,7 @@ test('ideas, wishlists and splits', async ({ openApp }) => {
   await captureScreen(page, 'gifts-ideas');
   await page.getByRole('tab', { name: 'Wishlists' }).click();
   await captureScreen(page, 'gifts-wishlists');
-  await page.getByText('Watercolour travel set').click();
+  await page.getByText('Watercolor travel set').click();
   await captureScreen(page, 'gifts-actions');
   await page.getByRole('button', { name: 'Split the cost' }).click();
   await expect(page.getByText('Who chips in?')).toBeVisible();
@@ -27,7 +27,7 @@ test('ideas, wishlists and splits', async ({ openApp }) => {
 
 test('suggestions', async ({ openApp }) => {
   const gifts = [
-    { title: 'Cotton sketchbook', reason: 'It goes with her watercolours.', estimated_price: 28 },
+    { title: 'Cotton sketchbook', reason: 'It goes with her watercolors.', estimated_price: 28 },
     { title: 'Salsa workshop', reason: 'A step up from a night of dancing.', estimated_price: 45 },
     { title: 'Pastry tasting box', reason: 'Good for a sweet tooth.', estimated_price: 32.5 },
   ];
@@ -45,7 +45,7 @@ test('suggestions', async ({ openApp }) => {
 
 test('empty state and form errors', async ({ openApp }) => {
   const [kit, noor] = await Promise.all([createUser('Kit'), createUser('Noor')]);
-  const chat = await createChat(kit, [noor], { name: 'Flatmates', roomType: 'friends' });
+  const chat = await createChat(kit, [noor], { name: 'Roommates', roomType: 'friends' });
   const page = await openApp(kit, `/chats/${chat.id}/gifts`);
   await expect(page.getByText('Plan a surprise')).toBeVisible();
   await captureScreen(page, 'gifts-empty');
@@ -62,13 +62,13 @@ test('difference after a change', async ({ openApp }) => {
     createUser('Kit'),
     createUser('Maximiliana Wolfeschlegelsteinhausenberg'),
   ]);
-  const chat = await createChat(kit, [friend], { name: 'Flatmates', roomType: 'friends' });
+  const chat = await createChat(kit, [friend], { name: 'Roommates', roomType: 'friends' });
   await kit.api.post('/api/v1/chats/{chat_id}/gifts/splits', {
     path: { chat_id: chat.id },
     body: {
       clientId: randomUUID(),
       recipientId: null,
-      title: 'Espresso machine for our neighbour’s retirement',
+      title: 'Espresso machine for our neighbor’s retirement',
       total: 120000,
       currencyCode: 'CHF',
       collectorId: kit.id,

@@ -13,7 +13,7 @@ _IDEAS = [
 ]
 # Author, title, price in cents, link, claimant.
 _WISHES = [
-    ("Ines", "Watercolour travel set", 3400, "https://atelier.example/watercolour", "Theo"),
+    ("Ines", "Watercolor travel set", 3400, "https://atelier.example/watercolor", "Theo"),
     ("Ines", "Salsa night tickets", 4500, None, None),
     ("Noor", "Pour-over kettle", 5900, None, "Sam"),
     ("Sam", "Ramen cookbook", 2450, None, "Ines"),

@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 
 from babel.core import get_global
-from babel.numbers import get_currency_name, get_territory_currencies
+from babel.numbers import format_currency, get_currency_name, get_territory_currencies
 
 # Exact as a JavaScript number, also when a split's payments are added up.
 MAX_AMOUNT = 10**12 - 1
@@ -42,6 +42,12 @@ class Currency:
 
     def convert_to_major_units(self, amount: int) -> Decimal:
         return Decimal(amount).scaleb(-self.fraction_digits)
+
+    def format_amount(self, amount: int) -> str:
+        """Example: "€1,250.00" for 125000."""
+        pattern = f"¤#,##0.{'0' * self.fraction_digits}".rstrip(".")
+        major_units = self.convert_to_major_units(amount)
+        return format_currency(major_units, self.code, pattern, "en_US", currency_digits=False)
 
     def convert_to_minor_units(self, major_units: float) -> int:
         return round(Decimal(major_units).scaleb(self.fraction_digits))

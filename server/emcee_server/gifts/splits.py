@@ -7,6 +7,7 @@ from emcee_server.gifts import access
 from emcee_server.gifts.access import Caller, GiftNotFoundError
 from emcee_server.gifts.models import GiftShare, GiftSplit
 from emcee_server.gifts.money import calculate_shares
+from emcee_server.gifts.notifications import notify_payers
 
 
 @dataclass(frozen=True)
@@ -37,6 +38,7 @@ def add_split(
     _apply_terms(caller, split, terms)
     db.session.add(split)
     access.publish_change(caller, hidden_from_id=recipient_id)
+    notify_payers(caller, split, previous_amounts={})
     return split
 
 
@@ -45,8 +47,12 @@ def edit_split(caller: Caller, split_id: UUID, terms: SplitTerms) -> GiftSplit:
     has_payment = any(share.paid_amount for share in split.shares)
     if has_payment and terms.currency_code != split.currency_code:
         raise ConflictError("split_currency_locked", "currencyCode is fixed after a payment.")
+    # Amounts in another currency are not comparable, so every share then counts as new.
+    comparable_shares = split.shares if terms.currency_code == split.currency_code else []
+    previous_amounts = {share.user_id: share.amount for share in comparable_shares}
     _apply_terms(caller, split, terms)
     access.publish_change(caller, hidden_from_id=split.recipient_id)
+    notify_payers(caller, split, previous_amounts)
     return split
 
 

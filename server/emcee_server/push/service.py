@@ -20,6 +20,7 @@ class NotificationCategory(StrEnum):
     GAMES = "games"
     PLANS = "plans"
     WEEKLY_IDEAS = "weeklyIdeas"
+    GIFTS = "gifts"
 
 
 @dataclass(frozen=True)

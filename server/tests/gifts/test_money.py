@@ -32,3 +32,10 @@ def test_shares_are_never_negative_and_sum_to_the_total_in_every_currency(total,
         amounts = [currency.convert_to_major_units(share) for share in shares]
         assert min(amounts) >= 0
         assert sum(amounts) == currency.convert_to_major_units(total)
+
+
+@pytest.mark.parametrize(
+    ("code", "expected_text"), [("EUR", "€1,250.00"), ("JPY", "¥125,000"), ("IQD", "IQD125.000")]
+)
+def test_amount_is_formatted_with_its_currencys_digits(code, expected_text):
+    assert Currency(code).format_amount(125000) == expected_text

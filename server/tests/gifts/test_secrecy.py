@@ -17,7 +17,7 @@ def wish(chat, ines):
 
 
 @pytest.fixture
-def prepare_surprise(chat, wish, sam, noor, ines):
+def make_hidden_changes(chat, wish, sam, noor, ines):
     """Make every kind of change that is hidden from Ines."""
 
     def make_changes():
@@ -39,36 +39,42 @@ def prepare_surprise(chat, wish, sam, noor, ines):
     return make_changes
 
 
-def test_recipients_responses_do_not_change(prepare_surprise, chat, ines):
+def test_recipients_responses_do_not_change(make_hidden_changes, chat, ines):
     client = ApiClient(ines)
     chat_paths = [f"/chats/{chat.id}{suffix}" for suffix in ("", "/gifts", "/messages")]
     paths = ["/chats", "/chats/versions", *chat_paths]
     bodies_before = [client.get(path).json for path in paths]
 
-    prepare_surprise()
+    make_hidden_changes()
 
     assert [client.get(path).json for path in paths] == bodies_before
 
 
-def test_recipients_export_does_not_change(prepare_surprise, ines):
+def test_recipients_export_does_not_change(make_hidden_changes, ines):
     client = ApiClient(ines)
     sections_before = client.get("/me/export").json["sections"]
 
-    prepare_surprise()
+    make_hidden_changes()
 
     assert client.get("/me/export").json["sections"] == sections_before
 
 
-def test_recipient_receives_no_event(prepare_surprise, ines):
+def test_recipient_receives_no_event(make_hidden_changes, ines):
     socket = SocketClient(ines)
 
-    prepare_surprise()
+    make_hidden_changes()
 
     assert socket.get_events() == []
 
 
-def test_reply_prompt_holds_no_gift(prepare_surprise, model_server, chat, sam):
-    prepare_surprise()
+def test_recipient_receives_no_push(push_sender, make_hidden_changes, noor):
+    make_hidden_changes()
+
+    assert {push.user_id for push in push_sender.pushes} == {noor.id}
+
+
+def test_reply_prompt_holds_no_gift(make_hidden_changes, model_server, chat, sam):
+    make_hidden_changes()
 
     ask_host(chat, sam)
 
@@ -76,8 +82,8 @@ def test_reply_prompt_holds_no_gift(prepare_surprise, model_server, chat, sam):
     assert SECRET not in get_prompt_text(request_body)
 
 
-def test_catch_up_prompt_holds_no_gift(prepare_surprise, model_server, chat, sam):
-    prepare_surprise()
+def test_catch_up_prompt_holds_no_gift(make_hidden_changes, model_server, chat, sam):
+    make_hidden_changes()
     for _ in range(20):
         create_message(chat, sam)
 

@@ -23,6 +23,7 @@ const CATEGORY_ROWS: { category: NotificationCategory; icon: IconName }[] = [
   { category: 'games', icon: 'game-controller-outline' },
   { category: 'plans', icon: 'calendar-outline' },
   { category: 'weeklyIdeas', icon: 'bulb-outline' },
+  { category: 'gifts', icon: 'gift-outline' },
 ];
 
 export function NotificationSettingsScreen() {
