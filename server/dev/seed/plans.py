@@ -166,7 +166,7 @@ def _add_plans(demo: Demo) -> None:
         title="Game night at Theo’s",
         occasion=Occasion.GAMENIGHT,
         venue=VenueChoice(
-            name="Theo’s flat", address="8 Rue Papillon, Lyon", time_zone=LYON_TIME_ZONE
+            name="Theo’s place", address="8 Rue Papillon, Lyon", time_zone=LYON_TIME_ZONE
         ),
         starts_at=_find_next(SATURDAY, time(20)) + timedelta(weeks=1),
         invitee_ids=[sam, noor, ines],

@@ -39,8 +39,8 @@ def notify_about_plan(
 
 
 def format_time_and_place(plan: Plan) -> str:
-    """Example: "Fri 15 Jan, 19:30 at Nori"."""
+    """Example: "Fri, Jan 15, 7:30 PM at Nori"."""
     start = plan.starts_at.astimezone(ZoneInfo(plan.time_zone))
     # A show's `place_name` is its title, and its `address` is its venue.
     location = plan.address if plan.show_id else plan.place_name
-    return f"{start:%a} {start.day} {start:%b, %H:%M} at {location}"
+    return f"{start:%a, %b} {start.day}, {start.hour % 12 or 12}:{start:%M %p} at {location}"

@@ -29,7 +29,7 @@ def update_item(
     done: bool | None = None,
     is_claimed: bool | None = None,
 ) -> None:
-    """Anyone may tick an item off. Only its claimant may release a claim."""
+    """Any participant may set `done`. Only its claimant may release a claim."""
     _require_participant(locked_plan.plan, user_id)
     item = _get_item(locked_plan.plan, item_id)
     if is_claimed is not None:

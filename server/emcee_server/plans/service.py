@@ -1,4 +1,4 @@
-"""A plan's life: creation, edits, cancellation, the reminder and the end."""
+"""A plan's lifecycle: creation, edits, cancellation, the reminder and the end."""
 
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
@@ -130,7 +130,7 @@ def cancel_plan(locked_plan: LockedPlan) -> None:
     _close_plan(locked_plan, PlanState.CANCELLED)
     announce_in_chats(locked_plan, "plan_cancelled")
     recipient_ids = plan.list_user_ids(PlanAnswer.YES, PlanAnswer.MAYBE, None)
-    notify_about_plan(plan, recipient_ids, "This plan is cancelled.", sender_id=plan.creator_id)
+    notify_about_plan(plan, recipient_ids, "This plan is canceled.", sender_id=plan.creator_id)
 
 
 def send_reminder(plan: Plan) -> None:

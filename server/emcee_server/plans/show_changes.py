@@ -1,4 +1,4 @@
-"""Keeps the plans for a show in step with it."""
+"""Applies the changes of an imported show to its plans."""
 
 from sqlalchemy import func, or_, select
 
@@ -59,7 +59,7 @@ def _announce_listing_change(locked_plan: LockedPlan) -> None:
     """Cancelling the plan is left to its host, because it cannot be undone and a feed can err."""
     plan = locked_plan.plan
     if plan.is_show_cancelled:
-        event_code, body = "plan_show_cancelled", f"{plan.place_name} is listed as cancelled."
+        event_code, body = "plan_show_cancelled", f"{plan.place_name} is listed as canceled."
     else:
         event_code, body = "plan_show_restored", f"{plan.place_name} is back on."
     announce_in_chats(locked_plan, event_code)

@@ -68,7 +68,7 @@ def generate_ideas(user_ids: Sequence[UUID], week_start: date) -> None:
     )
     matcher = IdeaMatcher(week_start, cache(find_places), random.Random(week_start.toordinal()))
     for past_idea in _list_ideas(participants):
-        matcher.remember_idea(past_idea)
+        matcher.add_known_idea(past_idea)
     ideas = matcher.match_pairs(
         (participants[first_id], participants[second_id])
         for first_id, second_id in id_pairs

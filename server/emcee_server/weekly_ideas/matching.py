@@ -15,7 +15,7 @@ from emcee_server.places.reasons import Preferences
 from emcee_server.weekly_ideas.models import WeeklyIdea
 
 MAX_PAIR_DISTANCE_METERS = 50_000
-# The meeting point is snapped to this grid, so that a place does not give away where a friend is.
+# The meeting point is snapped to this grid, so that a place does not reveal a friend's location.
 MEETING_GRID_DEGREES = 0.02
 
 
@@ -40,7 +40,7 @@ class IdeaMatcher:
         default_factory=lambda: defaultdict(list), init=False
     )
 
-    def remember_idea(self, idea: WeeklyIdea) -> None:
+    def add_known_idea(self, idea: WeeklyIdea) -> None:
         for user_id in idea.user_ids:
             self._ideas_by_user_id[user_id].append(idea)
 
@@ -80,7 +80,7 @@ class IdeaMatcher:
             place_id=suggestion.place.id,
             suggested_at=suggestion.reason.free_at,
         )
-        self.remember_idea(idea)
+        self.add_known_idea(idea)
         for participant in pair:
             participant.remaining_idea_count -= 1
         return idea

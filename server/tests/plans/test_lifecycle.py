@@ -40,8 +40,8 @@ def cancel_plan(user, plan):
 @pytest.mark.parametrize(
     ("changes", "body"),
     [
-        ({"startsAt": "2027-03-13T19:00:00Z"}, "Changed to Sat 13 Mar, 20:00 at Sam’s flat"),
-        ({"venue": TYPED_VENUE | {"name": "Park"}}, "Changed to Fri 12 Mar, 19:30 at Park"),
+        ({"startsAt": "2027-03-13T19:00:00Z"}, "Changed to Sat, Mar 13, 8:00 PM at Sam’s flat"),
+        ({"venue": TYPED_VENUE | {"name": "Park"}}, "Changed to Fri, Mar 12, 7:30 PM at Park"),
     ],
 )
 def test_changed_time_or_place_notifies_everyone(plan, sam, noor, theo, push_sender, changes, body):
@@ -66,7 +66,7 @@ def test_guest_cannot_cancel(plan, noor):
 def test_cancellation_notifies_guests_who_have_not_declined(plan, sam, noor, push_sender):
     cancel_plan(sam, plan)
 
-    assert collect_pushes(push_sender) == {noor.id: "This plan is cancelled."}
+    assert collect_pushes(push_sender) == {noor.id: "This plan is canceled."}
 
 
 def test_cancelled_plan_takes_no_answer(plan, sam, theo):

@@ -57,9 +57,9 @@ def test_plan_that_the_host_already_moved_stays(sam, plan, import_show):
 @pytest.mark.parametrize(
     ("changes", "expected_body"),
     [
-        ({"start": "20270313T200000Z"}, "Changed to Sat 13 Mar, 20:00 at Le Caveau"),
-        ({"venue": "La Halle"}, "Changed to Fri 12 Mar, 19:00 at La Halle"),
-        ({"status": "CANCELLED"}, "Night Ferry is listed as cancelled."),
+        ({"start": "20270313T200000Z"}, "Changed to Sat, Mar 13, 8:00 PM at Le Caveau"),
+        ({"venue": "La Halle"}, "Changed to Fri, Mar 12, 7:00 PM at La Halle"),
+        ({"status": "CANCELLED"}, "Night Ferry is listed as canceled."),
     ],
 )
 def test_everyone_is_notified_once(
