@@ -51,8 +51,8 @@ def erase_message(locked_chat: LockedChat, message: Message) -> None:
 
 def _get_alterable_message(locked_chat: LockedChat, user_id: UUID, message_id: UUID) -> Message:
     message = get_message(locked_chat.chat.id, message_id)
-    # A poll belongs to its creator. Games and plans end through their own screens.
-    has_shared_card = message.card is not None and message.card["type"] != "poll"
+    # A poll or a time search belongs to its creator. Games and plans end in their own screens.
+    has_shared_card = message.card and message.card["type"] not in ("poll", "timeSearch")
     if message.author_id != user_id or has_shared_card:
         raise ForbiddenError("author_required", f"The caller did not write message {message_id}.")
     if locked_chat.chat.room_type is RoomType.COPARENTING:

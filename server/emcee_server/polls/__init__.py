@@ -1,1 +1,1 @@
-"""Polls in a chat, with votes that every member sees."""
+"""Polls and Find a time, the cards with which a chat decides something."""

@@ -24,7 +24,7 @@ MIN_NOTICE = timedelta(hours=2)
 # Also the duration of a participant's consent.
 SEARCH_PERIOD = timedelta(days=7)
 CARD_TITLE = "Find a time"
-TIME_POLL_QUESTION = "When shall we meet?"
+TIME_POLL_QUESTION = "When should we meet?"
 
 TIME_SEARCH_UPDATE = define_server_event("timeSearch:update", TimeSearchReferenceSchema)
 
@@ -36,13 +36,19 @@ def get_time_search(chat_id: UUID, search_id: UUID) -> TimeSearch:
     return search
 
 
+def find_time_search_of_message(message: Message) -> TimeSearch | None:
+    if message.card is None or message.card["type"] != "timeSearch":
+        return None
+    return db.session.get(TimeSearch, UUID(message.card["id"]))
+
+
 def create_time_search(locked_chat: LockedChat, creator_id: UUID, client_id: UUID) -> TimeSearch:
     """Post a card with no participant, or return the one stored under `client_id`."""
     chat_id = locked_chat.chat.id
     if stored_message := find_message_by_client_id(chat_id, creator_id, client_id):
-        if stored_message.card is None:
-            raise ConflictError("validation_failed", f"client_id {client_id} is already in use.")
-        return get_time_search(chat_id, UUID(stored_message.card["id"]))
+        if stored_search := find_time_search_of_message(stored_message):
+            return stored_search
+        raise ConflictError("validation_failed", f"client_id {client_id} is already in use.")
     search = TimeSearch(id=uuid4(), chat_id=chat_id)
     db.session.add(search)
     card = {"type": "timeSearch", "id": str(search.id)}

@@ -40,6 +40,19 @@ def fetch_slots(path, user):
     return [(slot["startsAt"][:16], slot["freeCount"]) for slot in slots]
 
 
+def get_chat_path(search_path):
+    return search_path.partition("/time-searches")[0]
+
+
+def fetch_messages(search_path, user):
+    return ApiClient(user).get(f"{get_chat_path(search_path)}/messages").json["messages"]
+
+
+def delete_card(search_path, user):
+    message_id = fetch_messages(search_path, user)[0]["id"]
+    return ApiClient(user).delete(f"{get_chat_path(search_path)}/messages/{message_id}")
+
+
 @pytest.fixture
 def pair():
     return [create_member((FRIDAY, "18:00", "21:00"), (SATURDAY, "10:00", "12:00")) for _ in "ab"]
@@ -86,9 +99,8 @@ def test_opting_out_removes_the_free_times(pair):
 
 def test_removed_member_is_opted_out(pair):
     path = start_search(*pair)
-    chat_path = path.partition("/time-searches")[0]
 
-    ApiClient(pair[0]).delete(f"{chat_path}/members/{pair[1].id}")
+    ApiClient(pair[0]).delete(f"{get_chat_path(path)}/members/{pair[1].id}")
 
     assert fetch_slots(path, pair[0]) == []
 
@@ -117,12 +129,32 @@ def test_slots_become_one_poll(pair):
     for member in pair:
         ApiClient(member).post(f"{path}/poll")
 
-    chat_path = path.partition("/time-searches")[0]
-    _, poll_message = ApiClient(pair[0]).get(f"{chat_path}/messages").json["messages"]
-    options = (
-        ApiClient(pair[0]).get(f"{chat_path}/polls/{poll_message['card']['id']}").json["options"]
-    )
+    _, poll_message = fetch_messages(path, pair[0])
+    poll_path = f"{get_chat_path(path)}/polls/{poll_message['card']['id']}"
+    options = ApiClient(pair[0]).get(poll_path).json["options"]
     assert [option["startsAt"][:16] for option in options] == [
         "2027-01-15T18:00",
         "2027-01-16T10:00",
     ]
+
+
+def test_creator_can_delete_the_search(pair):
+    path = start_search(*pair)
+
+    delete_card(path, pair[0])
+
+    assert ApiClient(pair[0]).get(path).status_code == 404
+
+
+def test_participant_cannot_delete_the_search(pair):
+    assert delete_card(start_search(*pair), pair[1]).json["code"] == "author_required"
+
+
+def test_poll_remains_after_its_search_is_deleted(pair):
+    path = start_search(*pair)
+    ApiClient(pair[0]).post(f"{path}/poll")
+    poll_id = ApiClient(pair[0]).get(path).json["pollId"]
+
+    delete_card(path, pair[0])
+
+    assert ApiClient(pair[0]).get(f"{get_chat_path(path)}/polls/{poll_id}").status_code == 200
