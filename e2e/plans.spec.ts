@@ -35,7 +35,7 @@ test('acceptance 7: one Yes opens a chat with the place, address, website, phone
   const noorPage = await openApp(noor, '/plans?tab=yours');
 
   await samPage.getByRole('button', { name: 'Make plan' }).first().click();
-  await samPage.getByRole('radio', { name: 'Tomorrow' }).click();
+  await samPage.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(1).click();
   await samPage.getByRole('checkbox', { name: 'Noor' }).click();
   await samPage.getByRole('checkbox', { name: 'Theo' }).click();
   await samPage.getByRole('button', { name: 'Invite 2 people' }).click();

@@ -58,11 +58,12 @@ test('empty state and form errors', async ({ openApp }) => {
 });
 
 test('difference after a change', async ({ openApp }) => {
-  const [kit, friend] = await Promise.all([
+  const [kit, layla, friend] = await Promise.all([
     createUser('Kit'),
+    createUser('ليلى عبد الرحمن'),
     createUser('Maximiliana Wolfeschlegelsteinhausenberg'),
   ]);
-  const chat = await createChat(kit, [friend], { name: 'Roommates', roomType: 'friends' });
+  const chat = await createChat(kit, [layla, friend], { name: 'Roommates', roomType: 'friends' });
   await kit.api.post('/api/v1/chats/{chat_id}/gifts/splits', {
     path: { chat_id: chat.id },
     body: {
@@ -72,12 +73,13 @@ test('difference after a change', async ({ openApp }) => {
       total: 120000,
       currencyCode: 'CHF',
       collectorId: kit.id,
-      payerIds: [kit.id, friend.id],
+      payerIds: [kit.id, layla.id, friend.id],
     },
   });
   const page = await openApp(kit, `/chats/${chat.id}/gifts?tab=splits`);
   await page.getByRole('checkbox', { name: 'You' }).click();
   await page.getByRole('checkbox', { name: 'Maximiliana' }).click();
+  await page.getByRole('checkbox', { name: 'ليلى' }).click();
   await expect(page.getByText('Settled')).toBeVisible();
   await captureScreen(page, 'gifts-settled');
   await page.getByRole('button', { name: /^Options for/ }).click();
@@ -86,4 +88,21 @@ test('difference after a change', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: /more paid/ })).toBeVisible();
   await captureScreen(page, 'gifts-difference');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'gifts-offline');
+});
+
+test('loading and error', async ({ openApp }) => {
+  const kit = await createUser('Kit');
+  const chat = await createChat(kit, [], { name: 'Roommates', roomType: 'friends' });
+  const page = await openApp(kit);
+  // A request that is never answered keeps the loading state on the screen.
+  await page.route('**/api/v1/chats/*/gifts', () => undefined);
+  await page.goto(`/chats/${chat.id}/gifts`);
+  await expect(page.getByRole('tab', { name: 'Ideas' })).toBeVisible();
+  await captureScreen(page, 'gifts-loading');
+  await page.route('**/api/v1/chats/*/gifts', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'gifts-error');
 });

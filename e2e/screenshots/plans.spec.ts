@@ -64,6 +64,14 @@ test('empty states', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Weekly' }).click();
   await expect(page.getByText('Ideas arrive on Sunday')).toBeVisible();
   await captureScreen(page, 'plans-weekly-empty');
+  await page.getByRole('tab', { name: 'Shows' }).click();
+  await expect(page.getByText('No shows listed')).toBeVisible();
+  await captureScreen(page, 'plans-shows-empty');
+  await page.getByRole('tab', { name: 'Yours' }).click();
+  await expect(page.getByText('No plans yet')).toBeVisible();
+  await captureScreen(page, 'plans-yours-empty');
+  await page.getByRole('button', { name: 'New plan' }).click();
+  await captureScreen(page, 'plans-new');
 });
 
 test('loading and errors', async ({ openApp }) => {
@@ -83,7 +91,7 @@ test('loading and errors', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'plans-shows-error');
   await page.goto(`/plans/${randomUUID()}`);
-  await expect(page.getByText('This plan isn’t available any more.')).toBeVisible();
+  await expect(page.getByText('This plan isn’t available')).toBeVisible();
   await captureScreen(page, 'plans-missing');
 });
 
@@ -124,6 +132,35 @@ test('match', async ({ openApp }) => {
     page.getByRole('group', { name: 'A meal with Noor' }).getByText('It’s a match!'),
   ).toBeVisible();
   await captureScreen(page, 'plans-match');
+});
+
+test('long and right-to-left text, editing and cancellation', async ({ openApp }) => {
+  const [kit, layla] = await Promise.all([createUser('Kit'), createUser('ليلى عبد الرحمن')]);
+  await createFriendship(kit, layla);
+  await createPlan(layla, {
+    title: 'عشاء عيد الميلاد مع الأصدقاء',
+    inviteText: 'أهلاً بكم! سنلتقي في الحديقة، ثم نذهب إلى العشاء.',
+    inviteeIds: [kit.id],
+  });
+  const plan = await createPlan(kit, {
+    title: 'Maximiliana Wolfeschlegelsteinhausenberg’s farewell dinner',
+    inviteeIds: [layla.id],
+  });
+  const page = await openApp(kit, '/plans?tab=yours');
+  await expect(page.getByRole('radio', { name: 'Yes' })).toBeVisible();
+  await captureScreen(page, 'plans-yours-long-text');
+  await page.getByText('عشاء عيد الميلاد مع الأصدقاء').filter({ visible: true }).click();
+  await expect(page.getByText('Are you coming?')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'plans-invitation-offline');
+  await page.context().setOffline(false);
+  await page.goto(`/plans/${plan.id}/edit`);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
+  await captureScreen(page, 'plans-edit');
+  await kit.api.post('/api/v1/plans/{plan_id}/cancel', { path: { plan_id: plan.id } });
+  await page.goto(`/plans/${plan.id}`);
+  await expect(page.getByText('Canceled')).toBeVisible();
+  await captureScreen(page, 'plans-canceled');
 });
 
 test('link preview', async ({ openApp }) => {

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { addModelRule, captureScreen, createChat, createUser, expect, test } from '../support';
-import { closePoll, createPoll, EVERY_EVENING } from '../support/polls';
+import { closePoll, createPoll, createTimeSearch, EVERY_EVENING } from '../support/polls';
 
 test('a poll from its form to its result', async ({ openApp }) => {
   const [sam, noor] = [await createUser('Sam'), await createUser('Noor')];
   const chat = await createChat(sam, [noor, await createUser('Theo')], { roomType: 'friends' });
-  const question = 'What shall we watch on Sunday?';
+  const question = 'What should we watch on Sunday?';
   const options = ['Paddington', 'Alien', 'Amélie'];
   await addModelRule({
     marker: question,
@@ -34,14 +32,22 @@ test('a poll from its form to its result', async ({ openApp }) => {
   await captureScreen(page, 'poll-closed');
 });
 
+test('long and right-to-left text', async ({ openApp }) => {
+  const [sam, layla] = [await createUser('Sam'), await createUser('ليلى عبد الرحمن')];
+  const friend = await createUser('Maximiliana Wolfeschlegelsteinhausenberg');
+  const chat = await createChat(sam, [layla, friend]);
+  const options = ['المطعم اللبناني في وسط المدينة', 'The place by the river with the long tables'];
+  await createPoll(layla, chat.id, 'أين نتناول العشاء يوم الجمعة؟', options);
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await page.getByRole('radio', { name: 'The place by the river' }).click();
+  await captureScreen(page, 'poll-long-text');
+});
+
 test('find a time', async ({ openApp }) => {
   const sam = await createUser('Sam', EVERY_EVENING);
   const noor = await createUser('Noor', EVERY_EVENING);
   const chat = await createChat(sam, [noor]);
-  const search = await noor.api.post('/api/v1/chats/{chat_id}/time-searches', {
-    path: { chat_id: chat.id },
-    body: { clientId: randomUUID() },
-  });
+  const search = await createTimeSearch(noor, chat.id);
   await noor.api.put('/api/v1/chats/{chat_id}/time-searches/{search_id}/participation', {
     path: { chat_id: chat.id, search_id: search.id },
     body: { isParticipating: true },

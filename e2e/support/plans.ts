@@ -6,7 +6,7 @@ import type { TestUser } from './users';
 
 const DAY_MS = 86_400_000;
 
-export const LYON = { lat: 45.764, lng: 4.8357 };
+const LYON = { lat: 45.764, lng: 4.8357 };
 export const LYON_RESIDENT = { ...LYON, home_city: 'Lyon' };
 
 /** Stores a restaurant at `coordinates`, and returns its id. */
@@ -39,7 +39,7 @@ export function createPlan(
     body: {
       clientId: randomUUID(),
       title: 'Dinner',
-      venue: { name: 'Sam’s flat', address: '3 Rue Papillon', timeZone: 'Europe/Paris' },
+      venue: { name: 'Sam’s place', address: '3 Rue Papillon', timeZone: 'Europe/Paris' },
       startsAt: `${new Date(Date.now() + 2 * DAY_MS).toISOString().slice(0, 10)}T18:30:00Z`,
       inviteeIds: [],
       ...fields,

@@ -15,6 +15,13 @@ export function createPoll(creator: TestUser, chatId: string, question: string, 
   });
 }
 
+export function createTimeSearch(creator: TestUser, chatId: string) {
+  return creator.api.post('/api/v1/chats/{chat_id}/time-searches', {
+    path: { chat_id: chatId },
+    body: { clientId: randomUUID() },
+  });
+}
+
 export async function closePoll(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Close poll' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Close poll' }).click();

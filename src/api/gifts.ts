@@ -14,6 +14,7 @@ export const MAX_GIFT_URL_LENGTH = 2000;
 export const MAX_GIFT_HINT_LENGTH = 200;
 
 export const giftKeys = {
+  boards: ['gifts', 'board'],
   board: (chatId: string) => ['gifts', 'board', chatId],
   currencies: ['gifts', 'currencies'],
 } as const;

@@ -9,7 +9,7 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 
-const COMMON_CODES = ['EUR', 'USD', 'GBP', 'CHF', 'CAD', 'AUD', 'JPY', 'INR'];
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'JPY', 'INR'];
 const MAX_RESULT_COUNT = 30;
 
 interface CurrencySheetProps {
@@ -22,11 +22,10 @@ export function CurrencySheet({ visible, input, onClose }: CurrencySheetProps) {
   const { t } = useTranslation('gifts');
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const results = input.currencies.filter(({ code, name }) =>
-    searchText.trim()
-      ? matchesSearch(`${code} ${name}`, searchText)
-      : code === input.currency.code || COMMON_CODES.includes(code),
-  );
+  const suggestedCodes = [...new Set([input.currency.code, ...COMMON_CODES])];
+  const results = searchText.trim()
+    ? input.currencies.filter(({ code, name }) => matchesSearch(`${code} ${name}`, searchText))
+    : suggestedCodes.flatMap((code) => input.currencies.filter((item) => item.code === code));
   return (
     <Sheet visible={visible} onClose={onClose} title={t('currency.title')} padded={false}>
       <TextField

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getUrlHost } from '../../hooks/gifts/giftRules';
+import { getUrlHost } from '../../hooks/gifts/giftLinks';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { openExternalUrl } from '../../services/externalLinks';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { ListRow } from '../ListRow';
@@ -22,6 +23,7 @@ interface GiftActionsSheetProps extends GiftActions {
 
 export function GiftActionsSheet({ url, onSplit, editing, ...sheetProps }: GiftActionsSheetProps) {
   const { t } = useTranslation(['gifts', 'common']);
+  const isOnline = useIsOnline();
   const closeAndRun = (action: () => unknown) => () => {
     sheetProps.onClose();
     action();
@@ -59,6 +61,7 @@ export function GiftActionsSheet({ url, onSplit, editing, ...sheetProps }: GiftA
             destructive
             icon="trash-outline"
             title={t('common:actions.delete')}
+            disabled={!isOnline}
             onPress={closeAndRun(confirmDeletion)}
           />
         </>

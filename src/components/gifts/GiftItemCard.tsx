@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { GiftItem } from '../../api/gifts';
-import { getUrlHost } from '../../hooks/gifts/giftRules';
+import { getUrlHost } from '../../hooks/gifts/giftLinks';
 import { createStyles, getPersonTint } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import { Card } from '../Card';

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
 import { MAX_GIFT_URL_LENGTH, type GiftItem, type GiftsApi } from '../../api/gifts';
-import { parseWebUrl } from '../../hooks/gifts/giftRules';
+import { parseWebUrl } from '../../hooks/gifts/giftLinks';
 import type { GiftData } from '../../hooks/gifts/useGiftData';
 import { useGiftMutation } from '../../hooks/gifts/useGiftMutation';
 import { useMoneyInput } from '../../hooks/gifts/useMoneyInput';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
@@ -34,6 +35,7 @@ export function GiftItemForm(props: GiftItemFormProps) {
   const { data, heading, item, saveItem, renderIntro, isIntroValid = true } = props;
   const { t } = useTranslation(['gifts', 'common']);
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const [clientId] = useState(randomUUID);
   const [title, setTitle] = useState(item?.title ?? '');
   const [link, setLink] = useState(item?.url ?? '');
@@ -66,6 +68,7 @@ export function GiftItemForm(props: GiftItemFormProps) {
         <Button
           label={t('common:actions.save')}
           loading={mutation.isPending}
+          disabled={!isOnline}
           onPress={submitForm}
         />
       }

@@ -50,7 +50,7 @@ export function ShareRow({ chatId, split, share }: ShareProps) {
       <Avatar person={profiles[share.userId ?? '']} size={36} />
       <View style={styles.fill}>
         <View style={styles.nameAndAmount}>
-          <Text numberOfLines={1} style={styles.fill}>
+          <Text numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           <Text weight="semibold">{amount}</Text>
@@ -98,5 +98,12 @@ const useStyles = createStyles(({ spacing }) => ({
   // Another member's share is information, so it is not dimmed like a disabled control.
   readOnly: { opacity: 1 },
   fill: { flex: 1 },
-  nameAndAmount: { flexDirection: 'row', gap: spacing.sm },
+  // The amount wraps below a name that does not fit beside it.
+  nameAndAmount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
 }));

@@ -60,6 +60,11 @@ export function OpeningHours({ place }: { place: Place }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   table: { gap: spacing.sm, paddingStart: TITLE_INSET, paddingEnd: spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.md },
-  hours: { flex: 1, textAlign: 'right' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  hours: { maxWidth: '100%', textAlign: 'right' },
 }));

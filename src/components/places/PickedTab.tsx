@@ -16,6 +16,7 @@ import { OpenStreetMapCredit } from './OpenStreetMapCredit';
 import { PlaceCard } from './PlaceCard';
 import { RefreshableScrollView } from './RefreshableScrollView';
 import { SearchAreaHeading } from './SearchArea';
+import { SkeletonCards } from './SkeletonCards';
 import { useCardStyles } from './useCardStyles';
 
 export function PickedTab({ area }: { area: SearchArea }) {
@@ -83,7 +84,9 @@ export function PickedTab({ area }: { area: SearchArea }) {
           ))}
         </ChipScroller>
       )}
-      <QueryState query={query}>{(data) => renderSuggestions(data.suggestions)}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonCards />}>
+        {(data) => renderSuggestions(data.suggestions)}
+      </QueryState>
     </RefreshableScrollView>
   );
 }

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import type { PlaceSuggestion } from '../../api/places';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { CardHeading } from '../CardHeading';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
-import { CardHeading } from './CardHeading';
 import { categoryAppearances } from './categoryAppearances';
 import { PlaceDetailsSheet } from './PlaceDetailsSheet';
 import { formatPlaceSummary, formatReason } from './placeText';
@@ -26,6 +26,7 @@ export function PlaceCard({ suggestion, onMakePlan }: PlaceCardProps) {
   return (
     <Card role="group" aria-label={place.name} style={styles.card}>
       <CardHeading
+        size="large"
         leading={<IconTile {...categoryAppearances[place.category]} />}
         title={place.name}
         subtitle={formatPlaceSummary(place, distanceMeters)}

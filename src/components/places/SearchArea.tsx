@@ -9,11 +9,11 @@ import type { SearchArea } from '../../stores/searchAreaStore';
 import { createStyles } from '../../theme';
 import { Chip } from '../Chip';
 import { IconTile } from '../IconTile';
-import { SkeletonRows } from '../Skeleton';
 import { Text } from '../Text';
 import { CityPickerSheet } from './CityPickerSheet';
 import { CitySearch } from './CitySearch';
 import { LocateButton } from './LocateButton';
+import { SkeletonCards } from './SkeletonCards';
 
 function useAreaSelection() {
   const { selectArea, ...state } = useSearchArea();
@@ -31,7 +31,7 @@ export function SearchAreaGate({ children }: { children: (area: SearchArea) => R
   const styles = useStyles();
   const { area, isResolving, selectCity, selectLocation } = useAreaSelection();
   if (area) return children(area);
-  if (isResolving) return <SkeletonRows />;
+  if (isResolving) return <SkeletonCards />;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.prompt}>
       <View style={styles.introduction}>

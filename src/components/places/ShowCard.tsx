@@ -7,10 +7,10 @@ import { tintNames } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Text } from '../Text';
+import { CardHeading } from '../CardHeading';
 import { formatPlanTime } from '../plans/planText';
-import { CardHeading } from './CardHeading';
 import { DateTile } from './DateTile';
+import { IconNote } from './IconNote';
 import { useCardStyles } from './useCardStyles';
 
 export function ShowCard({ show, onMakePlan }: { show: Show; onMakePlan: () => void }) {
@@ -22,11 +22,15 @@ export function ShowCard({ show, onMakePlan }: { show: Show; onMakePlan: () => v
   return (
     <Card role="group" aria-label={show.title} style={styles.card}>
       <CardHeading
+        size="large"
         leading={<DateTile instant={startsAt} timeZone={timeZone} tint={tint} />}
         title={show.title}
+        numberOfLines={4}
         subtitle={show.isAllDay ? t('shows.allDay', { date }) : formatPlanTime(show)}
       />
-      <Text variant="secondary">{show.venue ?? show.city}</Text>
+      <IconNote icon="location-outline" variant="secondary" color="text">
+        {show.venue ?? show.city}
+      </IconNote>
       <View style={styles.actions}>
         <Button size="small" label={t('makePlan')} onPress={onMakePlan} />
         {url ? (

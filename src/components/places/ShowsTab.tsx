@@ -11,6 +11,7 @@ import { QueryState } from '../QueryState';
 import { RefreshableScrollView } from './RefreshableScrollView';
 import { SearchAreaHeading } from './SearchArea';
 import { ShowCard } from './ShowCard';
+import { SkeletonCards } from './SkeletonCards';
 import { useCardStyles } from './useCardStyles';
 
 export function ShowsTab({ area }: { area: SearchArea }) {
@@ -56,7 +57,9 @@ export function ShowsTab({ area }: { area: SearchArea }) {
   return (
     <RefreshableScrollView onRefresh={query.refetch}>
       <SearchAreaHeading title={t('shows.title')} />
-      <QueryState query={query}>{renderShows}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonCards />}>
+        {renderShows}
+      </QueryState>
     </RefreshableScrollView>
   );
 }

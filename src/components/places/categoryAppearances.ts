@@ -1,12 +1,7 @@
 import type { PlaceCategory } from '../../api/places';
-import type { IconName, Tint } from '../../theme';
+import type { Appearance } from '../../theme';
 
-export interface TileAppearance {
-  icon: IconName;
-  tint: Tint;
-}
-
-export const categoryAppearances: Record<PlaceCategory, TileAppearance> = {
+export const categoryAppearances: Record<PlaceCategory, Appearance> = {
   restaurant: { icon: 'restaurant-outline', tint: 'coral' },
   cafe: { icon: 'cafe-outline', tint: 'amber' },
   bar: { icon: 'wine-outline', tint: 'rose' },

@@ -7,7 +7,7 @@ import { convertToWallTime } from '../../utils/wallTime';
 
 const METERS_PER_MILE = 1609.344;
 
-export function formatDistance(meters: number): string {
+function formatDistance(meters: number): string {
   const formatNumber = (value: number) =>
     new Intl.NumberFormat(getLocale(), { maximumFractionDigits: value < 10 ? 1 : 0 }).format(value);
   const { measurementSystem } = getLocales()[0];

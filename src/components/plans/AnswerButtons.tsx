@@ -9,7 +9,6 @@ import { Button, type ButtonProps } from '../Button';
 
 const ANSWERS = ['yes', 'maybe', 'no'] as const;
 const MIN_WIDTH_FOR_ICON = 360;
-const MAX_FONT_SCALE_FOR_ROW = 1.4;
 
 interface AnswerButtonsProps {
   value: PlanAnswer | null;
@@ -24,18 +23,13 @@ export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerBut
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
-  const isRow = fontScale < MAX_FONT_SCALE_FOR_ROW;
   const isOnline = useIsOnline();
   const getVariant = (answer: PlanAnswer) => {
     if (answer === value) return 'inverse';
     return value === null && answer === 'yes' ? 'primary' : 'secondary';
   };
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('plan.question')}
-      style={[styles.group, isRow && styles.row]}
-    >
+    <View role="radiogroup" aria-label={t('plan.question')} style={styles.group}>
       {ANSWERS.map((answer) => (
         <Button
           key={answer}
@@ -51,7 +45,7 @@ export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerBut
             playHaptic('selection');
             onAnswer(answer);
           }}
-          style={isRow && styles.button}
+          style={styles.button}
         />
       ))}
     </View>
@@ -59,7 +53,6 @@ export function AnswerButtons({ value, pendingValue, size, onAnswer }: AnswerBut
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  group: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
-  button: { flex: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '30%' },
 }));

@@ -47,9 +47,10 @@ export function Checklist({ plan }: { plan: Plan }) {
 function NewItemField({ planId }: { planId: string }) {
   const { t } = useTranslation('plans');
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const { addItem } = useChecklistActions(planId);
   const [item, setItem] = useState({ clientId: '', text: '' });
-  const canSubmit = item.text.trim() !== '' && !addItem.isPending;
+  const canSubmit = isOnline && item.text.trim() !== '' && !addItem.isPending;
   const submitItem = () => {
     if (canSubmit) addItem.mutate(item, { onSuccess: () => setItem({ clientId: '', text: '' }) });
   };

@@ -13,6 +13,7 @@ import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FriendMultiSelect } from '../friends/FriendMultiSelect';
+import { IconButton } from '../IconButton';
 import { QueryState } from '../QueryState';
 import { SectionLabel } from '../SectionLabel';
 import { Sheet } from '../Sheet';
@@ -91,12 +92,22 @@ function LinkCard({ plan }: { plan: Plan }) {
       <Text variant="caption" color="textMuted">
         {t('link.hint')}
       </Text>
-      <QueryState query={query} skeleton={<Skeleton height={68} />}>
+      <QueryState query={query} skeleton={<Skeleton height={92} />}>
         {({ url }) => (
           <>
-            <Text selectable variant="secondary" color="accentText">
-              {url}
-            </Text>
+            <View style={styles.link}>
+              <Text selectable variant="secondary" color="accentText" style={styles.url}>
+                {url.replace(/^https?:\/\//, '')}
+              </Text>
+              <IconButton
+                icon="refresh"
+                iconSize={20}
+                color="textMuted"
+                label={t('link.reset')}
+                disabled={resetLink.isPending}
+                onPress={() => void confirmReset()}
+              />
+            </View>
             <View style={styles.actions}>
               <Button
                 size="small"
@@ -110,13 +121,6 @@ function LinkCard({ plan }: { plan: Plan }) {
                 label={t('link.copy')}
                 onPress={() => void copyText(url)}
               />
-              <Button
-                size="small"
-                variant="ghost"
-                label={t('link.reset')}
-                loading={resetLink.isPending}
-                onPress={() => void confirmReset()}
-              />
             </View>
           </>
         )}
@@ -127,5 +131,7 @@ function LinkCard({ plan }: { plan: Plan }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.xs, marginHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  link: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm },
+  url: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { InviteeSelection } from '../../hooks/plans/usePlanSubmission';
+import type { InviteeSelection } from '../../hooks/plans/useInviteeSelection';
 import { createStyles, roomAppearances } from '../../theme';
 import { FriendMultiSelect } from '../friends/FriendMultiSelect';
 import { IconTile } from '../IconTile';

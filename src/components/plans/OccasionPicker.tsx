@@ -6,7 +6,7 @@ import { createStyles } from '../../theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { occasionAppearances } from './planText';
+import { occasionAppearances } from './planAppearances';
 
 const OCCASIONS: HostedOccasion[] = ['birthday', 'gamenight', 'party', 'other'];
 

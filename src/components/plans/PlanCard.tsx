@@ -6,14 +6,15 @@ import { isAwaitingAnswer, isPlanActive } from '../../hooks/plans/planState';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
+import { CardHeading } from '../CardHeading';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
-import { CardHeading } from '../places/CardHeading';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PlanAnswerButtons } from './PlanAnswerButtons';
+import { getPlanAppearance } from './planAppearances';
 import { PlanStateBadge } from './PlanStateBadge';
-import { formatAttendance, formatPlanTime, getHostName, getPlanAppearance } from './planText';
+import { formatAttendance, formatPlanTime, getHostName } from './planText';
 
 export function PlanCard({ plan, currentChatId }: { plan: Plan; currentChatId?: string }) {
   const { t } = useTranslation('plans');
@@ -29,9 +30,10 @@ export function PlanCard({ plan, currentChatId }: { plan: Plan; currentChatId?: 
         style={styles.summary}
       >
         <CardHeading
+          size="large"
           leading={<IconTile icon={icon} tint={isPlanActive(plan) ? tint : undefined} />}
           title={plan.title}
-          subtitle={[formatPlanTime(plan), placeName].filter(Boolean).join(' · ')}
+          subtitle={[formatPlanTime(plan), placeName].filter(Boolean).join('\n')}
           trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
         />
         <View style={styles.status}>

@@ -37,5 +37,5 @@ export function PlanFormFields({ form, defaultTitle }: PlanFormFieldsProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 
 import type { Plan } from '../../api/plans';
+import { isPlanActive } from '../../hooks/plans/planState';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { getPlanAppearance } from './planAppearances';
 import { PlanStateBadge } from './PlanStateBadge';
-import { formatPlanTime, getPlanAppearance } from './planText';
+import { formatPlanTime } from './planText';
 
 interface PlanHeroProps {
   plan: Pick<
@@ -21,22 +23,24 @@ interface PlanHeroProps {
 export function PlanHero({ plan, placeName, byline }: PlanHeroProps) {
   const styles = useStyles();
   const { icon, tint } = getPlanAppearance(plan);
+  const isTinted = isPlanActive(plan) && !plan.isShowCancelled;
+  const color = isTinted ? 'onTint' : 'text';
   return (
-    <Card tint={tint} style={styles.card}>
+    <Card tint={isTinted ? tint : undefined} style={styles.card}>
       <View style={styles.topRow}>
-        <Icon name={icon} size={32} color="onTint" />
-        <PlanStateBadge plan={plan} />
+        <Icon name={icon} size={32} color={color} />
+        <PlanStateBadge plan={plan} isOnTint={isTinted} />
       </View>
-      <Text variant="caption" color="onTint">
+      <Text variant="caption" color={color}>
         {byline}
       </Text>
-      <Text role="heading" variant="display" color="onTint" style={styles.title}>
+      <Text role="heading" variant="display" color={color} style={styles.title}>
         {plan.title}
       </Text>
-      <Text color="onTint" weight="medium">
+      <Text color={color} weight="medium">
         {formatPlanTime(plan)}
       </Text>
-      {placeName && placeName !== plan.title ? <Text color="onTint">{placeName}</Text> : null}
+      {placeName && placeName !== plan.title ? <Text color={color}>{placeName}</Text> : null}
     </Card>
   );
 }
@@ -45,6 +49,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   card: { gap: 2, padding: 20, borderRadius: radii.xl },
   topRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.md,

@@ -6,28 +6,24 @@ import type { PlanForm } from '../../hooks/plans/usePlanForm';
 import { createStyles } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
 import {
-  addDays,
   convertToInstant,
   convertToWallTime,
   parseAsUtc,
   type WallTime,
 } from '../../utils/wallTime';
 import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { ChipScroller } from '../places/ChipScroller';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
+import { DayStrip } from './DayStrip';
 import { FieldError } from './FieldError';
 import { isInOtherTimeZone } from './planText';
 
-const SHORTCUT_DAY_COUNT = 7;
-
-// The picker library is large, and many plans need only the shortcuts.
+// The picker library is large, and many plans need only the day strip.
 const DatePicker = lazy(async () => ({ default: (await import('./StartPickers')).DatePicker }));
 const TimePicker = lazy(async () => ({ default: (await import('./StartPickers')).TimePicker }));
 
 export function StartField({ form }: { form: PlanForm }) {
-  const { t } = useTranslation(['plans', 'common']);
+  const { t } = useTranslation('plans');
   const styles = useStyles();
   const [openPicker, setOpenPicker] = useState<keyof WallTime | null>(null);
   const [openedAt] = useState(Date.now);
@@ -46,11 +42,6 @@ export function StartField({ form }: { form: PlanForm }) {
   const setDate = (date: string) => form.updateValues({ start: { ...start, date } });
   const setTime = (time: string) => form.updateValues({ start: { ...start, time } });
   const closePicker = () => setOpenPicker(null);
-  const formatShortcut = (dayOffset: number) => {
-    if (dayOffset === 0) return t('common:dates.today');
-    if (dayOffset === 1) return t('common:dates.tomorrow');
-    return formatDate(addDays(today, dayOffset), { weekday: 'short', timeZone: 'UTC' });
-  };
 
   return (
     <View>
@@ -73,17 +64,7 @@ export function StartField({ form }: { form: PlanForm }) {
           style={styles.button}
         />
       </View>
-      <ChipScroller label={t('form.day')}>
-        {Array.from({ length: SHORTCUT_DAY_COUNT }, (_, dayOffset) => (
-          <Chip
-            key={dayOffset}
-            role="radio"
-            label={formatShortcut(dayOffset)}
-            selected={start.date === addDays(today, dayOffset)}
-            onPress={() => setDate(addDays(today, dayOffset))}
-          />
-        ))}
-      </ChipScroller>
+      <DayStrip today={today} value={start.date} onChange={setDate} />
       <View style={styles.notes}>
         <FieldError code={form.errors.start} />
         {isInOtherTimeZone({ startsAt, timeZone }) && (
@@ -113,5 +94,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingBottom: spacing.sm,
   },
   button: { flexGrow: 1 },
-  notes: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  notes: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -4,17 +4,17 @@ import { View } from 'react-native';
 
 import { isTypedVenue, MAX_PLACE_TEXT_LENGTH, type Venue } from '../../hooks/plans/planForm';
 import type { PlanForm } from '../../hooks/plans/usePlanForm';
-import { createStyles } from '../../theme';
+import { createStyles, type Appearance } from '../../theme';
 import { Card } from '../Card';
+import { CardHeading } from '../CardHeading';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
-import { CardHeading } from '../places/CardHeading';
-import { categoryAppearances, type TileAppearance } from '../places/categoryAppearances';
+import { categoryAppearances } from '../places/categoryAppearances';
 import { TextField } from '../TextField';
 import { FieldError } from './FieldError';
 import { VenuePickerSheet } from './VenuePickerSheet';
 
-function getVenueAppearance(venue: Venue | null): TileAppearance {
+function getVenueAppearance(venue: Venue | null): Appearance {
   if (venue?.category) return categoryAppearances[venue.category];
   return venue?.showId
     ? { icon: 'ticket-outline', tint: 'lilac' }
@@ -35,6 +35,7 @@ export function VenueField({ form }: { form: PlanForm }) {
         onPress={() => setIsPicking(true)}
       >
         <CardHeading
+          size="large"
           leading={<IconTile {...getVenueAppearance(venue)} />}
           title={venue?.name ?? t('form.chooseVenue')}
           subtitle={isTyped ? null : subtitle}

@@ -10,6 +10,7 @@ import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { RefreshableScrollView } from '../places/RefreshableScrollView';
+import { SkeletonCards } from '../places/SkeletonCards';
 import { useCardStyles } from '../places/useCardStyles';
 import { QueryState } from '../QueryState';
 import { SectionLabel } from '../SectionLabel';
@@ -63,7 +64,9 @@ export function YourPlansTab() {
 
   return (
     <RefreshableScrollView onRefresh={query.refetch}>
-      <QueryState query={query}>{renderPlans}</QueryState>
+      <QueryState query={query} skeleton={<SkeletonCards />}>
+        {renderPlans}
+      </QueryState>
     </RefreshableScrollView>
   );
 }

@@ -1,28 +1,13 @@
-import type { Occasion, Plan } from '../../api/plans';
+import type { Plan } from '../../api/plans';
 import { i18n } from '../../i18n';
 import { formatDate, getDeviceTimeZone } from '../../utils/dates';
 import { convertToWallTime } from '../../utils/wallTime';
-import { categoryAppearances, type TileAppearance } from '../places/categoryAppearances';
 
 const WEEKDAY_ONLY_RANGE_MS = 6 * 86_400_000;
 
 interface Scheduled {
   startsAt: string;
   timeZone: string;
-}
-
-export const occasionAppearances: Record<Occasion, TileAppearance> = {
-  none: { icon: 'calendar-outline', tint: 'amber' },
-  birthday: { icon: 'gift-outline', tint: 'rose' },
-  gamenight: { icon: 'dice-outline', tint: 'lilac' },
-  party: { icon: 'balloon-outline', tint: 'coral' },
-  other: { icon: 'sparkles-outline', tint: 'sky' },
-};
-
-export function getPlanAppearance(plan: Pick<Plan, 'occasion' | 'category'>): TileAppearance {
-  return plan.occasion === 'none' && plan.category
-    ? categoryAppearances[plan.category]
-    : occasionAppearances[plan.occasion];
 }
 
 /** Whether the clock in the plan's time zone differs from the device's at the start. */
@@ -42,12 +27,12 @@ function formatStart(plan: Scheduled, dayOptions: Intl.DateTimeFormatOptions): s
   });
 }
 
-/** Example: "Fri 15 Jan, 19:30", in the plan's time zone, which is named if it is not local. */
+/** Example: "Fri, Jan 15, 7:30 PM", in the plan's time zone, which is named if it is not local. */
 export function formatPlanTime(plan: Scheduled): string {
   return formatStart(plan, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
-/** Example: "Fri 19:30" within the next six days, and otherwise as `formatPlanTime`. */
+/** Example: "Fri 7:30 PM" within the next six days, and otherwise as `formatPlanTime`. */
 export function formatShortPlanTime(plan: Scheduled, now = Date.now()): string {
   const isSoon = Date.parse(plan.startsAt) - now < WEEKDAY_ONLY_RANGE_MS;
   return isSoon ? formatStart(plan, { weekday: 'short' }) : formatPlanTime(plan);

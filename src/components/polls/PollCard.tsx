@@ -42,10 +42,10 @@ function LoadedPoll({ poll }: PollProps) {
   const { data: chat } = useChatQuery(poll.chatId);
   const { selectedIds, toggleOption } = useBallot(poll, userId);
   const voterIds = new Set(poll.options.flatMap((option) => option.voterIds));
-  const silentNames = (chat?.members ?? [])
+  const nonVoterNames = (chat?.members ?? [])
     .filter(({ id }) => !voterIds.has(id))
     .map(({ displayName }) => displayName);
-  const silenceKey = poll.isClosed ? 'poll.notHeard' : 'poll.waitingFor';
+  const turnoutKey = poll.isClosed ? 'poll.didNotVote' : 'poll.waitingFor';
   const canClose = !poll.isClosed && [poll.creatorId, chat?.ownerId].includes(userId);
 
   return (
@@ -75,8 +75,8 @@ function LoadedPoll({ poll }: PollProps) {
       </View>
       <View style={styles.footer}>
         <Text variant="caption" color="textMuted" style={styles.turnout}>
-          {silentNames.length > 0
-            ? t(silenceKey, { names: formatNames(silentNames) })
+          {nonVoterNames.length > 0
+            ? t(turnoutKey, { names: formatNames(nonVoterNames) })
             : t('poll.everyoneVoted')}
         </Text>
         {canClose && (
@@ -138,6 +138,6 @@ function PlanButtons({ poll }: PollProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   options: { gap: 6 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  turnout: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  turnout: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 }));

@@ -8,7 +8,7 @@ import { useChatProfiles } from '../../hooks/thread/useMemberName';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { formatDate, formatDateTime, formatTime } from '../../utils/dates';
 import { SuggestionCard } from '../actionCards/SuggestionCard';
 import { SuggestionRow } from '../actionCards/SuggestionRow';
 import { CardPlaceholder } from '../assistant/CardPlaceholder';
@@ -62,12 +62,12 @@ function SlotList({ search }: SearchProps) {
   return search.slots.map(({ startsAt, freeCount }, index) => (
     <SuggestionRow
       key={startsAt}
-      title={formatDateTime(startsAt)}
-      subtitle={
-        freeCount === total
-          ? t('timeSearch.everyoneFree', { total })
-          : t('timeSearch.freeCount', { freeCount, total })
-      }
+      title={formatDate(startsAt, { weekday: 'long', month: 'short', day: 'numeric' })}
+      subtitle={t(freeCount === total ? 'timeSearch.everyoneFree' : 'timeSearch.freeCount', {
+        time: formatTime(startsAt),
+        freeCount,
+        total,
+      })}
       action={{
         label: t('timeSearch.makePlan'),
         'aria-label': t('timeSearch.makePlanLabel', { time: formatDateTime(startsAt) }),

@@ -11,9 +11,9 @@ import { createStyles } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { CardHeading } from '../CardHeading';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
-import { CardHeading } from '../places/CardHeading';
 import { categoryAppearances } from '../places/categoryAppearances';
 import { PlaceDetailsSheet } from '../places/PlaceDetailsSheet';
 import { formatReason } from '../places/placeText';
@@ -39,6 +39,7 @@ export function WeeklyIdeaCard({ idea }: { idea: WeeklyIdea }) {
     >
       <Touchable onPress={() => setIsShowingPlace(true)}>
         <CardHeading
+          size="large"
           leading={
             <View>
               <IconTile {...categoryAppearances[place.category]} />
@@ -108,6 +109,7 @@ function Match({ idea }: { idea: WeeklyIdea }) {
   const { t } = useTranslation('plans');
   const cardStyles = useCardStyles();
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const createPlan = useCreatePlanFromIdea(idea.id);
 
   const openPlan = (planId: string) => navigation.navigate('Plan', { planId });
@@ -129,6 +131,7 @@ function Match({ idea }: { idea: WeeklyIdea }) {
           size="small"
           label={t(idea.planId ? 'weekly.openPlan' : 'weekly.makePlan')}
           loading={createPlan.isPending}
+          disabled={!isOnline && !idea.planId}
           onPress={makeOrOpenPlan}
         />
       </View>

@@ -2,24 +2,46 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { WeeklyIdeaList } from '../../api/weeklyIdeas';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useFriendsQuery } from '../../hooks/friends/useFriends';
 import { useWeeklyIdeasQuery } from '../../hooks/weeklyIdeas/useWeeklyIdeas';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
+import type { ButtonProps } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { Icon } from '../Icon';
+import { IconNote } from '../places/IconNote';
 import { RefreshableScrollView } from '../places/RefreshableScrollView';
+import { SkeletonCards } from '../places/SkeletonCards';
 import { useCardStyles } from '../places/useCardStyles';
 import { QueryState } from '../QueryState';
-import { SkeletonRows } from '../Skeleton';
 import { Text } from '../Text';
 import { WeeklyIdeaCard } from './WeeklyIdeaCard';
 import { WeeklySettings } from './WeeklySettings';
+
+/** Returns a button for the first thing that the user lacks to get ideas, if there is one. */
+function useSetupAction(): ButtonProps | undefined {
+  const { t } = useTranslation('plans');
+  const navigation = useAppNavigation();
+  const { freeTimes, lat } = useCurrentUser();
+  const friends = useFriendsQuery().data?.friends;
+  const requirements = [
+    { route: 'Friends', labelKey: 'weekly.addFriend', isMissing: friends?.length === 0 },
+    { route: 'EditFreeTimes', labelKey: 'weekly.addFreeTimes', isMissing: freeTimes.length === 0 },
+    { route: 'EditCity', labelKey: 'weekly.addHomeCity', isMissing: lat === null },
+  ] as const;
+  const missing = requirements.find(({ isMissing }) => isMissing);
+  return (
+    missing && { label: t(missing.labelKey), onPress: () => navigation.navigate(missing.route) }
+  );
+}
 
 export function WeeklyTab() {
   const { t } = useTranslation('plans');
   const styles = useStyles();
   const cardStyles = useCardStyles();
   const query = useWeeklyIdeasQuery();
+  const setupAction = useSetupAction();
 
   const renderIdeas = ({ ideas, nextIdeasAt }: WeeklyIdeaList) => {
     const nextIdeasNote = (
@@ -34,8 +56,9 @@ export function WeeklyTab() {
           tint="sage"
           title={t('weekly.emptyTitle')}
           message={t('weekly.emptyMessage')}
+          action={setupAction}
         >
-          {nextIdeasNote}
+          {!setupAction && nextIdeasNote}
         </EmptyState>
       );
     }
@@ -44,12 +67,7 @@ export function WeeklyTab() {
         <Text role="heading" variant="title">
           {t('weekly.title')}
         </Text>
-        <View style={styles.privacy}>
-          <Icon name="lock-closed-outline" size={16} color="textMuted" />
-          <Text variant="caption" color="textMuted" style={styles.privacyText}>
-            {t('weekly.privacy')}
-          </Text>
-        </View>
+        <IconNote icon="lock-closed-outline">{t('weekly.privacy')}</IconNote>
         {ideas.map((idea) => (
           <WeeklyIdeaCard key={idea.id} idea={idea} />
         ))}
@@ -60,7 +78,7 @@ export function WeeklyTab() {
 
   return (
     <RefreshableScrollView onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<SkeletonRows rowCount={2} />}>
+      <QueryState query={query} skeleton={<SkeletonCards cardCount={1} />}>
         {renderIdeas}
       </QueryState>
       <WeeklySettings />
@@ -70,6 +88,4 @@ export function WeeklyTab() {
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { flexGrow: 0, paddingTop: spacing.lg, paddingBottom: 0 },
-  privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.xs },
-  privacyText: { flex: 1 },
 }));

@@ -1,16 +1,5 @@
 import type { GiftIdea, GiftSplit } from '../../api/gifts';
 
-const WEB_URL = /^https?:\/\/([^\s/?#@\\:]+\.[^\s/?#@\\:]+)(:\d+)?([/?#]\S*)?$/i;
-
-/** Returns typed text as an http(s) URL, or undefined if it is not one. */
-export function parseWebUrl(text: string): string | undefined {
-  return [text.trim(), `https://${text.trim()}`].find((url) => WEB_URL.test(url));
-}
-
-export function getUrlHost(url: string): string {
-  return (WEB_URL.exec(url)?.[1] ?? url).replace(/^www\./, '');
-}
-
 /** Groups entries by key, in the order in which each key first appears. */
 export function groupEntries<Entry, Key>(entries: Entry[], getKey: (entry: Entry) => Key) {
   return [...new Set(entries.map(getKey))].map((key) => ({

@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { createGiftsApi, giftKeys, type Currency, type GiftBoard } from '../../api/gifts';
 import type { Chat } from '../../api/messages';
-import { useIsConnected } from '../realtime/useIsConnected';
+import { useInvalidateOnConnect } from '../realtime/useInvalidateOnConnect';
 import { useServerEvent } from '../realtime/useServerEvent';
 import { useChatQuery } from '../thread/useChatQuery';
 
@@ -37,17 +36,13 @@ export function useGiftData(chatId: string) {
   };
 }
 
-/** Refetches the chat's gifts when they change, when its members change, and after a reconnect. */
-export function useGiftEvents(chatId: string) {
+/** Refetches a chat's gifts when they change, when its members change, and after a reconnect. */
+export function useGiftEvents(): void {
   const queryClient = useQueryClient();
-  const isConnected = useIsConnected();
   const refetchBoard = (event: { chatId: string }) =>
     void queryClient.invalidateQueries({ queryKey: giftKeys.board(event.chatId) });
 
   useServerEvent('gifts:update', refetchBoard);
   useServerEvent('chat:update', refetchBoard);
-
-  useEffect(() => {
-    if (isConnected) void queryClient.invalidateQueries({ queryKey: giftKeys.board(chatId) });
-  }, [chatId, isConnected, queryClient]);
+  useInvalidateOnConnect(giftKeys.boards);
 }

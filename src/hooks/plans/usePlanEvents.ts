@@ -1,15 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { planKeys } from '../../api/plans';
 import { weeklyIdeasKey } from '../../api/weeklyIdeas';
-import { useIsConnected } from '../realtime/useIsConnected';
+import { useInvalidateOnConnect } from '../realtime/useInvalidateOnConnect';
 import { useServerEvent } from '../realtime/useServerEvent';
 
 /** Keeps plans and weekly ideas current. The events carry only ids, so order is irrelevant. */
-export function usePlanEvents() {
+export function usePlanEvents(): void {
   const queryClient = useQueryClient();
-  const isConnected = useIsConnected();
 
   useServerEvent('plan:update', ({ planId }) => {
     void queryClient.invalidateQueries({ queryKey: planKeys.detail(planId) });
@@ -20,10 +18,6 @@ export function usePlanEvents() {
     void queryClient.invalidateQueries({ queryKey: weeklyIdeasKey });
   });
 
-  useEffect(() => {
-    if (!isConnected) return;
-    // Events that were sent while the socket was down are lost.
-    void queryClient.invalidateQueries({ queryKey: planKeys.all });
-    void queryClient.invalidateQueries({ queryKey: weeklyIdeasKey });
-  }, [isConnected, queryClient]);
+  useInvalidateOnConnect(planKeys.all);
+  useInvalidateOnConnect(weeklyIdeasKey);
 }

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,32 +6,9 @@ import type { PlanCreation } from '../../api/plans';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { playHaptic } from '../../services/haptics';
 import { showToast } from '../../stores/toastStore';
-import { useCurrentUserId } from '../account/useCurrentUser';
-import { buildChatQueryOptions } from '../thread/useChatQuery';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
+import { useInviteeSelection } from './useInviteeSelection';
 import { useCreatePlan } from './usePlanActions';
-
-export type InviteeSelection = ReturnType<typeof useInviteeSelection>;
-
-/** The friends who are picked, and for a plan made from a chat, whether all its members are. */
-function useInviteeSelection(chatId: string | undefined) {
-  const userId = useCurrentUserId();
-  const [friendIds, setFriendIds] = useState<string[]>([]);
-  const [includesChat, setIncludesChat] = useState(true);
-  const chat = useQuery({ ...buildChatQueryOptions(chatId ?? ''), enabled: !!chatId }).data;
-  const members = chat && includesChat ? chat.members : [];
-  const chatInviteeIds = members.map(({ id }) => id).filter((id) => id !== userId);
-  const inviteeIds = [...new Set([...chatInviteeIds, ...friendIds])];
-  return {
-    chat,
-    includesChat,
-    setIncludesChat,
-    chatInviteeIds,
-    friendIds,
-    setFriendIds,
-    inviteeIds,
-  };
-}
 
 /** What Make plan and Host event share: the invitees, sending, and leaving the form. */
 export function usePlanSubmission(chatId: string | undefined, isFormDirty: boolean) {

@@ -11,10 +11,12 @@ import { RecipientField } from '../../components/gifts/RecipientField';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
+import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import type { GiftData } from '../../hooks/gifts/useGiftData';
 import { usePersonLabel } from '../../hooks/gifts/usePersonLabel';
 import { useSplitForm } from '../../hooks/gifts/useSplitForm';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { formatMoney } from '../../utils/money';
 import { toggleItem } from '../../utils/toggleItem';
@@ -35,6 +37,8 @@ type SplitFormProps = ScreenProps<'GiftSplitForm'> & { data: GiftData; heading: 
 function SplitForm({ navigation, route, data, heading }: SplitFormProps) {
   const { chatId, splitId, itemId } = route.params;
   const { t } = useTranslation(['gifts', 'common']);
+  const isOnline = useIsOnline();
+  const userId = useCurrentUserId();
   const getLabel = usePersonLabel(chatId);
   const split = data.board.splits.find(({ id }) => id === splitId);
   const form = useSplitForm(data, split, itemId);
@@ -56,7 +60,9 @@ function SplitForm({ navigation, route, data, heading }: SplitFormProps) {
     if (!total.amount || !firstPayerId) return undefined;
     const share = Math.floor(total.amount / values.payerIds.length);
     const remainder = total.amount % values.payerIds.length;
-    return t(remainder === 0 ? 'splits.equalShares' : 'splits.unequalShares', {
+    const unequalKey =
+      firstPayerId === userId ? 'splits.unequalSharesForYou' : 'splits.unequalShares';
+    return t(remainder === 0 ? 'splits.equalShares' : unequalKey, {
       amount: formatMoney(share, total.currency),
       firstAmount: formatMoney(share + remainder, total.currency),
       name: getLabel(firstPayerId),
@@ -70,6 +76,7 @@ function SplitForm({ navigation, route, data, heading }: SplitFormProps) {
         <Button
           label={t(split ? 'common:actions.save' : 'splits.start')}
           loading={saveSplit.isPending}
+          disabled={!isOnline}
           onPress={submitForm}
         />
       }

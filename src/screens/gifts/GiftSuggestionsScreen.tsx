@@ -16,6 +16,7 @@ import { TextField } from '../../components/TextField';
 import type { GiftData } from '../../hooks/gifts/useGiftData';
 import { useGiftSuggestions } from '../../hooks/gifts/useGiftSuggestions';
 import { useMoneyInput } from '../../hooks/gifts/useMoneyInput';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { translateError } from '../../i18n/translateError';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -30,6 +31,7 @@ export function GiftSuggestionsScreen({ route }: ScreenProps<'GiftSuggestions'>)
 
 function SuggestionsForm({ data }: { data: GiftData }) {
   const { t } = useTranslation('gifts');
+  const isOnline = useIsOnline();
   const [recipientId, setRecipientId] = useState<string | null>();
   const [hint, setHint] = useState('');
   const [showsErrors, setShowsErrors] = useState(false);
@@ -81,6 +83,7 @@ function SuggestionsForm({ data }: { data: GiftData }) {
         icon="sparkles"
         label={t('suggestions.request')}
         loading={suggestions.isPending}
+        disabled={!isOnline}
         onPress={submitForm}
       />
     </>

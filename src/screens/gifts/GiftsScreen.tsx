@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { GiftSkeleton } from '../../components/gifts/GiftSkeleton';
 import { IdeasTab } from '../../components/gifts/IdeasTab';
 import { SplitsTab } from '../../components/gifts/SplitsTab';
 import { WishlistsTab } from '../../components/gifts/WishlistsTab';
@@ -22,7 +23,7 @@ export function GiftsScreen({ navigation, route }: ScreenProps<'Gifts'>) {
   const { chatId, tab = 'ideas' } = route.params;
   const { t } = useTranslation('gifts');
   const query = useGiftData(chatId);
-  useGiftEvents(chatId);
+  useGiftEvents();
   const { Content, formRoute, addLabelKey } = TABS[tab];
   const openForm = () => navigation.navigate(formRoute, { chatId });
   const header = (
@@ -41,7 +42,9 @@ export function GiftsScreen({ navigation, route }: ScreenProps<'Gifts'>) {
   );
   return (
     <Screen header={header} onRefresh={query.refetch}>
-      <QueryState query={query}>{(data) => <Content data={data} onAdd={openForm} />}</QueryState>
+      <QueryState query={query} skeleton={<GiftSkeleton />}>
+        {(data) => <Content data={data} onAdd={openForm} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EventDraftEditor } from '../../components/plans/EventDraftEditor';
@@ -32,6 +33,15 @@ export function HostEventScreen({ route }: ScreenProps<'HostEvent'>) {
   // Going back to the details keeps the edits made to an occasion's draft.
   const [drafts, setDrafts] = useState<Partial<Record<HostedOccasion, EventDraft>>>({});
   const [isReviewing, setIsReviewing] = useState(false);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isReviewing) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsReviewing(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isReviewing]);
 
   const draft = drafts[occasion];
   const defaultTitle = t(`occasions.${occasion}`);

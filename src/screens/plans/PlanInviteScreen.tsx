@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import type { Plan, PlanPreview } from '../../api/plans';
 import { Button } from '../../components/Button';
 import { JoinLayout } from '../../components/invites/JoinLayout';
+import { Logo } from '../../components/Logo';
+import { IconNote } from '../../components/places/IconNote';
 import { OpenStreetMapCredit } from '../../components/places/OpenStreetMapCredit';
 import { AnswerButtons } from '../../components/plans/AnswerButtons';
 import { PlanHero } from '../../components/plans/PlanHero';
-import { Logo } from '../../components/Logo';
-import { Text } from '../../components/Text';
 import { useAnswerPlanInvite } from '../../hooks/plans/usePlanActions';
 import { usePlanPreviewQuery } from '../../hooks/plans/usePlanQueries';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,6 +18,7 @@ import { createStyles } from '../../theme';
 /** The preview behind a plan's link. It is shown signed out too. */
 export function PlanInviteScreen({ navigation, route }: ScreenProps<'PlanInvite'>) {
   const { t } = useTranslation('plans');
+  const styles = useStyles();
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const query = usePlanPreviewQuery(route.params.code);
   const answerInvite = useAnswerPlanInvite(route.params.code);
@@ -35,18 +36,27 @@ export function PlanInviteScreen({ navigation, route }: ScreenProps<'PlanInvite'
   );
 
   const renderPreview = ({ title, hostName: name, ...preview }: PlanPreview) => (
-    <>
+    <View style={styles.preview}>
+      {!isSignedIn && (
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+      )}
       <PlanHero
         plan={{ ...preview, title: title ?? t('preview.untitled', { name }) }}
         placeName={preview.placeName}
         byline={t('preview.invitedBy', { name })}
       />
-      <Text variant="message" color="textMuted" align="center">
-        {t('preview.hint')}
-      </Text>
-      {!isSignedIn && <AboutEmcee />}
+      <View style={styles.notes}>
+        <IconNote icon="lock-closed-outline" variant="secondary">
+          {t('preview.hint')}
+        </IconNote>
+        <IconNote icon="chatbubbles-outline" variant="secondary">
+          {t('preview.about')}
+        </IconNote>
+      </View>
       {preview.category && <OpenStreetMapCredit />}
-    </>
+    </View>
   );
 
   return (
@@ -60,19 +70,8 @@ export function PlanInviteScreen({ navigation, route }: ScreenProps<'PlanInvite'
   );
 }
 
-function AboutEmcee() {
-  const { t } = useTranslation('plans');
-  const styles = useStyles();
-  return (
-    <View style={styles.about}>
-      <Logo />
-      <Text variant="secondary" color="textMuted" align="center">
-        {t('preview.about')}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createStyles(({ spacing }) => ({
-  about: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  preview: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  logo: { alignSelf: 'center' },
+  notes: { gap: spacing.md, paddingHorizontal: spacing.xs },
 }));

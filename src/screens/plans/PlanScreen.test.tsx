@@ -20,7 +20,7 @@ async function renderPlan(overrides: Partial<Plan> = {}) {
 it('says that the plan’s show is cancelled', async () => {
   await renderPlan({ state: 'on', isShowCancelled: true });
 
-  expect(screen.getByText('Show cancelled')).toBeOnTheScreen();
+  expect(screen.getByText('Show canceled')).toBeOnTheScreen();
 });
 
 it('opens the plan’s chat after Yes', async () => {
@@ -58,7 +58,7 @@ it('cancels the plan after the host confirms', async () => {
   await screen.findByText('Cancel this plan?');
   fireEvent.press(screen.getByLabelText('Cancel plan'));
 
-  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(await screen.findByText('Canceled')).toBeOnTheScreen();
 });
 
 it('hands the calendar file to the device', async () => {
@@ -72,7 +72,16 @@ it('hands the calendar file to the device', async () => {
   );
 });
 
-it('offers a way on from a link that has expired', async () => {
+it('links to the user’s plans when the plan is not found', async () => {
+  apiMock.onGet('/api/v1/plans/plan-1').reply(404, { code: 'plan_not_found' });
+  renderScreen(PlanScreen, { planId: 'plan-1' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See your plans' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'Plans', params: { tab: 'yours' } });
+});
+
+it('links to the app from an expired link', async () => {
   apiMock.onGet('/api/v1/plan-invites/ABCD2345').reply(410, { code: 'invite_expired' });
 
   renderScreen(PlanInviteScreen, { code: 'ABCD2345' }, { user: null });

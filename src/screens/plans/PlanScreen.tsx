@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasErrorCode } from '../../api/ApiError';
 import type { Plan } from '../../api/plans';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ContactRows } from '../../components/places/ContactRows';
 import { OpenStreetMapCredit } from '../../components/places/OpenStreetMapCredit';
@@ -14,6 +16,7 @@ import { PlanHero } from '../../components/plans/PlanHero';
 import { getHostName } from '../../components/plans/planText';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
@@ -22,13 +25,15 @@ import { isPlanActive } from '../../hooks/plans/planState';
 import { useAddToCalendar } from '../../hooks/plans/usePlanActions';
 import { usePlanQuery } from '../../hooks/plans/usePlanQueries';
 import type { ScreenProps } from '../../navigation/types';
-import { createStyles } from '../../theme';
+import { createStyles, radii } from '../../theme';
 
-export function PlanScreen({ route }: ScreenProps<'Plan'>) {
+export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const { t } = useTranslation('plans');
   const userId = useCurrentUserId();
   const query = usePlanQuery(route.params.planId);
-  const activePlan = query.data && isPlanActive(query.data) ? query.data : null;
+  // This also replaces a cached plan to which the user has lost access.
+  const isMissing = hasErrorCode(query.error, 'plan_not_found');
+  const activePlan = !isMissing && query.data && isPlanActive(query.data) ? query.data : null;
   const isHost = query.data?.creatorId === userId;
   return (
     <Screen
@@ -52,8 +57,34 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>) {
         )
       }
     >
-      <QueryState query={query}>{(plan) => <PlanDetails plan={plan} isHost={isHost} />}</QueryState>
+      {isMissing ? (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('plan.missingTitle')}
+          message={t('plan.missingMessage')}
+          action={{
+            label: t('plan.showYours'),
+            onPress: () => navigation.popTo('Plans', { tab: 'yours' }),
+          }}
+        />
+      ) : (
+        <QueryState query={query} skeleton={<PlanSkeleton />}>
+          {(plan) => <PlanDetails plan={plan} isHost={isHost} />}
+        </QueryState>
+      )}
     </Screen>
+  );
+}
+
+function PlanSkeleton() {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.introduction}>
+        <Skeleton height={200} radius={radii.xl} />
+      </View>
+      <SkeletonRows rowCount={3} />
+    </>
   );
 }
 

@@ -139,6 +139,16 @@ it.each([
 });
 
 describe('Weekly', () => {
+  it('offers to add a friend when there is no idea and no friend', async () => {
+    mockIdeas();
+    apiMock.onGet('/api/v1/friends').reply(200, { friends: [] });
+    renderScreen(PlansHubScreen, { tab: 'weekly' });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Add a friend' }));
+
+    expect(getCurrentRoute().name).toBe('Friends');
+  });
+
   it('offers the plan when an answer makes a match', async () => {
     mockIdeas(buildWeeklyIdea());
     const match = buildWeeklyIdea({ myAnswer: 'yes', isMatch: true });

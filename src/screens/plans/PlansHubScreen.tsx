@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { PickedTab } from '../../components/places/PickedTab';
 import { SearchAreaGate } from '../../components/places/SearchArea';
 import { ShowsTab } from '../../components/places/ShowsTab';
-import { occasionAppearances } from '../../components/plans/planText';
+import { occasionAppearances } from '../../components/plans/planAppearances';
 import { YourPlansTab } from '../../components/plans/YourPlansTab';
 import { RootHeader } from '../../components/RootHeader';
 import { Screen } from '../../components/Screen';

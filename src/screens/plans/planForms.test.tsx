@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { hasLocationPermission } from '../../services/location';
 import { apiMock, getRequestBodies } from '../../testing/apiMock';
@@ -72,6 +73,15 @@ describe('Make plan', () => {
     expect(await waitForPlanRequest()).toEqual(getRequestBodies('post', '/api/v1/plans')[0]);
   });
 
+  it('keeps the time when another day is picked', async () => {
+    renderScreen(MakePlanScreen, PREFILL);
+
+    fireEvent.press(await screen.findByRole('radio', { name: /^Today/ }));
+
+    expect(screen.getByRole('radio', { name: /^Today/ })).toBeChecked();
+    expect(screen.getByRole('button', { name: /(7|19):30.*change time/ })).toBeOnTheScreen();
+  });
+
   it('asks for a place', async () => {
     renderScreen(MakePlanScreen);
 
@@ -108,6 +118,19 @@ describe('Host event', () => {
       inviteText: 'Come round!',
       checklist: ['Cake'],
     });
+  });
+
+  it('returns from the review to the details on Android back', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderScreen(HostEventScreen);
+    await typeVenue('My flat');
+    await pressButton('Draft the invite');
+    await screen.findByText('Review your invite');
+
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.getByRole('button', { name: 'Draft the invite' })).toBeOnTheScreen();
   });
 
   it('offers a template when the model is down', async () => {

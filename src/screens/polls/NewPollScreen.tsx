@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import {
   MAX_OPTION_COUNT,
@@ -11,6 +11,7 @@ import {
 } from '../../api/polls';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { IconNote } from '../../components/places/IconNote';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
@@ -29,7 +30,9 @@ function isDuplicateOption(option: string, index: number, options: string[]): bo
 
 /** Sets the option at `index`, and adds an empty field once every field is filled. */
 function updateOption(options: string[], index: number, text: string): string[] {
-  const updatedOptions = options.map((option, position) => (position === index ? text : option));
+  const updatedOptions = options.map((option, optionIndex) =>
+    optionIndex === index ? text : option,
+  );
   const needsField = !updatedOptions.includes('') && options.length < MAX_OPTION_COUNT;
   return needsField ? [...updatedOptions, ''] : updatedOptions;
 }
@@ -43,6 +46,7 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
   const [question, setQuestion] = useState('');
   const [options, setOptions] = useState(['', '']);
   const [allowsMultiple, setAllowsMultiple] = useState(false);
+  const optionInputs = useRef<(TextInput | null)[]>([]);
   const filledOptions = options.filter((option) => option.trim() !== '');
   const allowLeaving = useDiscardConfirmation(question !== '' || filledOptions.length > 0);
   const isValid =
@@ -79,12 +83,18 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
         maxLength={MAX_QUESTION_LENGTH}
         value={question}
         onChangeText={setQuestion}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => optionInputs.current[0]?.focus()}
       />
       <View style={styles.options}>
         <SectionLabel>{t('newPoll.options')}</SectionLabel>
         {options.map((option, index) => (
           <TextField
             key={index}
+            ref={(input) => {
+              optionInputs.current[index] = input;
+            }}
             hideLabel
             label={t('newPoll.option', { number: index + 1 })}
             placeholder={t('newPoll.option', { number: index + 1 })}
@@ -92,12 +102,14 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
             error={isDuplicateOption(option, index, options) ? t('newPoll.duplicate') : null}
             value={option}
             onChangeText={(text) => setOptions(updateOption(options, index, text))}
+            returnKeyType={index < options.length - 1 ? 'next' : 'done'}
+            submitBehavior={index < options.length - 1 ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={() => optionInputs.current[index + 1]?.focus()}
           />
         ))}
       </View>
       <ListRow
         title={t('newPoll.allowsMultiple')}
-        subtitle={t('newPoll.visibility')}
         trailing={
           <Toggle
             label={t('newPoll.allowsMultiple')}
@@ -107,11 +119,12 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
         }
         style={styles.toggleRow}
       />
+      <IconNote icon="eye-outline">{t('newPoll.visibility')}</IconNote>
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   options: { gap: spacing.sm },
-  toggleRow: { marginHorizontal: -spacing.lg },
+  toggleRow: { marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
 }));
