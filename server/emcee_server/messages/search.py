@@ -52,11 +52,11 @@ def search_messages(
     user_id: UUID, text: str, chat_id: UUID | None = None, cursor: UUID | None = None
 ) -> SearchPage:
     """Return the messages that contain every word of `text`, after the hit with id `cursor`."""
-    chat_ids = _list_searched_chat_ids(user_id, chat_id)
-    terms = parse_search_terms(text, chat_ids) if chat_ids else []
+    read_limits = _get_read_limits(user_id, chat_id)
+    terms = parse_search_terms(text, list(read_limits)) if read_limits else []
     if not terms:
         return SearchPage([], next_cursor=None)
-    matches = _filter_and_sort(_select_readable_message_ids(user_id, chat_ids), terms)
+    matches = _filter_and_sort(_select_readable_message_ids(read_limits), terms)
     if cursor is not None:
         last_hit = aliased(Message)
         position = select(last_hit.created_at, last_hit.id).where(last_hit.id == cursor)
@@ -67,34 +67,27 @@ def search_messages(
     return SearchPage(hits, hits[-1]["message_id"] if len(rows) > len(hits) else None)
 
 
-def _list_searched_chat_ids(user_id: UUID, chat_id: UUID | None) -> list[UUID]:
-    """Return the readable chats, or only `chat_id` among them, most recently active first."""
+def _get_read_limits(user_id: UUID, chat_id: UUID | None) -> dict[UUID, int | None]:
+    """Map each searched chat, most recently active first, to its last readable sequence number."""
     query = (
-        select(Membership.chat_id)
+        select(Membership.chat_id, Membership.last_readable_sequence_number)
         .join(Membership.chat)
         .where(Membership.user_id == user_id, CAN_READ)
         .order_by(Chat.last_message_at.desc().nulls_last())
     )
     if chat_id is not None:
         query = query.where(Membership.chat_id == chat_id)
-    return list(db.session.scalars(query))
+    return dict(db.session.execute(query).all())
 
 
-def _select_readable_message_ids(user_id: UUID, chat_ids: list[UUID]) -> Select[UUID]:
-    last_readable_sequence_number = func.coalesce(
-        Membership.last_readable_sequence_number, Message.sequence_number
-    )
-    return (
-        select(Message.id)
-        .join(Membership, Membership.chat_id == Message.chat_id)
-        .where(
-            # With the ids as constants, the planner can intersect the chat and text indexes.
-            Message.chat_id == any_(literal(chat_ids, ARRAY(Uuid))),
-            Membership.user_id == user_id,
-            CAN_READ,
-            Message.sequence_number <= last_readable_sequence_number,
-        )
-    )
+def _select_readable_message_ids(read_limits: dict[UUID, int | None]) -> Select[UUID]:
+    # With constants instead of a join, the planner can intersect the chat and text indexes.
+    chat_ids = literal(list(read_limits), ARRAY(Uuid))
+    query = select(Message.id).where(Message.chat_id == any_(chat_ids))
+    for chat_id, limit in read_limits.items():
+        if limit is not None:
+            query = query.where((Message.chat_id != chat_id) | (Message.sequence_number <= limit))
+    return query
 
 
 def _filter_and_sort(query: Select[UUID], terms: list[SearchTerm]) -> Select[UUID]:

@@ -10,7 +10,7 @@ from emcee_server.messages.search_text import build_folding_sql
 
 # A shorter prefix matches so many index entries that it is searched as a whole word.
 MIN_PREFIX_LENGTH = 3
-SAMPLE_SIZE = 400
+SAMPLE_SIZE = 1000
 MAX_SAMPLE_CHAT_COUNT = 40
 MAX_RARE_MATCH_COUNT = 1
 # Reading a message costs about as much as reading this many entries of the text index.
