@@ -30,13 +30,13 @@ def apply_random_event(game, random):
     event = random.choices(["submit", "wait", "leave", "join", "rule"], [30, 3, 1, 2, 1])[0]
     with suppress(RuleViolationError):
         if event == "submit":
-            game.submit(user_id, **create_random_fields(random))
+            game.submit_action(user_id, **create_random_fields(random))
         elif event == "wait":
             game.advance_clock(random.uniform(0, 20))
         elif event == "leave":
-            game.leave(user_id)
+            game.leave_game(user_id)
         elif event == "join":
-            game.join(user_id)
+            game.join_game(user_id)
         elif game.game_type is GameType.COURT:
             ruling = Ruling(summaries=("a", "b"), reasoning="c", winning_side=random.randint(0, 1))
             game.rules.apply_ruling(game.state, game.state.round, ruling, game.context)
@@ -46,7 +46,7 @@ def play_random_game(game_type, seed):
     """Yield the simulation at the start and after each event, until the game is over."""
     random = Random(seed)
     game = Simulation(game_type, USER_IDS[: random.randint(3, 4)], random.randint(1, 5), seed)
-    game.start()
+    game.start_game()
     yield game
     while not game.state.is_over:
         apply_random_event(game, random)

@@ -34,22 +34,22 @@ class Simulation:
         prompts = [PROMPTS[game_type] for _ in range(self.rules.get_prompt_count(rounds))]
         self.state = self.rules.create_state(rounds, 30, prompts, self.now)
         for player_id in player_ids:
-            self.join(player_id)
+            self.join_game(player_id)
 
     @property
     def context(self):
         return StepContext(self.now, self.random, self.host_requests)
 
-    def join(self, player_id):
+    def join_game(self, player_id):
         engine.join_game(self.rules, self.state, player_id, self.context)
 
-    def leave(self, player_id):
+    def leave_game(self, player_id):
         engine.leave_game(self.rules, self.state, player_id, self.context)
 
-    def start(self):
+    def start_game(self):
         engine.start_game(self.rules, self.state, self.state.players[0].id, self.context)
 
-    def submit(self, player_id, /, *, step=None, client_id=None, **fields):
+    def submit_action(self, player_id, /, *, step=None, client_id=None, **fields):
         self._action_count += 1
         engine.submit_action(
             self.rules,
@@ -77,6 +77,6 @@ class Simulation:
 def start_answering(game_type, **options):
     """Return a simulation in the first answering step."""
     game = Simulation(game_type, **options)
-    game.start()
+    game.start_game()
     game.expire_steps()
     return game

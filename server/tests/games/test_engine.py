@@ -17,11 +17,11 @@ def test_round_with_votes_passes_through_every_phase():
     game = Simulation(GameType.FILL_IN, rounds=1)
     phases = [game.state.phase]
 
-    game.start()
+    game.start_game()
     while not game.state.is_over:
         phases.append(game.state.phase)
         if game.state.phase is Phase.ANSWERING:
-            game.submit("ann", text="ants")
+            game.submit_action("ann", text="ants")
         game.expire_steps()
 
     assert [*phases, game.state.phase] == [
@@ -32,39 +32,39 @@ def test_round_with_votes_passes_through_every_phase():
 def test_start_needs_minimum_player_count():
     game = Simulation(GameType.FILL_IN, player_ids=["ann", "bo"])
 
-    assert get_error_code(game.start) == "not_enough_players"
+    assert get_error_code(game.start_game) == "not_enough_players"
 
 
 def test_join_past_maximum_player_count_is_refused():
     game = Simulation(GameType.FILL_IN, player_ids=[str(index) for index in range(12)])
 
-    assert get_error_code(game.join, "late") == "game_full"
+    assert get_error_code(game.join_game, "late") == "game_full"
 
 
 def test_step_ends_when_every_player_has_answered():
     game = start_answering(WYR)
 
     for player_id in ("ann", "bo", "cy"):
-        game.submit(player_id, option_index=0)
+        game.submit_action(player_id, option_index=0)
 
     assert game.state.phase is Phase.REVEAL
 
 
 def test_first_answer_counts():
     game = start_answering(WYR)
-    game.submit("ann", option_index=0)
+    game.submit_action("ann", option_index=0)
 
-    assert get_error_code(game.submit, "ann", option_index=1) == "already_answered"
+    assert get_error_code(game.submit_action, "ann", option_index=1) == "already_answered"
     assert game.get_view("ann")["my_option_index"] == 0
 
 
 def test_retry_after_step_has_ended_succeeds_and_scores_once():
     game = start_answering(WYR)
     step = game.state.step
-    game.submit("ann", option_index=0, client_id="a")
+    game.submit_action("ann", option_index=0, client_id="a")
     game.expire_steps()
 
-    game.submit("ann", option_index=0, client_id="a", step=step)
+    game.submit_action("ann", option_index=0, client_id="a", step=step)
 
     assert game.state.get_scores()["ann"] == 50
 
@@ -74,7 +74,7 @@ def test_answer_for_earlier_round_is_rejected():
     first_round_step = game.state.step
     game.expire_steps(3)
 
-    code = get_error_code(game.submit, "ann", option_index=0, step=first_round_step)
+    code = get_error_code(game.submit_action, "ann", option_index=0, step=first_round_step)
 
     assert (game.state.round, game.state.phase, code) == (2, Phase.ANSWERING, "step_closed")
 
@@ -82,45 +82,45 @@ def test_answer_for_earlier_round_is_rejected():
 def test_watcher_cannot_answer():
     game = start_answering(WYR)
 
-    assert get_error_code(game.submit, "dee", option_index=0) == "not_a_player"
+    assert get_error_code(game.submit_action, "dee", option_index=0) == "not_a_player"
 
 
 def test_player_who_left_does_not_delay_round():
     game = start_answering(WYR)
-    game.submit("ann", option_index=0)
-    game.submit("bo", option_index=0)
+    game.submit_action("ann", option_index=0)
+    game.submit_action("bo", option_index=0)
 
-    game.leave("cy")
+    game.leave_game("cy")
 
     assert game.state.phase is Phase.REVEAL
 
 
 def test_returning_player_keeps_score():
     game = start_answering(WYR)
-    game.submit("cy", option_index=0)
+    game.submit_action("cy", option_index=0)
     game.expire_steps()
-    game.leave("cy")
+    game.leave_game("cy")
     game.expire_steps()
 
-    game.join("cy")
+    game.join_game("cy")
 
     assert game.state.get_scores()["cy"] == 50
 
 
 def test_player_who_returns_within_round_can_answer():
     game = start_answering(WYR)
-    game.leave("cy")
+    game.leave_game("cy")
 
-    game.join("cy")
+    game.join_game("cy")
 
     assert "cy" in game.state.get_pending_player_ids()
 
 
 def test_late_joiner_enters_at_next_round():
     game = start_answering(WYR)
-    game.join("dee")
+    game.join_game("dee")
 
-    code = get_error_code(game.submit, "dee", option_index=0)
+    code = get_error_code(game.submit_action, "dee", option_index=0)
     game.expire_steps(3)
 
     assert code == "not_your_turn"
@@ -129,7 +129,7 @@ def test_late_joiner_enters_at_next_round():
 
 def test_game_pauses_below_minimum_player_count():
     game = start_answering(GameType.MOST_LIKELY)
-    game.leave("cy")
+    game.leave_game("cy")
 
     game.expire_steps(2)
 
@@ -138,10 +138,10 @@ def test_game_pauses_below_minimum_player_count():
 
 def test_paused_game_resumes_when_player_returns():
     game = start_answering(GameType.MOST_LIKELY)
-    game.leave("cy")
+    game.leave_game("cy")
     game.expire_steps(2)
 
-    game.join("cy")
+    game.join_game("cy")
 
     assert (game.state.is_paused, game.state.round, game.state.phase) == (False, 2, Phase.PROMPT)
 
@@ -151,7 +151,7 @@ def test_reveal_ends_when_every_player_is_ready():
     game.expire_steps()
 
     for player_id in ("ann", "bo", "cy"):
-        game.submit(player_id, is_ready=True)
+        game.submit_action(player_id, is_ready=True)
 
     assert game.state.round == 2
 
@@ -159,7 +159,7 @@ def test_reveal_ends_when_every_player_is_ready():
 def test_deadlines_do_not_reset_abandonment_timer():
     game = Simulation(WYR, rounds=20)
     started_at = game.now
-    game.start()
+    game.start_game()
 
     while not game.state.is_over:
         game.expire_steps()
@@ -171,7 +171,7 @@ def test_deadlines_do_not_reset_abandonment_timer():
 def test_action_resets_abandonment_timer():
     game = Simulation(WYR)
     game.advance_clock(599)
-    game.join("dee")
+    game.join_game("dee")
 
     game.advance_clock(599)
 
@@ -189,7 +189,7 @@ def test_outage_skips_no_round():
 def test_empty_lobby_is_abandoned():
     game = Simulation(WYR, player_ids=["ann"])
 
-    game.leave("ann")
+    game.leave_game("ann")
 
     assert game.state.phase is Phase.ABANDONED
 

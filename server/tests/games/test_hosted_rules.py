@@ -10,8 +10,8 @@ RULING_FOR_BO = Ruling(summaries=("Sipped.", "Spooned."), reasoning="Spoons win.
 
 def argue_case():
     game = start_answering(GameType.COURT)
-    game.submit("ann", text="You can sip it.")
-    game.submit("bo", text="It needs a spoon.")
+    game.submit_action("ann", text="You can sip it.")
+    game.submit_action("bo", text="It needs a spoon.")
     return game
 
 
@@ -32,7 +32,7 @@ def test_court_hides_early_ruling_from_jury():
 
 def test_court_scores_votes_and_ruling():
     game = argue_case()
-    game.submit("cy", option_index=0)
+    game.submit_action("cy", option_index=0)
 
     game.rules.apply_ruling(game.state, 1, RULING_FOR_BO, game.context)
 
@@ -41,7 +41,7 @@ def test_court_scores_votes_and_ruling():
 
 def test_jury_decides_when_ruling_times_out():
     game = argue_case()
-    game.submit("cy", option_index=0)
+    game.submit_action("cy", option_index=0)
 
     game.expire_steps()
 
@@ -53,7 +53,7 @@ def test_court_does_not_wait_for_failed_model():
     game = argue_case()
     game.rules.apply_ruling(game.state, 1, None, game.context)
 
-    game.submit("cy", option_index=0)
+    game.submit_action("cy", option_index=0)
 
     assert game.state.phase is Phase.REVEAL
 
@@ -73,7 +73,7 @@ def test_ruling_after_timeout_is_ignored():
 
 def test_only_litigant_who_argued_wins_by_default():
     game = start_answering(GameType.COURT)
-    game.submit("bo", text="It needs a spoon.")
+    game.submit_action("bo", text="It needs a spoon.")
 
     game.expire_steps()
 
@@ -94,8 +94,8 @@ def test_litigants_rotate_into_new_pairs():
 
 def write_chapter(rounds=2):
     game = start_answering(GameType.ESCALATED, player_ids=["ann", "bo"], rounds=rounds)
-    game.submit("ann", text="Hard.")
-    game.submit("bo", text="Upwards.")
+    game.submit_action("ann", text="Hard.")
+    game.submit_action("bo", text="Upwards.")
     return game
 
 
@@ -107,14 +107,14 @@ def test_escalated_skips_timed_out_turn():
     game = start_answering(GameType.ESCALATED)
     game.expire_steps()
 
-    game.submit("bo", text="Upwards.")
+    game.submit_action("bo", text="Upwards.")
 
     assert get_story(game) == ["It rained.", "Upwards."]
 
 
 def test_escalated_scores_50_per_vote():
     game = write_chapter()
-    game.submit("ann", option_index=1)
+    game.submit_action("ann", option_index=1)
 
     game.expire_steps()
 

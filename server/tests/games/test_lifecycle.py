@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from emcee_server.chats.models import RoomType
+from emcee_server.games import service
 from emcee_server.games.pack_loader import draw_prompts, load_pack
 from emcee_server.games.rules.registry import RULES_BY_TYPE
 from emcee_server.games.rules.state import GameType
@@ -119,6 +120,18 @@ def test_chat_sees_no_repeat_until_pack_runs_out(table, sam):
         table.clock.shift(1)
 
     assert len(set(questions)) == pack_size
+
+
+def test_running_game_keeps_a_prompt_that_its_pack_no_longer_has(table, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(service, "draw_prompts", lambda *_: {"old-id": "apologise to a chair"})
+        table.create_game("mostlikely")
+    for user in table.members:
+        table.join_game(user)
+
+    game = table.send_command("start").json
+
+    assert game["views"]["mostlikely"]["prompt"] == "apologise to a chair"
 
 
 def test_exhausted_pack_repeats_earliest_prompts_first():

@@ -1,6 +1,7 @@
 """Checks the counts, shapes and uniqueness of the JSON content packs."""
 
 import json
+import re
 from collections import Counter
 from pathlib import Path
 
@@ -29,6 +30,11 @@ MINIMUM_COUNTS = {
     **dict.fromkeys([*STRING_PACKS, "bet_on_me", "court", "escalated", "would_you_rather"], 60),
     "charades": 200,
 }
+BRITISH_SPELLING_PATTERN = re.compile(
+    r"colour|favour|flavour|neighbour|behaviour|armour|centre|metre|travell|\bgrey\b|\bmaths\b"
+    r"|(apolog|civil|organ|real|recogn|synchron)is(e|ing|ation)",
+    re.IGNORECASE,
+)
 
 
 def read_pack(name):
@@ -52,6 +58,11 @@ def test_pack_has_its_minimum_entry_count(name, minimum_count):
 @pytest.mark.parametrize("name", MINIMUM_COUNTS)
 def test_pack_has_no_duplicate_entries(name):
     assert find_duplicates(json.dumps(entry) for entry in read_pack(name)) == []
+
+
+@pytest.mark.parametrize("name", MINIMUM_COUNTS)
+def test_pack_has_no_common_british_spelling(name):
+    assert BRITISH_SPELLING_PATTERN.search(json.dumps(read_pack(name))) is None
 
 
 @pytest.mark.parametrize("name", QUESTION_PACKS)

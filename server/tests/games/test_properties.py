@@ -92,7 +92,7 @@ def submit_to_copy(game, player_id, seed):
     step = game.state.step
     for _ in range(20):
         try:
-            game.submit(player_id, **create_random_fields(random))
+            game.submit_action(player_id, **create_random_fields(random))
         except RuleViolationError:
             continue
         return game if game.state.step == step else None

@@ -20,7 +20,7 @@ def get_wrong_index(game):
 
 def reveal_correct_answer_of_ann():
     game = start_answering(GameType.TRIVIA)
-    game.submit("ann", option_index=get_correct_index(game))
+    game.submit_action("ann", option_index=get_correct_index(game))
     game.expire_steps()
     return game
 
@@ -30,7 +30,7 @@ def test_correct_trivia_answer_scores_speed_bonus(elapsed, expected):
     game = start_answering(GameType.TRIVIA, player_ids=["ann"])
     game.advance_clock(elapsed)
 
-    game.submit("ann", option_index=get_correct_index(game))
+    game.submit_action("ann", option_index=get_correct_index(game))
 
     assert game.state.get_scores() == {"ann": expected}
 
@@ -38,7 +38,7 @@ def test_correct_trivia_answer_scores_speed_bonus(elapsed, expected):
 def test_wrong_trivia_answer_scores_nothing():
     game = start_answering(GameType.TRIVIA, player_ids=["ann"])
 
-    game.submit("ann", option_index=get_wrong_index(game))
+    game.submit_action("ann", option_index=get_wrong_index(game))
 
     assert game.state.get_scores() == {"ann": 0}
 
@@ -46,7 +46,7 @@ def test_wrong_trivia_answer_scores_nothing():
 def test_trivia_options_are_hidden_during_prompt():
     game = Simulation(GameType.TRIVIA)
 
-    game.start()
+    game.start_game()
 
     assert game.get_view("ann")["round"]["options"] == []
 
@@ -60,8 +60,8 @@ def test_correct_option_appears_at_every_index():
 def test_majority_voids_question():
     game = reveal_correct_answer_of_ann()
 
-    game.submit("bo", voids_question=True)
-    game.submit("cy", voids_question=True)
+    game.submit_action("bo", voids_question=True)
+    game.submit_action("cy", voids_question=True)
 
     assert game.get_view("ann")["round"]["is_voided"]
     assert game.state.get_scores()["ann"] == 0
@@ -70,8 +70,8 @@ def test_majority_voids_question():
 def test_repeated_vote_of_one_player_does_not_void_question():
     game = reveal_correct_answer_of_ann()
 
-    game.submit("bo", voids_question=True)
-    game.submit("bo", voids_question=True)
+    game.submit_action("bo", voids_question=True)
+    game.submit_action("bo", voids_question=True)
 
     assert game.state.get_scores()["ann"] == 150
 
@@ -79,7 +79,7 @@ def test_repeated_vote_of_one_player_does_not_void_question():
 def test_first_void_vote_extends_reveal():
     game = reveal_correct_answer_of_ann()
     game.advance_clock(8)
-    game.submit("bo", voids_question=True)
+    game.submit_action("bo", voids_question=True)
 
     game.advance_clock(8)
 
@@ -108,8 +108,8 @@ def test_missing_written_questions_fall_back_to_pack(questions):
 
 def place_bets(wager=30):
     game = start_answering(GameType.BET_ON_ME)
-    game.submit("bo", wager=wager, predicts_correct=True)
-    game.submit("cy", wager=wager, predicts_correct=False)
+    game.submit_action("bo", wager=wager, predicts_correct=True)
+    game.submit_action("cy", wager=wager, predicts_correct=False)
     return game
 
 
@@ -122,7 +122,7 @@ def test_bettors_see_category_but_not_question():
 def test_bets_pay_even_money_and_correct_performer_gains_20():
     game = place_bets()
 
-    game.submit("ann", option_index=get_correct_index(game))
+    game.submit_action("ann", option_index=get_correct_index(game))
 
     assert game.state.get_scores() == {"ann": 120, "bo": 130, "cy": 70}
 
@@ -138,7 +138,7 @@ def test_performer_timeout_counts_as_wrong():
 def test_player_at_zero_receives_10_chips():
     game = place_bets(wager=100)
 
-    game.submit("ann", option_index=get_wrong_index(game))
+    game.submit_action("ann", option_index=get_wrong_index(game))
 
     assert game.state.get_scores()["bo"] == 10
 
@@ -146,7 +146,7 @@ def test_player_at_zero_receives_10_chips():
 def test_bets_are_returned_when_performer_leaves():
     game = place_bets()
 
-    game.leave("ann")
+    game.leave_game("ann")
 
     assert (game.state.phase, set(game.state.get_scores().values())) == (Phase.REVEAL, {100})
 
@@ -156,7 +156,7 @@ def test_invalid_wager_is_refused(wager):
     game = start_answering(GameType.BET_ON_ME)
 
     with pytest.raises(RuleViolationError, match="wager"):
-        game.submit("bo", wager=wager, predicts_correct=True)
+        game.submit_action("bo", wager=wager, predicts_correct=True)
 
 
 def test_performer_rotates():

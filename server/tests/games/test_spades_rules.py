@@ -19,14 +19,14 @@ def create_lobby(player_ids=PLAYER_IDS, seed=0):
 
 def start_bidding(seed=0):
     game = create_lobby(seed=seed)
-    game.start()
+    game.start_game()
     return game
 
 
 def start_playing():
     game = start_bidding()
     for _ in PLAYER_IDS:
-        game.submit(get_turn_player_id(game), option_index=3)
+        game.submit_action(get_turn_player_id(game), option_index=3)
     return game
 
 
@@ -57,7 +57,7 @@ def test_players_take_free_seats_in_joining_order():
 def test_player_moves_to_free_seat():
     game = create_lobby(("ann", "bo"))
 
-    game.submit("bo", option_index=2)
+    game.submit_action("bo", option_index=2)
 
     assert get_seated_ids(game) == ["ann", None, "bo", None]
 
@@ -65,7 +65,7 @@ def test_player_moves_to_free_seat():
 def test_choosing_occupied_seat_swaps_the_two_players():
     game = create_lobby()
 
-    game.submit("ann", option_index=1)
+    game.submit_action("ann", option_index=1)
 
     assert get_seated_ids(game) == ["bo", "ann", "cy", "di"]
 
@@ -73,17 +73,17 @@ def test_choosing_occupied_seat_swaps_the_two_players():
 def test_leaving_lobby_frees_the_seat():
     game = create_lobby()
 
-    game.leave("bo")
+    game.leave_game("bo")
 
     assert get_seated_ids(game) == ["ann", None, "cy", "di"]
 
 
 def test_three_players_cannot_start():
-    assert get_refusal_code(create_lobby(PLAYER_IDS[:3]).start) == "not_enough_players"
+    assert get_refusal_code(create_lobby(PLAYER_IDS[:3]).start_game) == "not_enough_players"
 
 
 def test_fifth_player_cannot_join():
-    assert get_refusal_code(create_lobby().join, "ed") == "game_full"
+    assert get_refusal_code(create_lobby().join_game, "ed") == "game_full"
 
 
 def test_player_left_of_dealer_bids_first():
@@ -102,14 +102,14 @@ def test_bid_out_of_turn_is_refused():
     game = start_bidding()
     dealer_id = game.state.seats[game.state.dealer_seat].player_id
 
-    assert get_refusal_code(game.submit, dealer_id, option_index=3) == "not_your_turn"
+    assert get_refusal_code(game.submit_action, dealer_id, option_index=3) == "not_your_turn"
 
 
 @pytest.mark.parametrize("bid", [-1, 14, None])
 def test_bid_outside_nil_to_13_is_refused(bid):
     game = start_bidding()
 
-    code = get_refusal_code(game.submit, get_turn_player_id(game), option_index=bid)
+    code = get_refusal_code(game.submit_action, get_turn_player_id(game), option_index=bid)
 
     assert code == "invalid_game_action"
 
@@ -136,7 +136,7 @@ def test_timed_out_turn_plays_legal_card_and_keeps_the_seat():
 def test_turn_of_player_who_left_is_played_without_delay():
     game = start_playing()
 
-    game.leave(get_turn_player_id(game))
+    game.leave_game(get_turn_player_id(game))
 
     assert len(game.state.trick.cards) == 1
 
@@ -144,9 +144,9 @@ def test_turn_of_player_who_left_is_played_without_delay():
 def test_returning_player_has_the_same_hand():
     game = start_bidding()
     hand = game.get_view("bo")["hand"]
-    game.leave("bo")
+    game.leave_game("bo")
 
-    game.join("bo")
+    game.join_game("bo")
 
     assert game.get_view("bo")["hand"] == hand
 
@@ -167,7 +167,7 @@ def test_dealer_rotates_after_each_hand():
     play_until(game, Stage.HAND_SCORED)
 
     for player_id in PLAYER_IDS:
-        game.submit(player_id, is_ready=True)
+        game.submit_action(player_id, is_ready=True)
 
     assert (game.state.round, game.state.dealer_seat) == (2, (first_dealer_seat + 1) % 4)
 
@@ -195,10 +195,10 @@ def play_random_game(seed):
             game.expire_steps()
         elif view["stage"] is Stage.BIDDING:
             bid = 0 if random.random() < 0.03 else view["suggested_bid"]
-            game.submit(player_id, option_index=bid)
+            game.submit_action(player_id, option_index=bid)
         else:
             card = random.choice(view["legal_cards"])
-            game.submit(player_id, option_index=view["hand"].index(card))
+            game.submit_action(player_id, option_index=view["hand"].index(card))
     yield game
 
 
@@ -234,7 +234,7 @@ def test_random_game_accepts_only_legal_cards(seed):
         for index, card in enumerate(view["hand"]):
             assert (card in view["legal_cards"]) == is_legal_play(game.state, card)
             if card not in view["legal_cards"]:
-                code = get_refusal_code(game.submit, player_id, option_index=index)
+                code = get_refusal_code(game.submit_action, player_id, option_index=index)
                 assert code in ("must_follow_suit", "spades_not_broken")
 
 

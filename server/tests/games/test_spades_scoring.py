@@ -73,8 +73,8 @@ def test_estimated_bid_is_never_nil():
 
 
 def test_automatic_card_is_lowest_that_takes_the_lead():
-    assert choose_automatic_card(["AH", "JH", "3H"], ["9H"], wins=True) == "JH"
+    assert choose_automatic_card(["AH", "JH", "3H"], ["9H"], should_win=True) == "JH"
 
 
 def test_automatic_card_for_nil_is_highest_that_loses():
-    assert choose_automatic_card(["AH", "8H", "3H"], ["9H"], wins=False) == "8H"
+    assert choose_automatic_card(["AH", "8H", "3H"], ["9H"], should_win=False) == "8H"

@@ -12,7 +12,7 @@ PLAYER_IDS = ("ann", "bo", "cy")
 def submit_texts(game_type, seed=0):
     game = start_answering(game_type, seed=seed)
     for index, player_id in enumerate(PLAYER_IDS):
-        game.submit(player_id, text=f"text {index}")
+        game.submit_action(player_id, text=f"text {index}")
     return game
 
 
@@ -24,7 +24,7 @@ def test_fill_in_scores_50_per_vote():
     game = submit_texts(GameType.FILL_IN)
 
     for voter_id, author_id in [("ann", "bo"), ("bo", "ann"), ("cy", "ann")]:
-        game.submit(voter_id, option_index=get_entry_index(game, author_id))
+        game.submit_action(voter_id, option_index=get_entry_index(game, author_id))
 
     assert game.state.get_scores() == {"ann": 100, "bo": 50, "cy": 0}
 
@@ -33,7 +33,7 @@ def test_fill_in_refuses_self_vote():
     game = submit_texts(GameType.FILL_IN)
 
     with pytest.raises(RuleViolationError, match="own entry"):
-        game.submit("ann", option_index=get_entry_index(game, "ann"))
+        game.submit_action("ann", option_index=get_entry_index(game, "ann"))
 
 
 @pytest.mark.parametrize("text", [None, " \n ", "x" * 81])
@@ -41,7 +41,7 @@ def test_fill_in_refuses_blank_or_long_text(text):
     game = start_answering(GameType.FILL_IN)
 
     with pytest.raises(RuleViolationError, match="1 to 80"):
-        game.submit("ann", text=text)
+        game.submit_action("ann", text=text)
 
 
 def test_fill_in_without_answers_skips_voting():
@@ -63,7 +63,7 @@ def test_most_likely_scores_50_per_vote():
     game = start_answering(GameType.MOST_LIKELY)
 
     for voter_id, candidate_id in [("ann", "cy"), ("bo", "cy"), ("cy", "bo")]:
-        game.submit(voter_id, player_id=candidate_id)
+        game.submit_action(voter_id, player_id=candidate_id)
 
     assert game.state.get_scores() == {"ann": 0, "bo": 50, "cy": 100}
 
@@ -72,15 +72,15 @@ def test_would_you_rather_scores_majority():
     game = start_answering(GameType.WOULD_YOU_RATHER)
 
     for player_id, side in zip(PLAYER_IDS, (0, 1, 1), strict=True):
-        game.submit(player_id, option_index=side)
+        game.submit_action(player_id, option_index=side)
 
     assert game.state.get_scores() == {"ann": 0, "bo": 50, "cy": 50}
 
 
 def test_would_you_rather_tie_scores_everyone_who_picked():
     game = start_answering(GameType.WOULD_YOU_RATHER)
-    game.submit("ann", option_index=0)
-    game.submit("bo", option_index=1)
+    game.submit_action("ann", option_index=0)
+    game.submit_action("bo", option_index=1)
 
     game.expire_steps()
 
@@ -90,7 +90,7 @@ def test_would_you_rather_tie_scores_everyone_who_picked():
 def test_would_you_rather_ends_with_closest_match():
     game = start_answering(GameType.WOULD_YOU_RATHER, rounds=1)
     for player_id, side in zip(PLAYER_IDS, (1, 0, 1), strict=True):
-        game.submit(player_id, option_index=side)
+        game.submit_action(player_id, option_index=side)
 
     game.expire_steps()
 
@@ -104,7 +104,7 @@ def test_would_you_rather_ends_with_closest_match():
 def submit_statements():
     game = start_answering(GameType.TWO_TRUTHS)
     for player_id in PLAYER_IDS:
-        game.submit(player_id, statements=["true 1", "true 2", "lie"])
+        game.submit_action(player_id, statements=["true 1", "true 2", "lie"])
     return game
 
 
@@ -118,15 +118,15 @@ def test_two_truths_scores_finder_and_author():
     game = submit_statements()
     texts = [statement["text"] for statement in game.get_view("bo")["statements"]]
 
-    game.submit("bo", option_index=texts.index("lie"))
-    game.submit("cy", option_index=texts.index("true 1"))
+    game.submit_action("bo", option_index=texts.index("lie"))
+    game.submit_action("cy", option_index=texts.index("true 1"))
 
     assert game.state.get_scores() == {"ann": 50, "bo": 100, "cy": 0}
 
 
 def test_two_truths_ended_between_authors_keeps_its_result():
     game = submit_statements()
-    game.submit("bo", option_index=0)
+    game.submit_action("bo", option_index=0)
     game.expire_steps(2)
 
     engine.end_game(game.state, game.context)
@@ -150,13 +150,13 @@ def test_two_truths_needs_three_distinct_statements(statements):
     game = start_answering(GameType.TWO_TRUTHS)
 
     with pytest.raises(RuleViolationError, match="3 distinct"):
-        game.submit("ann", statements=statements)
+        game.submit_action("ann", statements=statements)
 
 
 def test_who_said_scores_100_per_correct_guess_of_another_author():
     game = submit_texts(GameType.WHO_SAID)
-    game.submit("ann", author_guesses=list(game.state.current.shuffled_author_ids))
-    game.submit("bo", author_guesses=["cy", "cy", "cy"])
+    game.submit_action("ann", author_guesses=list(game.state.current.shuffled_author_ids))
+    game.submit_action("bo", author_guesses=["cy", "cy", "cy"])
 
     game.expire_steps()
 
@@ -165,7 +165,7 @@ def test_who_said_scores_100_per_correct_guess_of_another_author():
 
 def test_who_said_with_one_quote_skips_guessing():
     game = start_answering(GameType.WHO_SAID)
-    game.submit("ann", text="alone")
+    game.submit_action("ann", text="alone")
 
     game.expire_steps()
 

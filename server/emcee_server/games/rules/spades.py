@@ -141,8 +141,8 @@ def _require_legal_card(state: SpadesState, action: Action) -> str:
 
 
 def _choose_card_for_turn(state: SpadesState) -> str:
-    wins = state.seats[state.turn_seat].bid != NIL
-    return choose_automatic_card(state.get_legal_cards(), state.trick.cards, wins)
+    should_win = state.seats[state.turn_seat].bid != NIL
+    return choose_automatic_card(state.get_legal_cards(), state.trick.cards, should_win)
 
 
 def _play_card(state: SpadesState, card: str, context: StepContext) -> None:

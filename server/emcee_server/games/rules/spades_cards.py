@@ -52,14 +52,18 @@ def estimate_bid(hand: Sequence[str]) -> int:
     return max(1, ace_count + king_count + long_spade_count)
 
 
-def choose_automatic_card(legal_cards: Sequence[str], trick: Sequence[str], wins: bool) -> str:
+def choose_automatic_card(
+    legal_cards: Sequence[str], trick: Sequence[str], should_win: bool
+) -> str:
     """Choose a card for a seat whose turn timed out.
 
-    With `wins`, it is the lowest card that takes the lead. Without, it is the highest card that
-    does not. If no card qualifies, or `trick` is empty, it is the lowest card.
+    With `should_win`, it is the lowest card that takes the lead. Without, it is the highest
+    card that does not. If no card qualifies, or `trick` is empty, it is the lowest card.
     """
     cards = sorted(legal_cards, key=lambda card: (get_suit(card) == SPADES, get_rank_value(card)))
-    matching_cards = [card for card in cards if (find_winning_card([*trick, card]) == card) == wins]
+    matching_cards = [
+        card for card in cards if (find_winning_card([*trick, card]) == card) == should_win
+    ]
     if not matching_cards:
         return cards[0]
-    return matching_cards[0] if wins else matching_cards[-1]
+    return matching_cards[0] if should_win else matching_cards[-1]
