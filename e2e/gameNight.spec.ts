@@ -1,5 +1,5 @@
 import { createChat, createUser, expect, test } from './support';
-import { addPlayers, installSpeechStandIn, pressButton, sayAloud } from './support/gameNight';
+import { addPlayers, installSpeechStandIn, pressButton, emitTranscript } from './support/gameNight';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -36,7 +36,7 @@ test('a game resumes after 60 days with the server unreachable', async ({ openAp
   await pressButton(page, 'Add me');
   await pressButton(page, 'Start Trivia');
   await pressButton(page, 'Let’s play');
-  await sayAloud(page, 'the second one');
+  await emitTranscript(page, 'the second one');
   await page.waitForFunction(() =>
     Object.values(localStorage).some((value) => String(value).includes('wouldYouRather')),
   );

@@ -6,7 +6,7 @@ import {
   emitSpeechEvent,
   installSpeechStandIn,
   pressButton,
-  sayAloud,
+  emitTranscript,
 } from '../support/gameNight';
 import { ARABIC_NAME, LONG_NAME, type OpenApp } from '../support/gameScreenshots';
 
@@ -52,7 +52,7 @@ test('host mode Trivia', async ({ openApp }) => {
   await expect(page.getByText(/^Listening/)).toBeVisible();
   await captureScreen(page, 'host-trivia-listening');
   await pressButton(page, 'Skip this question');
-  await sayAloud(page, 'the second one');
+  await emitTranscript(page, 'the second one');
   await captureScreen(page, 'host-trivia-heard');
   await pressButton(page, /^Lock in/);
   await captureScreen(page, 'host-trivia-reveal');

@@ -118,5 +118,6 @@ test('Who Said It in a large group with long names', async ({ openApp }) => {
   await driver.submitActions(
     ...writeTexts('Cheese', 'A nap', 'قطة تقود سيارة أجرة', 'Yes', 'No', 'Gary', 'Soup', 'Jazz'),
   );
+  await driver.page.getByRole('radio').first().click();
   await driver.captureStep('game-large-who-said', 'Who said it?');
 });

@@ -53,7 +53,7 @@ export async function emitSpeechEvent(page: Page, type: string, fields: object):
   );
 }
 
-export function sayAloud(page: Page, transcript: string): Promise<void> {
+export function emitTranscript(page: Page, transcript: string): Promise<void> {
   const result = { isFinal: true, length: 1, 0: { transcript, confidence: 1 } };
   return emitSpeechEvent(page, 'result', { resultIndex: 0, results: [result] });
 }

@@ -7,7 +7,7 @@ import {
 export type MicrophoneAccess = 'granted' | 'denied' | 'unavailable';
 
 export interface ListenOptions {
-  /** Words that the recognizer should favour. */
+  /** Words that the recognizer should favor. */
   expectedPhrases: string[];
   /** Receives the alternative transcripts of an utterance, the most likely first. */
   onTranscripts: (transcripts: string[], isFinal: boolean) => void;

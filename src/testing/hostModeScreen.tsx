@@ -46,7 +46,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** Waits for the handover's double-tap guard, and confirms as `name`. */
-export async function takePhone(name: string) {
+export async function confirmHandover(name: string) {
   await advanceTime(600);
   await pressButton(`I’m ${name}`);
 }
@@ -68,6 +68,6 @@ export async function emitRecognitionEvent(name: string, event: unknown) {
   await act(async () => recognitionListeners.get(name)?.(event));
 }
 
-export function sayAloud(transcript: string) {
+export function emitTranscript(transcript: string) {
   return emitRecognitionEvent('result', { isFinal: true, results: [{ transcript }] });
 }

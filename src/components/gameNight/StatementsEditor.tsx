@@ -4,7 +4,7 @@ import { getPrompt } from '../../host-mode/turns';
 import type { VotingGame } from '../../host-mode/types';
 import { useHostDispatch } from '../../hooks/gameNight/useHostMode';
 import { StatementFields } from '../games/views/StatementFields';
-import { Stage } from './Stage';
+import { PromptHeading } from '../games/round/PromptHeading';
 
 const MAX_STATEMENT_LENGTH = 120;
 
@@ -13,7 +13,7 @@ export function StatementsEditor({ game }: { game: VotingGame }) {
   const dispatch = useHostDispatch();
   return (
     <>
-      <Stage isCompact caption={t('twoTruths.theme')} title={getPrompt(game).text} />
+      <PromptHeading tint="coral" caption={t('twoTruths.theme')} text={getPrompt(game).text} />
       <StatementFields
         statements={game.statements}
         maxLength={MAX_STATEMENT_LENGTH}

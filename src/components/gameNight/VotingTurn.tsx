@@ -41,11 +41,12 @@ export function VotingTurn({ game }: { game: VotingGame }) {
     );
   }
   const name = shortenName(getTurnPlayer(game).name);
+  const liePromptKey = game.phase === 'reveal' ? 'twoTruths.revealTitle' : 'twoTruths.question';
   return (
     <>
       <Stage
         isCompact
-        title={game.type === 'wyr' ? t('wouldYouRather.intro') : t('twoTruths.question', { name })}
+        title={game.type === 'wyr' ? t('wouldYouRather.intro') : t(liePromptKey, { name })}
       />
       <AnswerGrid>{options}</AnswerGrid>
     </>
@@ -84,6 +85,7 @@ function VotingOption({ game, text, optionIndex }: VotingOptionProps) {
   return (
     <AnswerTile
       {...tile}
+      tint={isLie ? 'coral' : tile.tint}
       emphasis={isLie || isLeading ? 'strong' : 'muted'}
       icon={isLeading ? 'trophy' : undefined}
       description={descriptions.filter(Boolean).join(', ')}

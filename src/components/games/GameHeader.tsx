@@ -80,9 +80,11 @@ export function GameHeader({ subtitle, actions }: GameHeaderProps) {
               disabled={!isLive}
               onPress={leaveAndClose}
             />
-            <Text variant="caption" color="textMuted" align="center">
-              {t('menu.leaveHint')}
-            </Text>
+            {game.state !== 'lobby' && (
+              <Text variant="caption" color="textMuted" align="center">
+                {t('menu.leaveHint')}
+              </Text>
+            )}
           </>
         )}
         {game.canEnd && (

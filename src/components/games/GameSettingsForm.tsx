@@ -85,17 +85,19 @@ export function GameSettingsForm({
             min={1}
             max={MAX_ROUNDS}
             onChange={setChosenRounds}
-            style={styles.stepper}
+            style={styles.rounds}
           />
         )}
         <Stepper
           label={t('picker.timer')}
           value={timerIndex}
-          valueText={t('seconds', { count: timerSeconds })}
+          valueText={t(defaultRounds === null ? 'picker.secondsPerTurn' : 'seconds', {
+            count: timerSeconds,
+          })}
           min={0}
           max={TIMER_SECONDS.length - 1}
           onChange={setTimerIndex}
-          style={styles.stepper}
+          style={styles.timer}
         />
       </View>
       <Button
@@ -127,5 +129,6 @@ const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
     borderRadius: radii.md,
   },
   steppers: { flexDirection: 'row', gap: spacing.sm },
-  stepper: { flexGrow: 1, flexShrink: 1 },
+  rounds: { flexGrow: 1, flexShrink: 1 },
+  timer: { flexGrow: 1, maxWidth: '100%' },
 }));

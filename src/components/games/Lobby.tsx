@@ -33,7 +33,7 @@ export function Lobby({ children = <LobbyPlayers /> }: { children?: ReactNode })
           <Icon name={icon} size={32} color="onTint" />
           <Text variant="label" color="onTint">
             {defaultRounds === null
-              ? timerText
+              ? t('picker.secondsPerTurn', { count: game.timerSeconds })
               : `${t('rounds', { count: game.rounds })} · ${timerText}`}
           </Text>
         </View>

@@ -65,6 +65,12 @@ async function expectAction(server: Awaited<ReturnType<typeof renderSpades>>, op
   );
 }
 
+it('shows the sum of the bids while the players bid', async () => {
+  await renderSpades({ stage: 'bidding', turnSeat: 1, legalCards: [] });
+
+  expect(screen.getByText('12')).toBeTruthy();
+});
+
 it('enables only the legal cards', async () => {
   await renderSpades();
 

@@ -67,6 +67,7 @@ function LobbySeat({ view, seatIndex }: { view: SpadesView; seatIndex: number })
       <Text
         variant="label"
         color={playerId ? 'text' : 'textMuted'}
+        align="left"
         numberOfLines={1}
         style={styles.name}
       >

@@ -12,8 +12,8 @@ import {
   isMicrophoneOpen,
   pressButton,
   renderOfflineGame,
-  sayAloud,
-  takePhone,
+  emitTranscript,
+  confirmHandover,
 } from '../../testing/hostModeScreen';
 import { renderScreen } from '../../testing/render';
 import { buildUser } from '../../testing/users';
@@ -24,13 +24,13 @@ const TWO_PLAYERS = ['Ann', 'Bo'];
 async function castVotes(votesByName: Record<string, string | RegExp>) {
   await pressButton('Start voting');
   for (const [name, option] of Object.entries(votesByName)) {
-    await takePhone(name);
+    await confirmHandover(name);
     await pressButton(option);
   }
 }
 
 async function writeStatements(name: string) {
-  await takePhone(name);
+  await confirmHandover(name);
   fireEvent.changeText(screen.getByLabelText('First truth'), 'I sail');
   fireEvent.changeText(screen.getByLabelText('Second truth'), 'I knit');
   fireEvent.changeText(screen.getByLabelText('Your lie'), 'I fly');
@@ -51,7 +51,7 @@ describe('with no connection', () => {
   it('plays Trivia to the podium', async () => {
     await startListening();
 
-    await sayAloud('Oslo');
+    await emitTranscript('Oslo');
     await pressButton('Lock in Oslo');
     await pressButton('Next');
     await pressButton('B, Otter');
@@ -98,12 +98,12 @@ describe('with no connection', () => {
     await renderOfflineGame({ type: 'charades', playerNames: TWO_PLAYERS });
 
     await pressButton('Let’s play');
-    await takePhone('Ann');
+    await confirmHandover('Ann');
     await pressButton('Correct');
     await pressButton('Skip');
     await advanceTime(60_000);
     await pressButton('Next');
-    await takePhone('Bo');
+    await confirmHandover('Bo');
     await advanceTime(60_000);
     await pressButton('See the podium');
 
@@ -156,7 +156,7 @@ describe('the microphone', () => {
   it('records no answer while the host reads "Oslo" aloud', async () => {
     await startQuestion();
 
-    await sayAloud('Oslo');
+    await emitTranscript('Oslo');
 
     expect(ExpoSpeechRecognitionModule.start).not.toHaveBeenCalled();
     expect(screen.queryByText(/I heard/)).toBeNull();
@@ -165,7 +165,7 @@ describe('the microphone', () => {
   it('shows what it heard and lets the table correct it', async () => {
     await startListening();
 
-    await sayAloud('bee');
+    await emitTranscript('bee');
     expect(screen.getByText(/I heard “bee/)).toBeTruthy();
     await pressButton('A, Oslo');
     await pressButton('Lock in Oslo');
@@ -176,7 +176,7 @@ describe('the microphone', () => {
   it('listens again after an utterance that names no option', async () => {
     await startListening();
 
-    await sayAloud('no idea');
+    await emitTranscript('no idea');
     await emitRecognitionEvent('end', null);
     await advanceTime(300);
 
@@ -229,14 +229,14 @@ describe('a Charades word', () => {
   });
 
   it('is shown to the actor and never spoken', async () => {
-    await takePhone('Ann');
+    await confirmHandover('Ann');
 
     expect(screen.getByText('Penguin')).toBeTruthy();
     expect(getSpokenTexts().join()).not.toContain('Penguin');
   });
 
   it('is hidden while paused', async () => {
-    await takePhone('Ann');
+    await confirmHandover('Ann');
 
     await pressButton('Pause');
 

@@ -195,6 +195,27 @@ describe('Who Said It', () => {
     expect(screen.getByRole('button', { name: 'Match 1 more answer' })).toBeDisabled();
   });
 
+  it('collapses the candidates of a large group to the selected one', async () => {
+    const candidateIds = ['user-noor', 'user-theo', 'user-ines', 'user-kit'];
+    const views = { whosaid: { ...view, candidateIds } };
+    await renderGame(buildGame({ type: 'whosaid', state: 'voting', players, views }));
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Noor said “Cheese”' }));
+
+    expect(screen.getAllByRole('radio', { name: /“Cheese”/ })).toHaveLength(1);
+  });
+
+  it('clears a guess that is pressed again', async () => {
+    await renderGame(
+      buildGame({ type: 'whosaid', state: 'voting', players, views: { whosaid: view } }),
+    );
+    fireEvent.press(screen.getByRole('radio', { name: 'Noor said “Cheese”' }));
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Noor said “Cheese”' }));
+
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
   it('shows the viewer’s wrong guess at the reveal', async () => {
     const quotes = [{ ...quote, authorId: 'user-noor', myGuessId: 'user-theo' }];
     const views = { whosaid: { ...view, quotes } };

@@ -11,6 +11,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { useGameQuery } from '../../hooks/games/useGameQueries';
 import { GameSessionContext, useCreateGameSession } from '../../hooks/games/useGameSession';
 import type { ScreenProps } from '../../navigation/types';
+import { GameSkeleton } from '../../components/games/GameSkeleton';
 
 export function GameScreen({ route }: ScreenProps<'Game'>) {
   const { t } = useTranslation('games');
@@ -21,7 +22,9 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
   if (query.data) return <LoadedGame key={query.data.id} game={query.data} />;
   return (
     <Screen header={<StackHeader title={t('title')} backIcon="down" />}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} skeleton={<GameSkeleton />}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ interface EntryResultsProps {
   formatWinners: (names: string) => string;
 }
 
-/** The entries by vote count with their authors, unveiled from the last to the winner. */
+/** The entries by vote count with their authors, animated in from the last to the winner. */
 export function EntryResults({ entries, formatWinners }: EntryResultsProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
@@ -75,7 +75,13 @@ export function EntryResults({ entries, formatWinners }: EntryResultsProps) {
               </Text>
               <View style={styles.row}>
                 <Avatar person={getPlayer(authorId)} size={24} />
-                <Text variant="label" color={color} numberOfLines={1} style={styles.author}>
+                <Text
+                  variant="label"
+                  color={color}
+                  align="left"
+                  numberOfLines={1}
+                  style={styles.author}
+                >
                   {getLabel(authorId)}
                 </Text>
                 <FaceRow people={entry.voterIds.map(getPlayer)} size={22} maxCount={3} />

@@ -3,27 +3,18 @@ import { View } from 'react-native';
 
 import { useJoinGame } from '../../../hooks/games/useGameMutations';
 import { useGameSession } from '../../../hooks/games/useGameSession';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../theme';
 import { Button } from '../../Button';
 import { Text } from '../../Text';
+import { useRoundNotice } from '../../../hooks/games/useRoundNotice';
 
 /** Says why the viewer cannot play at the moment, and offers to join. */
 export function RoundNotice() {
   const { t } = useTranslation('games');
   const styles = useStyles();
-  const isOnline = useIsOnline();
   const { game, me, isLive } = useGameSession();
   const joinGame = useJoinGame(game.id);
-
-  const getNotice = () => {
-    if (isOnline && !isLive) return t('round.reconnecting');
-    if (game.isPaused) return t('round.paused', { count: game.minPlayers });
-    if (!me) return t('round.watching');
-    if (me.status === 'left') return t('round.left');
-    return me.status === 'waiting' ? t('round.joinsNext') : null;
-  };
-  const notice = getNotice();
+  const notice = useRoundNotice();
   if (!notice) return null;
 
   return (

@@ -13,6 +13,7 @@ import { ReadyButton } from './ReadyButton';
 import { RoundNotice } from './RoundNotice';
 import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
 import { RoundPoints } from './RoundPoints';
+import { useRoundNotice } from '../../../hooks/games/useRoundNotice';
 
 interface RoundScreenProps extends PropsWithChildren {
   /** Leads the content with a large ring if the screen has room. The default is in the header. */
@@ -32,6 +33,8 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
   const hasLargeRing = largeRing && !isReveal && !isShort;
   // A short screen needs its height for the options, so the scores scroll with the content.
   const hasInlineScores = isShort && !controls;
+  const canContinue = isReveal && !!me && (me.isPending || me.hasActed);
+  const hasFooter = useRoundNotice() !== null || !hasInlineScores || canContinue;
   const hasScored = isReveal && !!me && me.roundPoints > 0;
   const hasHeaderRing = !hasLargeRing && game.state !== 'prompt';
   // The viewer comes first, because the strip of a large group scrolls.
@@ -61,19 +64,21 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
         />
       }
       footer={
-        <>
-          <RoundNotice />
-          {controls}
-          {!controls && !hasInlineScores && <ScoreStrip players={stripPlayers} />}
-          {isReveal && (me?.isPending || me?.hasActed) && (
-            <View style={styles.revealControls}>
-              {isShort && <RoundPoints player={me} />}
-              <View style={styles.readyButton}>
-                <ReadyButton />
+        hasFooter && (
+          <>
+            <RoundNotice />
+            {controls}
+            {!controls && !hasInlineScores && <ScoreStrip players={stripPlayers} />}
+            {canContinue && (
+              <View style={styles.revealControls}>
+                {isShort && <RoundPoints player={me} />}
+                <View style={styles.readyButton}>
+                  <ReadyButton />
+                </View>
               </View>
-            </View>
-          )}
-        </>
+            )}
+          </>
+        )
       }
       scroll={scroll}
       padded
@@ -97,7 +102,7 @@ export function RoundScreen({ largeRing, controls, scroll, children }: RoundScre
 const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.md, paddingBottom: spacing.xs },
   ring: { flexGrow: 1, justifyContent: 'flex-end' },
-  inlineScores: { marginTop: 'auto' },
+  inlineScores: { marginTop: 'auto', marginBottom: spacing.xs },
   revealControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   readyButton: { flex: 1 },
 }));

@@ -37,7 +37,7 @@ function ConfettiPiece({ index, progress }: { index: number; progress: SharedVal
   const styles = useStyles();
   const horizontalFraction = getSpread(index, 0.618034);
   // Pieces near the middle stop above the headline.
-  const isNearEdge = Math.abs(horizontalFraction - 0.5) > 0.43;
+  const isNearEdge = Math.abs(horizontalFraction - 0.5) > 0.45;
   const distance = getSpread(index, Math.SQRT2) * (isNearEdge ? FIELD_HEIGHT : 40) + 10;
   const degrees = 360 + getSpread(index, Math.E) * 540;
   const animatedStyle = useAnimatedStyle(() => ({

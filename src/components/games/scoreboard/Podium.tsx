@@ -134,7 +134,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingTop: 36,
+    paddingTop: 44,
     paddingHorizontal: spacing.xl,
   },
   steps: {

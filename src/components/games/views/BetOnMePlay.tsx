@@ -37,7 +37,7 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
     : t('betOnMe.hotSeat', { name: getName(view.performerId) });
 
   if (game.state === 'prompt') return <RoundIntro caption={view.category} text={hotSeatText} />;
-  if (game.state === 'reveal') return <Settlement view={view} />;
+  if (game.state === 'reveal') return <BetResults view={view} />;
 
   // Before the reveal, the view holds no bet but the viewer's.
   const [myBet] = view.bets;
@@ -97,13 +97,16 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
   );
 }
 
-function Settlement({ view }: BetOnMeProps) {
+function BetResults({ view }: BetOnMeProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
-  const { getLabel, getName, getPlayer } = useGameSession();
+  const { me, getLabel, getName, getPlayer } = useGameSession();
   const { correctIndex, performerOptionIndex } = view;
   const isCorrect = performerOptionIndex === correctIndex;
   const outcome = isCorrect ? 'nailed' : 'missed';
+  const bets = [...view.bets].sort(
+    (a, b) => Number(b.playerId === me?.id) - Number(a.playerId === me?.id),
+  );
   return (
     <RoundScreen>
       <PromptHeading caption={view.category} text={view.question ?? ''} />
@@ -124,15 +127,15 @@ function Settlement({ view }: BetOnMeProps) {
           name: getName(view.performerId),
         })}
       />
-      {!view.isCancelled && view.bets.length > 0 && (
+      {!view.isCancelled && bets.length > 0 && (
         <View style={styles.felt}>
-          {view.bets.map(({ playerId, wager, predictsCorrect }, index) => {
+          {bets.map(({ playerId, wager, predictsCorrect }, index) => {
             const hasWon = predictsCorrect === isCorrect;
             return (
               <Appear key={playerId} delayMs={400 + index * 200} style={styles.bet}>
                 <PokerChip label={String(wager)} tint={hasWon ? 'sage' : 'coral'} size={44} />
                 <View style={styles.fill}>
-                  <Text weight="medium" color="white" numberOfLines={1}>
+                  <Text weight="medium" color="white" align="left" numberOfLines={1}>
                     {getLabel(playerId)}
                   </Text>
                   <Text variant="caption" color="white">

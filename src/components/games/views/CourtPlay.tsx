@@ -11,7 +11,6 @@ import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { Text } from '../../Text';
 import { FaceRow } from '../FaceRow';
-import { PromptHeading } from '../round/PromptHeading';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { Stamp } from '../round/Stamp';
@@ -29,6 +28,7 @@ export function CourtPlay({ view }: { view: CourtView }) {
   const { game, me } = useGameSession();
   const [draft, setDraft] = useState('');
   const mySide = view.sides.find(({ playerId }) => playerId === me?.id);
+  const caseTitle = <StageText role="heading" size={23} text={view.case} color="onTint" />;
 
   if (game.state === 'prompt') return <RoundIntro caption={t('court.intro')} text={view.case} />;
   if (game.state === 'answering' && mySide && me?.isPending) {
@@ -40,15 +40,13 @@ export function CourtPlay({ view }: { view: CourtView }) {
         value={draft}
         onChange={setDraft}
       >
-        <Text variant="heading" align="center">
-          {view.case}
-        </Text>
-        <PromptHeading
-          tint="amber"
-          size="large"
-          caption={t('court.yourSide')}
-          text={mySide.position}
-        />
+        <JudgeBench>{caseTitle}</JudgeBench>
+        <Card tone="soft" style={styles.assignedSide}>
+          <Text variant="label" color="accentText" align="center">
+            {t('court.yourSide')}
+          </Text>
+          <StageText size={22} text={mySide.position} />
+        </Card>
       </WritingScreen>
     );
   }
@@ -61,11 +59,7 @@ export function CourtPlay({ view }: { view: CourtView }) {
   return (
     <RoundScreen>
       <JudgeBench>
-        {view.verdict ? (
-          <Verdict view={view} verdict={view.verdict} />
-        ) : (
-          <StageText role="heading" size={20} text={view.case} color="onTint" />
-        )}
+        {view.verdict ? <Verdict view={view} verdict={view.verdict} /> : caseTitle}
       </JudgeBench>
       {view.isDeliberating && <ActivityIndicator aria-hidden color={colors.accentText} />}
       {!view.verdict && (
@@ -130,7 +124,7 @@ function LitigantStand({ view, side, index }: LitigantStandProps) {
       <View style={styles.row}>
         <Avatar person={litigant} size={36} />
         <View style={styles.fill}>
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" align="left" numberOfLines={1}>
             {getLabel(side.playerId)}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -172,6 +166,7 @@ function LitigantStand({ view, side, index }: LitigantStandProps) {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
+  assignedSide: { borderRadius: radii.lg },
   stands: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // Two columns fit only in the wide layout.
   standColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },

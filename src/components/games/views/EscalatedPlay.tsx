@@ -51,7 +51,7 @@ export function EscalatedPlay({ view }: EscalatedProps) {
           )
         }
       >
-        <StakesMeter view={view} />
+        <ChapterProgress view={view} />
         <GrowingStory lines={lines} />
       </RoundScreen>
     );
@@ -75,7 +75,7 @@ export function EscalatedPlay({ view }: EscalatedProps) {
   );
 }
 
-function StakesMeter({ view }: EscalatedProps) {
+function ChapterProgress({ view }: EscalatedProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   return (
@@ -123,7 +123,7 @@ function GrowingStory({ lines }: { lines: StoryLines }) {
           <Appear key={index} style={[styles.line, styles.playerLine]}>
             <Avatar person={getPlayer(authorId)} size={28} />
             <View style={styles.fill}>
-              <Text variant="caption" color="textMuted" numberOfLines={1}>
+              <Text variant="caption" color="textMuted" align="left" numberOfLines={1}>
                 {getLabel(authorId)}
               </Text>
               <Text>{text}</Text>

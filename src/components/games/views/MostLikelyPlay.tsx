@@ -35,12 +35,12 @@ export function MostLikelyPlay({ view }: MostLikelyProps) {
   return (
     <RoundScreen largeRing={view.candidates.length <= MAX_LARGE_CELL_COUNT}>
       <PromptHeading caption={t('mostLikely.intro')} text={question} />
-      {game.state === 'reveal' ? <Spotlight view={view} /> : <Lineup view={view} />}
+      {game.state === 'reveal' ? <VoteResults view={view} /> : <CandidateGrid view={view} />}
     </RoundScreen>
   );
 }
 
-function Lineup({ view }: MostLikelyProps) {
+function CandidateGrid({ view }: MostLikelyProps) {
   const styles = useStyles();
   const { canAct, pendingAction, submitAction, getLabel, getPlayer } = useGameSession();
   const votedId = view.myVoteId ?? pendingAction?.playerId;
@@ -48,7 +48,7 @@ function Lineup({ view }: MostLikelyProps) {
   const phoneColumnCount = isCompact ? 3 : 2;
   const columnCount = useIsWideLayout() ? 4 : phoneColumnCount;
   return (
-    <View style={styles.lineup}>
+    <View style={styles.grid}>
       {view.candidates.map(({ playerId }, index) => {
         const isSelected = playerId === votedId;
         return (
@@ -85,7 +85,7 @@ function Lineup({ view }: MostLikelyProps) {
   );
 }
 
-function Spotlight({ view }: MostLikelyProps) {
+function VoteResults({ view }: MostLikelyProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { getLabel, getNames, getPlayer } = useGameSession();
@@ -99,7 +99,7 @@ function Spotlight({ view }: MostLikelyProps) {
   return (
     <>
       {winners.length > 0 && (
-        <View style={styles.spotlight}>
+        <View style={styles.winners}>
           {winners.map(({ playerId, voterIds }) => (
             <Appear key={playerId} effect="pop" delayMs={400} style={styles.winner}>
               <Avatar
@@ -121,7 +121,7 @@ function Spotlight({ view }: MostLikelyProps) {
       {runnersUp.map(({ playerId, voterIds }) => (
         <Appear key={playerId} style={styles.runnerUp}>
           <Avatar person={getPlayer(playerId)} size={32} />
-          <Text numberOfLines={1} style={styles.fill}>
+          <Text align="left" numberOfLines={1} style={styles.fill}>
             {getLabel(playerId)}
           </Text>
           <FaceRow people={voterIds.map(getPlayer)} size={22} maxCount={3} />
@@ -134,7 +134,7 @@ function Spotlight({ view }: MostLikelyProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing, tints }) => ({
-  lineup: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -5 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -5 },
   cell: { padding: 5 },
   candidate: {
     alignItems: 'center',
@@ -149,7 +149,7 @@ const useStyles = createStyles(({ colors, radii, spacing, tints }) => ({
   readOnly: { opacity: 1 },
   selected: { borderColor: colors.inverse, backgroundColor: colors.inverse },
   lock: { position: 'absolute', top: spacing.sm, end: spacing.sm },
-  spotlight: {
+  winners: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -5,13 +5,11 @@ import { View } from 'react-native';
 import type { GameViews } from '../../../api/games';
 import { useGameSession } from '../../../hooks/games/useGameSession';
 import { useSubmitBeforeDeadline } from '../../../hooks/games/useSubmitBeforeDeadline';
-import { playHaptic } from '../../../services/haptics';
 import { createStyles } from '../../../theme';
 import { Avatar } from '../../Avatar';
 import { Badge } from '../../Badge';
 import { Button } from '../../Button';
 import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
 import { RevealComment } from '../round/HostLine';
 import { PromptHeading } from '../round/PromptHeading';
 import { RoundIntro } from '../round/RoundIntro';
@@ -20,6 +18,7 @@ import { getTopItems } from '../round/topItems';
 import { WaitingLine } from '../round/WaitingLine';
 import { Appear } from '../scoreboard/Appear';
 import { WritingScreen } from '../round/WritingScreen';
+import { AuthorPicker } from './AuthorPicker';
 
 interface WhoSaidProps {
   view: GameViews['whosaid'];
@@ -52,8 +51,7 @@ export function WhoSaidPlay({ view }: WhoSaidProps) {
 
 function Guessing({ view }: WhoSaidProps) {
   const { t } = useTranslation('games');
-  const styles = useStyles();
-  const { me, canAct, pendingAction, submitAction, getName, getPlayer } = useGameSession();
+  const { me, canAct, pendingAction, submitAction } = useGameSession();
   const [guesses, setGuesses] = useState(view.quotes.map(({ myGuessId }) => myGuessId));
   const candidateIds = view.candidateIds.filter((candidateId) => candidateId !== me?.id);
   const unmatchedCount = view.quotes.filter(
@@ -61,10 +59,8 @@ function Guessing({ view }: WhoSaidProps) {
   ).length;
   useSubmitBeforeDeadline(guesses.some(Boolean) ? { authorGuesses: guesses } : null);
 
-  const selectAuthor = (quoteIndex: number, authorId: string) => {
-    playHaptic('selection');
+  const changeGuess = (quoteIndex: number, authorId: string | null) =>
     setGuesses(guesses.map((guess, index) => (index === quoteIndex ? authorId : guess)));
-  };
 
   return (
     <RoundScreen
@@ -89,31 +85,12 @@ function Guessing({ view }: WhoSaidProps) {
           {isMine ? (
             <Badge label={t('whoSaid.yourQuote')} />
           ) : (
-            candidateIds.map((candidateId) => {
-              const isSelected = guesses[quoteIndex] === candidateId;
-              const name = getName(candidateId);
-              return (
-                <Touchable
-                  key={candidateId}
-                  role="radio"
-                  aria-label={t('whoSaid.guessOption', { name, quote: text })}
-                  aria-checked={isSelected}
-                  disabled={!canAct}
-                  onPress={() => selectAuthor(quoteIndex, candidateId)}
-                  style={[styles.candidate, isSelected && styles.selectedCandidate]}
-                >
-                  <Avatar person={getPlayer(candidateId)} size={32} />
-                  <Text
-                    variant="label"
-                    color={isSelected ? 'onInverse' : 'text'}
-                    numberOfLines={1}
-                    style={styles.name}
-                  >
-                    {name}
-                  </Text>
-                </Touchable>
-              );
-            })
+            <AuthorPicker
+              quote={text}
+              candidateIds={candidateIds}
+              selectedId={guesses[quoteIndex] ?? null}
+              onChange={(authorId) => changeGuess(quoteIndex, authorId)}
+            />
           )}
         </QuoteBubble>
       ))}
@@ -141,7 +118,7 @@ function AuthorReveal({ view }: WhoSaidProps) {
           <Appear effect="pop" delayMs={300 + index * 350} style={styles.author}>
             <Avatar person={getPlayer(authorId ?? '')} size={36} />
             <View style={styles.name}>
-              <Text weight="semibold" numberOfLines={1}>
+              <Text weight="semibold" align="left" numberOfLines={1}>
                 {getLabel(authorId ?? '')}
               </Text>
               <Text variant="caption" color="textMuted">
@@ -188,7 +165,7 @@ function QuoteBubble({ text, delayMs, children }: QuoteBubbleProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
+const useStyles = createStyles(({ radii, spacing, tints }) => ({
   quote: { gap: 6 },
   bubble: {
     alignSelf: 'flex-start',
@@ -199,18 +176,6 @@ const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
     backgroundColor: tints.lilac,
   },
   speakers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  candidate: {
-    maxWidth: 160,
-    minHeight: layout.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingStart: 6,
-    paddingEnd: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.inset,
-  },
-  selectedCandidate: { backgroundColor: colors.inverse, opacity: 1 },
   name: { flexShrink: 1 },
   author: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));
