@@ -55,6 +55,12 @@ class _IndexEntry:
         return f"|{name}|" in self.alternate_names
 
 
+def load_city_indexes() -> None:
+    """Build the indexes now. Otherwise the first lookup blocks its process for about a second."""
+    _load_prefix_index()
+    _load_grid()
+
+
 def search_cities(query: str) -> list[City]:
     """Return exact matches, then other names and prefixes, each group largest first.
 
