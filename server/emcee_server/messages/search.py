@@ -108,6 +108,12 @@ def _join_terms(terms: list[SearchTerm]) -> ColumnElement[str]:
 
 
 def _load_hits(user_id: UUID, message_ids: Select[UUID]) -> list[RowMapping]:
+    # Given a join instead, the planner can start from the user's chats and read all their messages.
+    kept_chat_name = (
+        select(Membership.kept_chat_name)
+        .where(Membership.chat_id == Chat.id, Membership.user_id == user_id)
+        .scalar_subquery()
+    )
     query = (
         select(
             Message.id.label("message_id"),
@@ -116,12 +122,11 @@ def _load_hits(user_id: UUID, message_ids: Select[UUID]) -> list[RowMapping]:
             Message.is_from_assistant,
             Message.text,
             Message.created_at,
-            func.coalesce(Membership.kept_chat_name, Chat.name).label("chat_name"),
+            func.coalesce(kept_chat_name, Chat.name).label("chat_name"),
             Chat.room_type,
             User.display_name.label("author_name"),
         )
         .join(Chat, Chat.id == Message.chat_id)
-        .join(Membership, (Membership.chat_id == Chat.id) & (Membership.user_id == user_id))
         .outerjoin(User, (User.id == Message.author_id) & User.deletion_requested_at.is_(None))
         .where(Message.id.in_(message_ids.correlate(None)))
         .order_by(Message.created_at.desc(), Message.id.desc())
