@@ -18,7 +18,7 @@ def cake_path(plan):
     return f"/plans/{plan['id']}/checklist/{plan['checklist'][0]['id']}"
 
 
-def test_guest_claims_and_ticks_off_item(noor, cake_path):
+def test_guest_claims_and_completes_item(noor, cake_path):
     cake = ApiClient(noor).patch(cake_path, {"isClaimed": True, "done": True}).json["checklist"][0]
 
     assert (cake["claimedById"], cake["done"]) == (str(noor.id), True)

@@ -50,9 +50,11 @@ export function ShareRow({ chatId, split, share }: ShareProps) {
       <Avatar person={profiles[share.userId ?? '']} size={36} />
       <View style={styles.fill}>
         <View style={styles.nameAndAmount}>
-          <Text numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
+          <View style={styles.name}>
+            <Text numberOfLines={1} style={styles.nameText}>
+              {name}
+            </Text>
+          </View>
           <Text weight="semibold">{amount}</Text>
         </View>
         {difference ? (
@@ -93,17 +95,19 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   // Another member's share is information, so it is not dimmed like a disabled control.
   readOnly: { opacity: 1 },
   fill: { flex: 1 },
-  // The amount wraps below a name that does not fit beside it.
+  // The amount wraps below the name when it would leave the name too little width.
   nameAndAmount: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { maxWidth: '100%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  // A right-to-left name stays beside its avatar.
+  nameText: { alignSelf: 'flex-start', maxWidth: '100%' },
 }));

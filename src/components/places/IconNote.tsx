@@ -17,5 +17,5 @@ export function IconNote({ icon, ...textProps }: TextProps & { icon: IconName })
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));

@@ -18,6 +18,7 @@ export function GuestList({ plan }: { plan: Plan }) {
   const { t } = useTranslation(['plans', 'common']);
   const userId = useCurrentUserId();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isCancelled = plan.state === 'cancelled';
   const responses = [...plan.responses].sort(
     (first, second) => ANSWER_ORDER.indexOf(first.answer) - ANSWER_ORDER.indexOf(second.answer),
   );
@@ -25,7 +26,8 @@ export function GuestList({ plan }: { plan: Plan }) {
   return (
     <>
       <SectionLabel inset>
-        {t('plan.guests')} · {formatAttendance(plan)}
+        {t('plan.guests')}
+        {!isCancelled && ` · ${formatAttendance(plan)}`}
       </SectionLabel>
       {visibleResponses.map(({ user, answer }) => (
         <ListRow
@@ -34,7 +36,9 @@ export function GuestList({ plan }: { plan: Plan }) {
           title={user.id === userId ? t('common:you') : user.displayName}
           subtitle={user.id === plan.creatorId ? t('plan.host') : undefined}
           trailing={
-            <Badge tone={TONES[answer ?? 'none']} label={t(`attendance.${answer ?? 'none'}`)} />
+            !isCancelled && (
+              <Badge tone={TONES[answer ?? 'none']} label={t(`attendance.${answer ?? 'none'}`)} />
+            )
           }
         />
       ))}

@@ -132,6 +132,6 @@ function LinkCard({ plan }: { plan: Plan }) {
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.xs, marginHorizontal: spacing.lg, paddingBottom: spacing.sm },
   link: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm },
-  url: { flex: 1 },
+  url: { flex: 1, minWidth: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

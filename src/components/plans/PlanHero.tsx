@@ -34,7 +34,13 @@ export function PlanHero({ plan, placeName, byline }: PlanHeroProps) {
       <Text variant="caption" color={color}>
         {byline}
       </Text>
-      <Text role="heading" variant="display" color={color} style={styles.title}>
+      <Text
+        role="heading"
+        variant="display"
+        maxFontSizeMultiplier={1.4}
+        color={color}
+        style={styles.title}
+      >
         {plan.title}
       </Text>
       <Text color={color} weight="medium">

@@ -109,5 +109,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   highlighted: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   details: { flex: 1, gap: 6 },
   heading: { flexDirection: 'row', gap: spacing.sm },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 }));

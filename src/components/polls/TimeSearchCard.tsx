@@ -62,7 +62,7 @@ function SlotList({ search }: SearchProps) {
   return search.slots.map(({ startsAt, freeCount }, index) => (
     <SuggestionRow
       key={startsAt}
-      title={formatDate(startsAt, { weekday: 'long', month: 'short', day: 'numeric' })}
+      title={formatDate(startsAt, { weekday: 'short', month: 'short', day: 'numeric' })}
       subtitle={t(freeCount === total ? 'timeSearch.everyoneFree' : 'timeSearch.freeCount', {
         time: formatTime(startsAt),
         freeCount,

@@ -49,6 +49,12 @@ it('takes no answer once cancelled', async () => {
   expect(screen.queryByRole('radio', { name: 'Yes' })).toBeNull();
 });
 
+it('shows nobody as going once cancelled', async () => {
+  await renderPlan({ state: 'cancelled' });
+
+  expect(screen.queryByText(/going/i)).toBeNull();
+});
+
 it('cancels the plan after the host confirms', async () => {
   apiMock.onPost('/api/v1/plans/plan-1/cancel').reply(200, buildPlan({ state: 'cancelled' }));
   await renderPlan({ creatorId: SAM.id, myAnswer: 'yes' });
