@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Imports only the Paper components that a file uses.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

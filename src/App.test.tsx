@@ -24,6 +24,7 @@ function launchApp(url: string | null) {
 beforeEach(() => {
   jest.useFakeTimers({ advanceTimers: true });
   apiMock.onGet('/api/v1/me').reply(200, buildUser());
+  apiMock.onPut('/api/v1/me/push-token').reply(204);
 });
 
 afterEach(() => {

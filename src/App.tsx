@@ -3,9 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AccountQueryProvider } from './api/AccountQueryProvider';
@@ -16,6 +14,8 @@ import {
 } from './components/account/SignInExtrasContext';
 import { ConfirmationDialog } from './components/ConfirmationDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { GestureRoot } from './components/platform/GestureRoot';
+import { KeyboardProvider } from './components/platform/keyboard';
 import { ToastHost } from './components/ToastHost';
 import { setAppConfig, type AppConfig } from './config';
 import { restorePendingLink } from './navigation/pendingLink';
@@ -38,7 +38,7 @@ export function App({ apiUrl, services, renderSignInExtras }: AppProps) {
   const isReady = useStartup(apiUrl);
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={StyleSheet.absoluteFill}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
@@ -50,7 +50,7 @@ export function App({ apiUrl, services, renderSignInExtras }: AppProps) {
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

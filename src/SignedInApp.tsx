@@ -5,6 +5,7 @@ import { PushManager } from './components/push/PushManager';
 import { RealtimeProvider } from './components/realtime/RealtimeProvider';
 import { useBillingSync } from './hooks/billing/useBillingSync';
 import { AppNavigation } from './navigation/AppNavigation';
+import { ScreenPreloader } from './navigation/ScreenPreloader';
 import { resolveConfirmation } from './stores/confirmationStore';
 import { closeUpgradeSheet } from './stores/upgradeSheetStore';
 
@@ -27,6 +28,7 @@ export function SignedInApp() {
       <AppNavigation phase="signedIn">
         <BillingSync />
         <PushManager />
+        <ScreenPreloader />
         <UpgradeSheet />
       </AppNavigation>
     </RealtimeProvider>

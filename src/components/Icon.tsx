@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import type { StyleProp, TextStyle } from 'react-native';
 
 import { useTheme, type ColorName, type IconName } from '../theme';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useId, useLayoutEffect, type PropsWithChildren } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { registerOverlay } from '../stores/overlayStore';
+import { GestureRoot } from './platform/GestureRoot';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps extends PropsWithChildren {
@@ -25,12 +25,12 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
   }, []);
 
   const content = (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+    <GestureRoot style={StyleSheet.absoluteFill}>
       <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         {children}
         <ToastHost overlayId={overlayId} />
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
   // iOS cannot present a second Modal while a sibling is open or closing.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;

@@ -1,7 +1,9 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStyles, motion, useTheme, type ColorName } from '../theme';
+import { buildTransition, MotionView } from './MotionView';
+
+const FILL_TRANSITION = buildTransition('width', motion.normalMs);
 
 interface ProgressBarProps {
   /** The accessible name. */
@@ -16,9 +18,6 @@ export function ProgressBar({ label, progress, color = 'accent', style }: Progre
   const { colors } = useTheme();
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
-  const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%` as const, { duration: motion.normalMs }),
-  }));
   return (
     <View
       accessible
@@ -29,7 +28,10 @@ export function ProgressBar({ label, progress, color = 'accent', style }: Progre
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
+      <MotionView
+        motion={FILL_TRANSITION}
+        style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]}
+      />
     </View>
   );
 }

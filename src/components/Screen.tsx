@@ -1,14 +1,14 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { RefreshControl, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing, useTheme } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from './platform/keyboard';
 import { scrollViewProps } from './scrollViewProps';
 
 interface ScreenProps extends PropsWithChildren {

@@ -1,25 +1,21 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createStyles, motion, spacing } from '../theme';
+import { buildTransition, MotionView } from './MotionView';
 import { Overlay } from './Overlay';
+import { KeyboardAvoidingView } from './platform/keyboard';
+import { SwipeView } from './platform/SwipeView';
 import { scrollViewProps } from './scrollViewProps';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
-const TIMING = { duration: motion.normalMs, easing: Easing.out(Easing.cubic) };
+const SCRIM_TRANSITION = buildTransition('opacity', motion.fastMs);
+const PANEL_TRANSITION = buildTransition('transform', motion.normalMs);
 
 interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -61,26 +57,29 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const { height: windowHeight } = useWindowDimensions();
-  const progress = useSharedValue(0);
-  const dragOffset = useSharedValue(0);
+  // A transition needs one layout in the hidden position to start from.
+  const [hasLayout, setHasLayout] = useState(false);
+  const isShown = visible && hasLayout;
 
-  useEffect(() => progress.set(withTiming(visible ? 1 : 0, TIMING)), [progress, visible]);
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      dragOffset.set(withTiming(0, TIMING));
-      if (translationY > DISMISS_DISTANCE) onClose();
-    });
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const panelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * windowHeight + dragOffset.get() }],
-  }));
+  const header = (
+    <View style={[styles.header, padded && styles.gutter]}>
+      <View style={styles.handle} />
+      {caption ? <SectionLabel>{caption}</SectionLabel> : null}
+      {title ? (
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      ) : null}
+    </View>
+  );
 
   return (
     <Overlay label={title ?? caption} onClose={onClose}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <MotionView
+        motion={SCRIM_TRANSITION}
+        onLayout={() => setHasLayout(true)}
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity: isShown ? 1 : 0 }]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -99,33 +98,33 @@ function SheetPanel({
             onPress={onClose}
             style={styles.backdrop}
           />
-          <Animated.View
-            style={[
-              styles.panel,
-              isWide && styles.widePanel,
-              { paddingBottom: insets.bottom + spacing.lg },
-              panelStyle,
-            ]}
+          <MotionView
+            motion={PANEL_TRANSITION}
+            style={[styles.frame, { transform: [{ translateY: isShown ? 0 : windowHeight }] }]}
           >
-            <GestureDetector gesture={dragGesture}>
-              <View style={[styles.header, padded && styles.gutter]}>
-                <View style={styles.handle} />
-                {caption ? <SectionLabel>{caption}</SectionLabel> : null}
-                {title ? (
-                  <Text role="heading" variant="title">
-                    {title}
-                  </Text>
-                ) : null}
-              </View>
-            </GestureDetector>
-            <ScrollView
-              {...scrollViewProps}
-              contentContainerStyle={padded && [styles.gutter, styles.content]}
+            <SwipeView
+              handle={header}
+              direction="down"
+              triggerDistance={DISMISS_DISTANCE}
+              maxDistance={windowHeight}
+              onSwipe={onClose}
+              style={[
+                styles.panel,
+                isWide && styles.widePanel,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
             >
-              {children}
-            </ScrollView>
-            {footer ? <View style={[styles.footer, padded && styles.gutter]}>{footer}</View> : null}
-          </Animated.View>
+              <ScrollView
+                {...scrollViewProps}
+                contentContainerStyle={padded && [styles.gutter, styles.content]}
+              >
+                {children}
+              </ScrollView>
+              {footer ? (
+                <View style={[styles.footer, padded && styles.gutter]}>{footer}</View>
+              ) : null}
+            </SwipeView>
+          </MotionView>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -138,10 +137,9 @@ const useStyles = createStyles(({ colors, radii }) => ({
   backdrop: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   wideContainer: { justifyContent: 'center', paddingBottom: spacing.xl },
+  frame: { flexShrink: 1, width: '100%', maxWidth: 520 },
   panel: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 520,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.canvas,

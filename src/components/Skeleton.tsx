@@ -1,16 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { createStyles, radii } from '../theme';
+import { MotionView, type Motion } from './MotionView';
 
-const PULSE_DURATION_MS = 800;
+const PULSE: Motion = {
+  animationName: { from: { opacity: 0.7 }, to: { opacity: 0.35 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -21,14 +20,10 @@ interface SkeletonProps {
 
 export function Skeleton({ width = '100%', height = 14, radius = radii.sm, style }: SkeletonProps) {
   const styles = useStyles();
-  const opacity = useSharedValue(0.7);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.35, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View
-      style={[styles.block, { width, height, borderRadius: radius }, style, pulseStyle]}
+    <MotionView
+      motion={PULSE}
+      style={[styles.block, { width, height, borderRadius: radius }, style]}
     />
   );
 }
@@ -53,7 +48,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  block: { backgroundColor: colors.border },
+  block: { opacity: 0.7, backgroundColor: colors.border },
   rows: { gap: 20, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: 10 },

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '../theme';
 import { Text } from './Text';
@@ -15,7 +15,14 @@ export function Tabs<Key extends string>({ tabs, value, onChange }: TabsProps<Ke
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View role="tablist" style={styles.list}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      >
         {tabs.map(({ key, label, notice }) => (
           <Touchable
             key={key}
@@ -25,35 +32,34 @@ export function Tabs<Key extends string>({ tabs, value, onChange }: TabsProps<Ke
             onPress={() => onChange(key)}
             style={[styles.tab, key === value && styles.selected]}
           >
-            <View style={styles.label}>
-              <Text variant="label" color={key === value ? 'text' : 'textMuted'} align="center">
+            <View>
+              <Text variant="label" color={key === value ? 'text' : 'textMuted'}>
                 {label}
               </Text>
               {notice ? <View style={styles.dot} /> : null}
             </View>
           </Touchable>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
   bar: { alignItems: 'center', borderBottomWidth: 1, borderColor: colors.border },
-  list: { width: '100%', maxWidth: layout.maxContentWidth, flexDirection: 'row' },
+  list: { width: '100%', maxWidth: layout.maxContentWidth, flexGrow: 0 },
+  listContent: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: layout.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderBottomWidth: 2,
     borderColor: colors.transparent,
   },
   selected: { borderColor: colors.text },
-  label: { flexShrink: 1 },
   dot: {
     position: 'absolute',
     top: -1,

@@ -1,12 +1,13 @@
-import { Snackbar } from 'react-native-paper';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '../stores/overlayStore';
 import { dismissToast, useToastStore } from '../stores/toastStore';
 import { createStyles, layout, spacing } from '../theme';
+import { Snackbar } from './platform/Snackbar';
 import { Text } from './Text';
 
-const TOAST_DURATION_MS = 4000;
+export const TOAST_DURATION_MS = 4000;
 
 /** Shows the current toast in the topmost layer: the overlay `overlayId`, or else the app. */
 export function ToastHost({ overlayId }: { overlayId?: string }) {
@@ -14,14 +15,18 @@ export function ToastHost({ overlayId }: { overlayId?: string }) {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const isTopmost = useOverlayStore((state) => state.overlays.at(-1)?.id === overlayId);
+
+  useEffect(() => {
+    if (toast === null || !isTopmost) return;
+    const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isTopmost, toast]);
+
   if (toast === null || !isTopmost) return null;
   return (
     <Snackbar
       key={toast.id}
-      visible
       action={toast.action}
-      duration={TOAST_DURATION_MS}
-      elevation={0}
       onDismiss={dismissToast}
       style={styles.toast}
       // Below the header, neither the keyboard nor a screen's main button overlaps the toast.

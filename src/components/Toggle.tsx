@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { playHaptic } from '../services/haptics';
 import { createStyles, motion } from '../theme';
+import { buildTransition, MotionView } from './MotionView';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
+const THUMB_TRANSITION = buildTransition('transform', motion.fastMs);
 
 interface ToggleProps {
   /** The accessible name. */
@@ -17,9 +18,6 @@ interface ToggleProps {
 
 export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const styles = useStyles();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.fastMs }) }],
-  }));
   const toggleValue = () => {
     playHaptic('selection');
     onChange(!value);
@@ -34,7 +32,10 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
       style={styles.target}
     >
       <View style={[styles.track, value && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        <MotionView
+          motion={THUMB_TRANSITION}
+          style={[styles.thumb, { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] }]}
+        />
       </View>
     </Touchable>
   );

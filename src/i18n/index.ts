@@ -11,7 +11,7 @@ declare module 'i18next' {
   }
 }
 
-export const namespaces = Object.keys(englishResources) as (keyof typeof englishResources)[];
+const namespaces = Object.keys(englishResources) as (keyof typeof englishResources)[];
 
 export const i18n = createInstance();
 

@@ -1,23 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { closeOverlays } from '../stores/overlayStore';
 import { useTheme } from '../theme';
-import { buildNavigationTheme } from '../theme/libraryThemes';
+import { buildNavigationTheme } from '../theme/navigationTheme';
 import { AppDrawer } from './AppDrawer';
 import { buildInitialState, buildLinking } from './linking';
 import { navigationRef } from './navigationRef';
 import { clearPendingLink, getPendingLinkPath, savePendingLink } from './pendingLink';
-import { listPhaseRoutes, type SessionPhase } from './phases';
-
-/** Downloads every screen of the web app in turn, so that each one opens offline. */
-async function preloadScreens(): Promise<void> {
-  for (const [, { load }] of listPhaseRoutes('signedIn')) {
-    await Promise.allSettled([load()]);
-  }
-}
+import type { SessionPhase } from './phases';
 
 /** The navigation tree of one `phase`. It starts at the pending link if `phase` can show it. */
 export function AppNavigation({ phase, children }: PropsWithChildren<{ phase: SessionPhase }>) {
@@ -30,7 +23,6 @@ export function AppNavigation({ phase, children }: PropsWithChildren<{ phase: Se
   useEffect(() => {
     if (phase === 'signedIn') {
       clearPendingLink();
-      if (Platform.OS === 'web') void preloadScreens();
       return;
     }
     const subscription = Linking.addEventListener('url', ({ url }) => savePendingLink(url));

@@ -4,10 +4,10 @@ import {
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import { Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createLazyScreen } from './createLazyScreen';
 import { isDrawerRoute } from './drawerEntries';
 import { HOME_ROUTE_NAMES, listPhaseRoutes, registeredRoutes, type SessionPhase } from './phases';

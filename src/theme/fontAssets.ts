@@ -3,7 +3,6 @@ import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
 import { Lexend_500Medium } from '@expo-google-fonts/lexend/500Medium';
 import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
 import { Lexend_700Bold } from '@expo-google-fonts/lexend/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 export const fontAssets = {
   Lexend_300Light,
@@ -11,5 +10,5 @@ export const fontAssets = {
   Lexend_500Medium,
   Lexend_600SemiBold,
   Lexend_700Bold,
-  ...Ionicons.font,
+  Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
 };

@@ -1,8 +1,8 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 
 import { tintNames, type Tint } from './palette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 export interface Appearance {
   icon: IconName;

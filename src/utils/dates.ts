@@ -27,13 +27,9 @@ export function formatDate(date: DateInput, options: Intl.DateTimeFormatOptions)
 }
 
 /** Counts local calendar days from `start` to `end`, negative if `end` is earlier. */
-export function countCalendarDays(start: DateInput, end: DateInput): number {
+function countCalendarDays(start: DateInput, end: DateInput): number {
   const getMidnight = (date: DateInput) => new Date(date).setHours(0, 0, 0, 0);
   return Math.round((getMidnight(end) - getMidnight(start)) / DAY_MS);
-}
-
-export function isSameDay(first: DateInput, second: DateInput): boolean {
-  return countCalendarDays(first, second) === 0;
 }
 
 /** Example: "18:04". */

@@ -1,28 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { View } from 'react-native';
 
 import { useOutbox } from '../../hooks/thread/useOutbox';
 import { useUploadStore } from '../../stores/uploadStore';
-import { useTheme } from '../../theme';
+import { createStyles, layout } from '../../theme';
 import { IconButton } from '../IconButton';
 
-const SIZE = 44;
-const CENTER = SIZE / 2;
-const RADIUS = 17;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const RING_SIZE = 38;
+const RING_WIDTH = 3;
+const RING_INSET = (layout.touchTarget - RING_SIZE) / 2;
 
 /** A cancel button inside a ring that fills as the upload progresses. */
 export function UploadControl({ clientId, fileName }: { clientId: string; fileName: string }) {
   const { t } = useTranslation('media');
-  const { colors } = useTheme();
+  const styles = useStyles();
   const outbox = useOutbox();
   const progress = useUploadStore(({ activeUpload }) =>
     activeUpload?.clientId === clientId ? activeUpload.progress : 0,
   );
-  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: 3, fill: 'none' };
   return (
-    <View>
+    <View style={styles.disc}>
       <View
         accessible
         role="progressbar"
@@ -30,18 +27,10 @@ export function UploadControl({ clientId, fileName }: { clientId: string; fileNa
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(progress * 100)}
-        style={StyleSheet.absoluteFill}
+        style={styles.track}
       >
-        <Svg width={SIZE} height={SIZE}>
-          <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={colors.panel} />
-          <Circle {...ring} stroke={colors.border} />
-          <Circle
-            {...ring}
-            stroke={colors.accent}
-            strokeDasharray={[progress * CIRCUMFERENCE, CIRCUMFERENCE]}
-            transform={`rotate(-90 ${CENTER} ${CENTER})`}
-          />
-        </Svg>
+        <HalfRing progress={Math.min(1, progress * 2)} rotationDegrees={0} />
+        <HalfRing progress={Math.max(0, progress * 2 - 1)} rotationDegrees={180} />
       </View>
       <IconButton
         icon="close"
@@ -52,3 +41,29 @@ export function UploadControl({ clientId, fileName }: { clientId: string; fileNa
     </View>
   );
 }
+
+/**
+ * Fills the right half of the ring by turning an arc into a clipping view. An SVG would add its
+ * library to the web app's start-up.
+ */
+function HalfRing({ progress, rotationDegrees }: { progress: number; rotationDegrees: number }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.half, { transform: [{ rotate: `${rotationDegrees}deg` }] }]}>
+      <View style={styles.clip}>
+        <View style={[styles.arc, { transform: [{ rotate: `${progress * 180 - 135}deg` }] }]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => {
+  const ring = { width: RING_SIZE, height: RING_SIZE, borderWidth: RING_WIDTH, borderRadius: RING_SIZE / 2 };
+  return {
+    disc: { borderRadius: radii.pill, backgroundColor: colors.panel },
+    track: { ...ring, position: 'absolute', top: RING_INSET, left: RING_INSET, borderColor: colors.border },
+    half: { position: 'absolute', inset: -RING_WIDTH, alignItems: 'flex-end' },
+    clip: { width: RING_SIZE / 2, alignItems: 'flex-end', overflow: 'hidden' },
+    arc: { ...ring, borderColor: colors.transparent, borderTopColor: colors.accent, borderRightColor: colors.accent },
+  };
+});

@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import type { Attachment } from '../../api/attachments';
 import { useVoicePlayback } from '../../hooks/media/useVoicePlayback';
@@ -29,6 +28,8 @@ export function VoiceMessage({ chatId, attachment, isOwn, onLongPress }: VoiceMe
   const styles = useStyles();
   const { playback, togglePlayback } = useVoicePlayback(chatId, attachment.id);
   const [waveformWidth, setWaveformWidth] = useState(1);
+  // A browser's press event has no position, so it is read when the press starts.
+  const pressedX = useRef(0);
   const durationMs = attachment.durationMs ?? 0;
   const positionMs = playback?.positionMs ?? 0;
   const isPlaying = playback !== null && playback.status !== 'paused';
@@ -38,12 +39,6 @@ export function VoiceMessage({ chatId, attachment, isOwn, onLongPress }: VoiceMe
     if (playback) seekVoice(Math.min(durationMs, Math.max(0, newPositionMs)));
     else togglePlayback();
   }
-
-  const seekGesture = Gesture.Tap()
-    .runOnJS(true)
-    .maxDuration(300)
-    .maxDistance(12)
-    .onEnd(({ x }, isCompleted) => isCompleted && seekTo((x / waveformWidth) * durationMs));
 
   return (
     <View style={[styles.bubble, isOwn ? styles.own : styles.other]}>
@@ -61,30 +56,32 @@ export function VoiceMessage({ chatId, attachment, isOwn, onLongPress }: VoiceMe
           )}
         </View>
       </Touchable>
-      <GestureDetector gesture={seekGesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label={t('voice.position')}
-          aria-valuemin={0}
-          aria-valuemax={Math.round(durationMs / 1000)}
-          aria-valuenow={Math.floor(positionMs / 1000)}
-          accessibilityActions={SEEK_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            seekTo(positionMs + SEEK_STEP_MS * (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={({ nativeEvent }) => setWaveformWidth(nativeEvent.layout.width)}
-          style={styles.waveform}
-        >
-          <Waveform
-            levels={attachment.waveform}
-            height={26}
-            barWidth={2}
-            color={contentColor}
-            progress={playback ? positionMs / durationMs : 1}
-          />
-        </View>
-      </GestureDetector>
+      <Pressable
+        role="slider"
+        aria-label={t('voice.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationMs / 1000)}
+        aria-valuenow={Math.floor(positionMs / 1000)}
+        accessibilityActions={SEEK_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          seekTo(positionMs + SEEK_STEP_MS * (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => setWaveformWidth(nativeEvent.layout.width)}
+        onPressIn={({ nativeEvent }) => {
+          pressedX.current = nativeEvent.locationX ?? 0;
+        }}
+        onPress={() => seekTo((pressedX.current / waveformWidth) * durationMs)}
+        onLongPress={onLongPress}
+        style={styles.waveform}
+      >
+        <Waveform
+          levels={attachment.waveform}
+          height={26}
+          barWidth={2}
+          color={contentColor}
+          progress={playback ? positionMs / durationMs : 1}
+        />
+      </Pressable>
       <Text variant="caption" color={contentColor} style={styles.time}>
         {formatDuration(playback ? positionMs / 1000 : Math.round(durationMs / 1000))}
       </Text>
@@ -114,6 +111,12 @@ const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
-  waveform: { flex: 1, height: layout.touchTarget, justifyContent: 'center' },
+  // With `box-only`, `locationX` is relative to the waveform and not to one of its bars.
+  waveform: {
+    flex: 1,
+    pointerEvents: 'box-only',
+    height: layout.touchTarget,
+    justifyContent: 'center',
+  },
   time: { minWidth: 34, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

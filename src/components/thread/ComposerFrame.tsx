@@ -1,18 +1,23 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  interpolateColor,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useMemo, type PropsWithChildren } from 'react';
 
 import { createStyles, tints, useTheme } from '../../theme';
+import { MotionView, type Motion } from '../MotionView';
 
-const CYCLE_DURATION_MS = 6000;
 const CYCLE_TINTS = [tints.coral, tints.rose, tints.lilac, tints.sky, tints.sage];
+
+function buildColorCycle(startColor: string): Motion {
+  const colors = [startColor, ...CYCLE_TINTS, startColor];
+  const keyframes = colors.map((borderColor, index) => [
+    `${Math.round((100 * index) / (colors.length - 1))}%`,
+    { borderColor },
+  ]);
+  return {
+    animationName: Object.fromEntries(keyframes),
+    animationDuration: '6s',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'linear',
+  };
+}
 
 interface ComposerFrameProps extends PropsWithChildren {
   asksAssistant: boolean;
@@ -22,24 +27,15 @@ interface ComposerFrameProps extends PropsWithChildren {
 export function ComposerFrame({ asksAssistant, children }: ComposerFrameProps) {
   const { accent, border } = useTheme().colors;
   const styles = useStyles();
-  const progress = useSharedValue(0);
-
-  useEffect(() => {
-    if (!asksAssistant) return;
-    progress.set(0);
-    const timing = { duration: CYCLE_DURATION_MS, easing: Easing.linear };
-    progress.set(withRepeat(withTiming(1, timing), -1));
-    return () => cancelAnimation(progress);
-  }, [asksAssistant, progress]);
-
-  const borderStyle = useAnimatedStyle(() => {
-    if (!asksAssistant) return { borderColor: border };
-    const cycle = [accent, ...CYCLE_TINTS, accent];
-    const stops = cycle.map((_, index) => index / (cycle.length - 1));
-    return { borderColor: interpolateColor(progress.get(), stops, cycle) };
-  });
-
-  return <Animated.View style={[styles.frame, borderStyle]}>{children}</Animated.View>;
+  const colorCycle = useMemo(() => buildColorCycle(accent), [accent]);
+  return (
+    <MotionView
+      motion={asksAssistant ? colorCycle : undefined}
+      style={[styles.frame, { borderColor: asksAssistant ? accent : border }]}
+    >
+      {children}
+    </MotionView>
+  );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({

@@ -25,6 +25,9 @@ const HOST_ROWS: Partial<Record<Message['kind'], ComponentType<{ message: Messag
   image: GeneratedImageRow,
 };
 
+/** Cards that belong to the member who posted them, and so have the message actions. */
+const MEMBER_CARD_TYPES = ['poll', 'timeSearch'];
+
 interface MessageRowProps extends RowLayout {
   source: Message | OutboxEntry;
   isRead: boolean;
@@ -81,10 +84,10 @@ function StoredMessage({ message, layout, isRead }: StoredMessageProps) {
       </>
     );
   }
-  if (Card && message.card?.type === 'poll') {
+  if (Card && message.card && MEMBER_CARD_TYPES.includes(message.card.type)) {
     return (
       <MessageGestures message={message} isOwn={false}>
-        <View key={message.id} style={styles.poll}>
+        <View key={message.id} style={styles.memberCard}>
           <Card chatId={message.chatId} cardId={message.card.id} />
         </View>
         <ReactionBar message={message} />
@@ -119,7 +122,7 @@ function SystemLine({ message }: { message: Message }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   highlighted: { backgroundColor: colors.accentSoft },
-  poll: { paddingVertical: spacing.xs },
+  memberCard: { paddingVertical: spacing.xs },
   assistant: { paddingTop: 6, paddingBottom: 2 },
   block: { paddingHorizontal: spacing.lg, paddingVertical: 2 },
   systemLine: { paddingHorizontal: spacing.xl, paddingVertical: 2 },

@@ -1,21 +1,20 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { useMemberName } from '../../hooks/thread/useMemberName';
 import { useTypingUserIds } from '../../hooks/thread/useTyping';
 import { createStyles } from '../../theme';
+import { MotionView, type Motion } from '../MotionView';
 import { Text } from '../Text';
 
 const DOT_DELAYS_MS = [0, 150, 300];
-const PULSE_DURATION_MS = 450;
+const PULSE: Motion = {
+  animationName: { from: { opacity: 0.3 }, to: { opacity: 1 } },
+  animationDuration: '450ms',
+  animationDirection: 'alternate',
+  animationFillMode: 'backwards',
+  animationIterationCount: 'infinite',
+};
 
 /** Keeps its height while nobody types, so that the list does not move. */
 export function TypingIndicator({ chatId }: { chatId: string }) {
@@ -34,7 +33,11 @@ export function TypingIndicator({ chatId }: { chatId: string }) {
       {first ? (
         <>
           {DOT_DELAYS_MS.map((delayMs) => (
-            <PulsingDot key={delayMs} delayMs={delayMs} />
+            <MotionView
+              key={delayMs}
+              motion={{ ...PULSE, animationDelay: `${delayMs}ms` }}
+              style={styles.dot}
+            />
           ))}
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.label}>
             {formatLabel()}
@@ -43,17 +46,6 @@ export function TypingIndicator({ chatId }: { chatId: string }) {
       ) : null}
     </View>
   );
-}
-
-function PulsingDot({ delayMs }: { delayMs: number }) {
-  const styles = useStyles();
-  const opacity = useSharedValue(0.3);
-  useEffect(() => {
-    const pulse = withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true);
-    opacity.set(withDelay(delayMs, pulse));
-  }, [delayMs, opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[styles.dot, pulseStyle]} />;
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({

@@ -28,41 +28,38 @@ export const accountRoutes: RouteTable<AccountParamList> = {
   Onboarding: {
     path: 'welcome',
     access: 'onboarding',
-    load: async () => (await import('../../screens/account/OnboardingScreen')).OnboardingScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).OnboardingScreen,
   },
   Account: {
     path: 'account',
-    load: async () => (await import('../../screens/account/AccountScreen')).AccountScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).AccountScreen,
   },
   EditProfile: {
     path: 'account/profile',
-    load: async () => (await import('../../screens/account/EditProfileScreen')).EditProfileScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).EditProfileScreen,
   },
   EditInterests: {
     path: 'account/interests',
-    load: async () =>
-      (await import('../../screens/account/EditInterestsScreen')).EditInterestsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).EditInterestsScreen,
   },
   EditFreeTimes: {
     path: 'account/free-times',
-    load: async () =>
-      (await import('../../screens/account/EditFreeTimesScreen')).EditFreeTimesScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).EditFreeTimesScreen,
   },
   EditCity: {
     path: 'account/city',
-    load: async () => (await import('../../screens/account/EditCityScreen')).EditCityScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).EditCityScreen,
   },
   Passkeys: {
     path: 'account/passkeys',
-    load: async () => (await import('../../screens/account/PasskeysScreen')).PasskeysScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).PasskeysScreen,
   },
   Devices: {
     path: 'account/devices',
-    load: async () => (await import('../../screens/account/DevicesScreen')).DevicesScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).DevicesScreen,
   },
   DeleteAccount: {
     path: 'account/delete',
-    load: async () =>
-      (await import('../../screens/account/DeleteAccountScreen')).DeleteAccountScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).DeleteAccountScreen,
   },
 };

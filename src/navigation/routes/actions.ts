@@ -8,6 +8,6 @@ export const actionsRoutes: RouteTable<ActionsParamList> = {
   NewPoll: {
     path: 'chats/:chatId/polls/new',
     presentation: 'modal',
-    load: async () => (await import('../../screens/polls/NewPollScreen')).NewPollScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).NewPollScreen,
   },
 };

@@ -8,6 +8,6 @@ export const assistantRoutes: RouteTable<AssistantParamList> = {
   SharedNotes: {
     path: 'chats/:chatId/notes',
     besideChatList: true,
-    load: async () => (await import('../../screens/assistant/SharedNotesScreen')).SharedNotesScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).SharedNotesScreen,
   },
 };

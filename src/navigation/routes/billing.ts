@@ -5,6 +5,6 @@ export type BillingParamList = { Upgrade: undefined };
 export const billingRoutes: RouteTable<BillingParamList> = {
   Upgrade: {
     path: 'account/plan',
-    load: async () => (await import('../../screens/billing/UpgradeScreen')).UpgradeScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).UpgradeScreen,
   },
 };

@@ -12,15 +12,15 @@ export const chatsRoutes: RouteTable<ChatsParamList> = {
     path: '',
     besideChatList: true,
     DrawerBadge: UnreadBadge,
-    load: async () => (await import('../../screens/chats/ChatsScreen')).ChatsScreen,
+    load: async () => (await import('../../screens/primaryScreens')).ChatsScreen,
   },
   NewChat: {
     path: 'new-chat',
-    load: async () => (await import('../../screens/chats/NewChatScreen')).NewChatScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).NewChatScreen,
   },
   ChatSettings: {
     path: 'chats/:chatId/settings',
     besideChatList: true,
-    load: async () => (await import('../../screens/chats/ChatSettingsScreen')).ChatSettingsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).ChatSettingsScreen,
   },
 };

@@ -12,18 +12,18 @@ export const friendsRoutes: RouteTable<FriendsParamList> = {
   Friends: {
     path: 'friends',
     DrawerBadge: FriendRequestBadge,
-    load: async () => (await import('../../screens/friends/FriendsScreen')).FriendsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).FriendsScreen,
   },
   AddFriend: {
     path: 'friends/add',
-    load: async () => (await import('../../screens/friends/AddFriendScreen')).AddFriendScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).AddFriendScreen,
   },
   FriendLink: {
     path: 'friend/:code',
-    load: async () => (await import('../../screens/friends/FriendLinkScreen')).FriendLinkScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).FriendLinkScreen,
   },
   BlockedUsers: {
     path: 'blocked',
-    load: async () => (await import('../../screens/friends/BlockedUsersScreen')).BlockedUsersScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).BlockedUsersScreen,
   },
 };

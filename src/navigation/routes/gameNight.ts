@@ -9,16 +9,16 @@ export type GameNightParamList = {
 export const gameNightRoutes: RouteTable<GameNightParamList> = {
   GameNight: {
     path: 'game-night',
-    load: async () => (await import('../../screens/gameNight/GameNightScreen')).GameNightScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GameNightScreen,
   },
   HostSetup: {
     path: 'chats/:chatId/host-mode',
     presentation: 'modal',
-    load: async () => (await import('../../screens/gameNight/HostSetupScreen')).HostSetupScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).HostSetupScreen,
   },
   HostGame: {
     path: 'game-night/play',
     presentation: 'fullScreen',
-    load: async () => (await import('../../screens/gameNight/HostGameScreen')).HostGameScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).HostGameScreen,
   },
 };

@@ -10,15 +10,15 @@ export const gamesRoutes: RouteTable<GamesParamList> = {
   GamePicker: {
     path: 'chats/:chatId/games',
     presentation: 'modal',
-    load: async () => (await import('../../screens/games/GamePickerScreen')).GamePickerScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GamePickerScreen,
   },
   Game: {
     path: 'chats/:chatId/games/:gameId',
     presentation: 'fullScreen',
-    load: async () => (await import('../../screens/games/GameScreen')).GameScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GameScreen,
   },
   Leaderboard: {
     path: 'chats/:chatId/leaderboard',
-    load: async () => (await import('../../screens/games/LeaderboardScreen')).LeaderboardScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).LeaderboardScreen,
   },
 };

@@ -17,23 +17,22 @@ export const giftsRoutes: RouteTable<GiftsParamList> = {
   Gifts: {
     path: 'chats/:chatId/gifts',
     parse: { tab: (value: string) => GIFT_TABS.find((tab) => tab === value) },
-    load: async () => (await import('../../screens/gifts/GiftsScreen')).GiftsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GiftsScreen,
   },
   GiftIdeaForm: {
     path: 'chats/:chatId/gifts/idea',
-    load: async () => (await import('../../screens/gifts/GiftIdeaFormScreen')).GiftIdeaFormScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GiftIdeaFormScreen,
   },
   WishForm: {
     path: 'chats/:chatId/gifts/wish',
-    load: async () => (await import('../../screens/gifts/WishFormScreen')).WishFormScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).WishFormScreen,
   },
   GiftSplitForm: {
     path: 'chats/:chatId/gifts/split',
-    load: async () => (await import('../../screens/gifts/GiftSplitFormScreen')).GiftSplitFormScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GiftSplitFormScreen,
   },
   GiftSuggestions: {
     path: 'chats/:chatId/gifts/suggestions',
-    load: async () =>
-      (await import('../../screens/gifts/GiftSuggestionsScreen')).GiftSuggestionsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).GiftSuggestionsScreen,
   },
 };

@@ -12,26 +12,25 @@ export const invitesRoutes: RouteTable<InvitesParamList> = {
   Invite: {
     path: 'chats/:chatId/invite',
     besideChatList: true,
-    load: async () => (await import('../../screens/invites/InviteScreen')).InviteScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).InviteScreen,
   },
   InviteLinks: {
     path: 'chats/:chatId/invite/links',
     besideChatList: true,
-    load: async () => (await import('../../screens/invites/InviteLinksScreen')).InviteLinksScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).InviteLinksScreen,
   },
   InviteContacts: {
     path: 'chats/:chatId/invite/contacts',
     besideChatList: true,
-    load: async () =>
-      (await import('../../screens/invites/InviteContactsScreen')).InviteContactsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).InviteContactsScreen,
   },
   Join: {
     path: 'join/:code',
     access: 'public',
-    load: async () => (await import('../../screens/invites/JoinScreen')).JoinScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).JoinScreen,
   },
   JoinByCode: {
     path: 'join',
-    load: async () => (await import('../../screens/invites/JoinByCodeScreen')).JoinByCodeScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).JoinByCodeScreen,
   },
 };

@@ -8,6 +8,6 @@ export const mediaRoutes: RouteTable<MediaParamList> = {
   MediaViewer: {
     path: 'chats/:chatId/media/:messageId',
     presentation: 'fullScreen',
-    load: async () => (await import('../../screens/media/MediaViewerScreen')).MediaViewerScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).MediaViewerScreen,
   },
 };

@@ -18,27 +18,27 @@ export const plansRoutes: RouteTable<PlansParamList> = {
     path: 'plans',
     parse: { tab: (value: string) => HUB_TABS.find((tab) => tab === value) },
     DrawerBadge: PlansDrawerBadge,
-    load: async () => (await import('../../screens/plans/PlansHubScreen')).PlansHubScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).PlansHubScreen,
   },
   MakePlan: {
     path: 'plans/new',
-    load: async () => (await import('../../screens/plans/MakePlanScreen')).MakePlanScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).MakePlanScreen,
   },
   HostEvent: {
     path: 'plans/host',
-    load: async () => (await import('../../screens/plans/HostEventScreen')).HostEventScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).HostEventScreen,
   },
   Plan: {
     path: 'plans/:planId',
-    load: async () => (await import('../../screens/plans/PlanScreen')).PlanScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).PlanScreen,
   },
   EditPlan: {
     path: 'plans/:planId/edit',
-    load: async () => (await import('../../screens/plans/EditPlanScreen')).EditPlanScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).EditPlanScreen,
   },
   PlanInvite: {
     path: 'p/:code',
     access: 'public',
-    load: async () => (await import('../../screens/plans/PlanInviteScreen')).PlanInviteScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).PlanInviteScreen,
   },
 };

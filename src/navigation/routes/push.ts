@@ -5,7 +5,6 @@ export type PushParamList = { NotificationSettings: undefined };
 export const pushRoutes: RouteTable<PushParamList> = {
   NotificationSettings: {
     path: 'account/notifications',
-    load: async () =>
-      (await import('../../screens/push/NotificationSettingsScreen')).NotificationSettingsScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).NotificationSettingsScreen,
   },
 };

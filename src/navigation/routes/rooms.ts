@@ -9,11 +9,11 @@ export const roomsRoutes: RouteTable<RoomsParamList> = {
   CaseSide: {
     path: 'chats/:chatId/cases/:caseId',
     presentation: 'modal',
-    load: async () => (await import('../../screens/rooms/CaseSideScreen')).CaseSideScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).CaseSideScreen,
   },
   ChatRecord: {
     path: 'chats/:chatId/record',
     besideChatList: true,
-    load: async () => (await import('../../screens/rooms/ChatRecordScreen')).ChatRecordScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).ChatRecordScreen,
   },
 };

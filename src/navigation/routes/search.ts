@@ -8,6 +8,6 @@ export type SearchParamList = {
 export const searchRoutes: RouteTable<SearchParamList> = {
   MessageSearch: {
     path: 'search',
-    load: async () => (await import('../../screens/search/SearchScreen')).SearchScreen,
+    load: async () => (await import('../../screens/secondaryScreens')).SearchScreen,
   },
 };

@@ -9,6 +9,6 @@ export const threadRoutes: RouteTable<ThreadParamList> = {
   Thread: {
     path: 'chats/:chatId',
     besideChatList: true,
-    load: async () => (await import('../../screens/thread/ThreadScreen')).ThreadScreen,
+    load: async () => (await import('../../screens/primaryScreens')).ThreadScreen,
   },
 };

@@ -1,15 +1,16 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { useMemo } from 'react';
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 
-import type { Theme } from './theme';
+import { useTheme, type Theme } from './theme';
 
-export function buildPaperTheme({ scheme, colors, fonts }: Theme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+// Paper's Babel plugin bundles the whole library for an import of `MD3DarkTheme` or of a type.
+function buildPaperTheme({ scheme, colors, fonts }: Theme): typeof PaperTheme {
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: colors.inverse,
       onPrimary: colors.onInverse,
       primaryContainer: colors.accent,
@@ -24,6 +25,8 @@ export function buildPaperTheme({ scheme, colors, fonts }: Theme): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.inset,
       onSurfaceVariant: colors.textMuted,
+      surfaceDisabled: colors.inset,
+      onSurfaceDisabled: colors.textMuted,
       inverseSurface: colors.inverse,
       inverseOnSurface: colors.onInverse,
       inversePrimary: colors.onInverse,
@@ -43,17 +46,7 @@ export function buildPaperTheme({ scheme, colors, fonts }: Theme): MD3Theme {
   };
 }
 
-export function buildNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
-  return {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: {
-      primary: colors.accentText,
-      background: colors.canvas,
-      card: colors.panel,
-      text: colors.text,
-      border: colors.border,
-      notification: colors.accent,
-    },
-  };
+export function usePaperTheme(): typeof PaperTheme {
+  const theme = useTheme();
+  return useMemo(() => buildPaperTheme(theme), [theme]);
 }

@@ -1,0 +1,5 @@
+const reducedMotionQuery = window.matchMedia('(prefers-reduced-motion: reduce)');
+
+export function useReducedMotion(): boolean {
+  return reducedMotionQuery.matches;
+}
