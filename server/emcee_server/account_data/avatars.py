@@ -5,19 +5,31 @@ from uuid import UUID, uuid4
 
 from emcee_server.accounts.models import User
 from emcee_server.accounts.signals import profile_changed
-from emcee_server.attachments.cleanup import enqueue_file_deletion
+from emcee_server.attachments.cleanup import UNCOMMITTED_LIFETIME, enqueue_file_deletion
 from emcee_server.attachments.store import attachment_store_slot
 from emcee_server.blueprints import API_PREFIX
+from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.errors import NotFoundError, UnauthorizedError
+from emcee_server.jobs.definitions import JobType
+from emcee_server.jobs.service import enqueue_job
 
 AVATAR_SIDE_PIXELS = 384
 
+DELETE_UNUSED_AVATAR_JOB = JobType("account_data.delete_unused_avatar", max_attempts=10)
+
 
 def replace_avatar(user_id: UUID, content: bytes) -> User:
-    user = _lock_open_account(user_id)
     avatar_id = uuid4()
+    # Committed before the file exists, so that a crash after the write cannot orphan it.
+    enqueue_job(
+        DELETE_UNUSED_AVATAR_JOB,
+        {"user_id": str(user_id), "avatar_id": str(avatar_id)},
+        due_at=get_current_time() + UNCOMMITTED_LIFETIME,
+    )
+    db.session.commit()
     attachment_store_slot.get().save_file(_get_file_key(avatar_id), BytesIO(content))
+    user = _lock_open_account(user_id)
     discard_avatar(user)
     user.avatar_url = _get_url(user_id, avatar_id)
     profile_changed.send(user)
@@ -33,17 +45,31 @@ def remove_avatar(user_id: UUID) -> User:
 
 def discard_avatar(user: User) -> None:
     """Clear `user.avatar_url` and queue the deletion of its file."""
-    if user.avatar_url is not None:
-        avatar_id = UUID(user.avatar_url.rpartition("/")[2])
-        enqueue_file_deletion([_get_file_key(avatar_id)])
+    if file_key := find_avatar_file_key(user):
+        enqueue_file_deletion([file_key])
         user.avatar_url = None
 
 
+def delete_unused_avatar(user_id: UUID, avatar_id: UUID) -> None:
+    if not _is_current_avatar(user_id, avatar_id):
+        attachment_store_slot.get().delete_file(_get_file_key(avatar_id))
+
+
+def find_avatar_file_key(user: User) -> str | None:
+    if user.avatar_url is None:
+        return None
+    return _get_file_key(UUID(user.avatar_url.rpartition("/")[2]))
+
+
 def get_current_file_key(user_id: UUID, avatar_id: UUID) -> str:
-    user = db.session.get(User, user_id)
-    if user is None or user.avatar_url != _get_url(user_id, avatar_id):
+    if not _is_current_avatar(user_id, avatar_id):
         raise NotFoundError("not_found", f"User {user_id} has no avatar {avatar_id}.")
     return _get_file_key(avatar_id)
+
+
+def _is_current_avatar(user_id: UUID, avatar_id: UUID) -> bool:
+    user = db.session.get(User, user_id)
+    return user is not None and user.avatar_url == _get_url(user_id, avatar_id)
 
 
 def _lock_open_account(user_id: UUID) -> User:

@@ -2,8 +2,13 @@ from io import BytesIO
 from uuid import uuid4
 
 import pytest
+import time_machine
 from PIL import ExifTags, Image
 
+from emcee_server.account_data.avatars import replace_avatar
+from emcee_server.attachments.cleanup import UNCOMMITTED_LIFETIME
+from emcee_server.clock import get_current_time
+from emcee_server.database import db
 from tests.factories import create_chat
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.jobs import run_due_jobs
@@ -68,3 +73,23 @@ def test_file_is_deleted_with_the_photo_or_the_account(sam, tmp_path, path):
     run_due_jobs()
 
     assert not file.exists()
+
+
+def test_file_of_an_upload_that_never_committed_is_deleted(sam, tmp_path):
+    replace_avatar(sam.id, b"photo")
+    db.session.rollback()
+    [file] = tmp_path.rglob("*-avatar")
+
+    with time_machine.travel(get_current_time() + UNCOMMITTED_LIFETIME):
+        run_due_jobs()
+
+    assert not file.exists()
+
+
+def test_current_photo_is_kept_by_the_cleanup(sam):
+    url = upload_avatar(sam)
+
+    with time_machine.travel(get_current_time() + UNCOMMITTED_LIFETIME):
+        run_due_jobs()
+
+    assert download_avatar(url).status_code == 200
