@@ -3,11 +3,12 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import any_, delete, select
 
 from emcee_server.accounts.models import User
 from emcee_server.accounts.signals import account_erasing
 from emcee_server.chats.locking import lock_chat
+from emcee_server.chats.models import Membership
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.jobs.definitions import JobType
@@ -15,6 +16,7 @@ from emcee_server.jobs.service import enqueue_job
 from emcee_server.messages.editing import erase_message
 from emcee_server.messages.models import Message, Reaction
 from emcee_server.messages.reactions import remove_reaction
+from emcee_server.messages.service import publish_message_change
 
 # Gives a co-parent time to export the record, and leaves 16 of the promised 30 days for retries.
 ERASURE_DELAY = timedelta(days=14)
@@ -41,6 +43,7 @@ def erase_account(user_id: UUID) -> None:
         # Releases the chat's lock, which every send in that chat waits for.
         db.session.commit()
     _remove_reactions(user_id)
+    _unlink_mentions(user_id)
     account_erasing.send(user)
     db.session.execute(delete(User).filter_by(id=user_id))
 
@@ -64,4 +67,21 @@ def _remove_reactions(user_id: UUID) -> None:
     )
     for chat_id, message_id, emoji in db.session.execute(reactions).all():
         remove_reaction(lock_chat(chat_id), user_id, message_id, emoji)
+        db.session.commit()
+
+
+def _unlink_mentions(user_id: UUID) -> None:
+    """Remove the user's id from others' messages. The text belongs to its author and stays."""
+    mentioning_messages = (
+        select(Message.chat_id, Message.id)
+        .join(Membership, Membership.chat_id == Message.chat_id)
+        .where(Membership.user_id == user_id, any_(Message.mentioned_user_ids) == user_id)
+    )
+    for chat_id, message_id in db.session.execute(mentioning_messages).all():
+        locked_chat = lock_chat(chat_id)
+        message = db.session.get_one(Message, message_id, populate_existing=True)
+        message.mentioned_user_ids = [
+            mentioned_id for mentioned_id in message.mentioned_user_ids if mentioned_id != user_id
+        ]
+        publish_message_change(locked_chat, message)
         db.session.commit()

@@ -123,6 +123,18 @@ def test_other_members_messages_are_kept(sam, noor):
     assert (message.text, message.author_id) == ("Still here", noor.id)
 
 
+def test_mention_keeps_its_text_and_loses_the_user_id(sam, noor, theo):
+    chat = create_chat(noor, sam, theo)
+    create_message(chat, noor, "@Sam @Theo lunch?")
+    synced_version = chat.thread_version
+
+    delete_account(sam)
+
+    changes = ApiClient(noor).get(f"/chats/{chat.id}/changes", after=synced_version).json
+    [message] = [item for item in changes["messages"] if item["kind"] == "text"]
+    assert (message["text"], message["mentionedUserIds"]) == ("@Sam @Theo lunch?", [str(theo.id)])
+
+
 def test_nothing_is_erased_before_the_delay(sam, noor):
     message = create_message(create_chat(noor, sam), sam, "Pickup is at 5")
 
