@@ -17,6 +17,7 @@ from emcee_server.invites.models import Invite, JoinRequest
 from emcee_server.invites.service import (
     InviteNotFoundError,
     get_invite,
+    is_invite_live,
     record_invite_use,
     require_live_invite,
 )
@@ -112,9 +113,9 @@ def _get_join_status(invite: Invite, chat: Chat, user_id: UUID) -> JoinStatus:
     membership = db.session.get(Membership, (chat.id, user_id))
     if membership is not None and membership.is_active:
         return JoinStatus.MEMBER
-    if not _needs_approval(chat, user_id):
-        require_live_invite(invite)
+    if is_invite_live(invite) and not _needs_approval(chat, user_id):
         return JoinStatus.OPEN
+    # A request outlives its link, which making the chat public revokes.
     request = db.session.get(JoinRequest, (chat.id, user_id))
     if request is not None:
         if request.declined_at is None:

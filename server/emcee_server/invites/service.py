@@ -46,9 +46,13 @@ def build_live_condition() -> ColumnElement[bool]:
     )
 
 
-def get_invite(typed_code: str) -> Invite:
+def find_invite(typed_code: str) -> Invite | None:
     """Return the invite with `typed_code`, live or not. The caller limits the lookup rate."""
-    invite = db.session.scalar(select(Invite).filter_by(code=normalize_code(typed_code)))
+    return db.session.scalar(select(Invite).filter_by(code=normalize_code(typed_code)))
+
+
+def get_invite(typed_code: str) -> Invite:
+    invite = find_invite(typed_code)
     if invite is None:
         raise InviteNotFoundError
     return invite
@@ -60,13 +64,13 @@ def get_live_invite(typed_code: str) -> Invite:
     return invite
 
 
+def is_invite_live(invite: Invite) -> bool:
+    return _find_refusal(invite) is None
+
+
 def require_live_invite(invite: Invite) -> None:
-    if invite.revoked_at is not None:
-        raise GoneError("invite_revoked", "The invite was revoked.")
-    if invite.expires_at <= get_current_time():
-        raise GoneError("invite_expired", f"The invite expired at {invite.expires_at}.")
-    if invite.use_count >= invite.max_uses:
-        raise GoneError("invite_used_up", f"The invite has had all {invite.max_uses} uses.")
+    if refusal := _find_refusal(invite):
+        raise refusal
 
 
 def record_invite_use(invite: Invite) -> None:
@@ -82,3 +86,13 @@ def revoke_invites(*conditions: ColumnElement[bool]) -> None:
         .where(Invite.revoked_at.is_(None), *conditions)
         .values(revoked_at=get_current_time())
     )
+
+
+def _find_refusal(invite: Invite) -> GoneError | None:
+    if invite.revoked_at is not None:
+        return GoneError("invite_revoked", "The invite was revoked.")
+    if invite.expires_at <= get_current_time():
+        return GoneError("invite_expired", f"The invite expired at {invite.expires_at}.")
+    if invite.use_count >= invite.max_uses:
+        return GoneError("invite_used_up", f"The invite has had all {invite.max_uses} uses.")
+    return None

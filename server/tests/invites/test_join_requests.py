@@ -141,6 +141,21 @@ def test_deleting_the_chat_tells_those_who_wait(chat, link, sam, noor):
     assert len(socket.get_events("joinRequest:update")) == 1
 
 
+def test_request_stays_pending_when_the_chat_becomes_public(chat, link, sam, noor):
+    join_by_link(noor, link)
+
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"visibility": "public"})
+
+    assert (get_join_status(noor, link), list_requester_names(chat, sam)) == ("pending", ["Noor"])
+
+
+def test_waiting_user_joins_with_a_new_link_once_the_chat_is_public(chat, link, sam, noor):
+    join_by_link(noor, link)
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"visibility": "public"})
+
+    assert join_by_link(noor, create_link(chat, sam))["status"] == "member"
+
+
 def test_removed_member_needs_approval_to_return_to_a_public_chat(sam, noor):
     chat = create_chat(sam, noor)
     ApiClient(sam).delete(f"/chats/{chat.id}/members/{noor.id}")
