@@ -127,17 +127,16 @@ test('signing out leaves none of the account’s data in the browser', async ({ 
     .not.toContain(sam.email);
 });
 
-test('the data download holds the user’s messages', async ({ openApp }) => {
-  const sam = await createUser('Sam');
-  await sendMessage(sam, (await createChat(sam, [])).id, 'Ramen on Friday?');
-  const page = await openApp(sam, '/account');
+test('the data download is a ZIP archive of the user’s data', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), '/account');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     clickButton(page, 'Download my data'),
   ]);
 
-  expect(await readFile(await download.path(), 'utf8')).toContain('Ramen on Friday?');
+  expect(download.suggestedFilename()).toMatch(/^emcee-data-.*\.zip$/);
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^PK.*data\.json/s);
 });
 
 test('deleting an account signs it out and shows its messages as "Deleted user"', async ({

@@ -8,13 +8,16 @@ import {
   signInDemoUser,
   test,
 } from '../support';
+import { openWithLegalLinks } from '../support/legalLinks';
+import { LONG_NAME } from '../support/names';
 import { addVirtualAuthenticator } from '../support/passkeys';
 import { requestSignInCode } from '../support/signIn';
 
 test('sign-in and onboarding', async ({ openApp }) => {
   const email = generateEmail();
-  const page = await openApp(null);
-  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+  const page = await openApp(null, 'about:blank');
+  await openWithLegalLinks(page, '/');
+  await expect(page.getByRole('link', { name: 'Terms of use' })).toBeVisible();
   await captureScreen(page, 'sign-in');
 
   await requestSignInCode(page, email);
@@ -44,7 +47,8 @@ test('sign-in and onboarding', async ({ openApp }) => {
 });
 
 test('account', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('Sam'), '/account');
+  const page = await openApp(await signInDemoUser('Sam'), 'about:blank');
+  await openWithLegalLinks(page, '/account');
   await expect(page.getByText('AI replies today')).toBeVisible();
   await captureScreen(page, 'account');
   await page.getByRole('button', { name: 'Open menu' }).click();
@@ -53,8 +57,16 @@ test('account', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Appearance' }).click();
   await captureScreen(page, 'account-appearance');
   await page.getByRole('radio', { name: 'Match my device' }).click();
-  await page.getByText('Emcee is an AI host').scrollIntoViewIfNeeded();
+  await page.getByRole('link', { name: 'Terms of use' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'account-end');
+});
+
+test('account with a long name whose usage fails to load', async ({ openApp }) => {
+  const page = await openApp(await createUser(LONG_NAME), 'about:blank');
+  await page.route('**/api/v1/me/usage', (route) => route.fulfill({ status: 500 }));
+  await page.goto('/account');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'account-usage-error');
 });
 
 for (const [path, heading] of Object.entries({

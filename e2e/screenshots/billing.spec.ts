@@ -1,8 +1,10 @@
 import { captureScreen, createChat, createUser, expect, runSql, test } from '../support';
+import { openWithLegalLinks } from '../support/legalLinks';
 import { sendText } from '../support/thread';
 
 test('plans', async ({ openApp }) => {
-  const page = await openApp(await createUser('Sam'), '/account/plan');
+  const page = await openApp(await createUser('Sam'), 'about:blank');
+  await openWithLegalLinks(page, '/account/plan');
   await expect(page.getByText('50 images a month')).toBeVisible();
   await captureScreen(page, 'upgrade');
 });

@@ -1,4 +1,15 @@
-import { captureScreen, createUser, expect, findChatId, signInDemoUser, test } from '../support';
+import {
+  captureScreen,
+  createChat,
+  createUser,
+  expect,
+  findChatId,
+  sendMessage,
+  signInDemoUser,
+  test,
+} from '../support';
+import { getInviteLink, requestToJoin } from '../support/invites';
+import { ARABIC_NAME, LONG_NAME } from '../support/names';
 
 test('chats list', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser());
@@ -46,4 +57,32 @@ test('chats list that fails to load', async ({ openApp }) => {
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'chats-error');
+});
+
+test('chats list that is loading', async ({ openApp }) => {
+  const page = await openApp(await createUser(), 'about:blank');
+  await page.route('**/api/v1/chats', () => undefined);
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'New chat' })).toBeVisible();
+  await captureScreen(page, 'chats-loading');
+});
+
+test('long and Arabic names, offline', async ({ openApp }) => {
+  const owner = await createUser(LONG_NAME);
+  const member = await createUser(ARABIC_NAME);
+  const name = 'Grandma Wilhelmina’s ninetieth birthday surprise committee';
+  const chat = await createChat(owner, [member], { name, visibility: 'private' });
+  const arabicChat = await createChat(member, [owner], { name: 'عشاء يوم الجمعة' });
+  await sendMessage(member, arabicChat.id, 'هل نلتقي الساعة الثامنة؟');
+  await requestToJoin(await createUser(LONG_NAME), (await getInviteLink(owner, chat.id)).code);
+  const page = await openApp(owner, `/chats/${chat.id}/settings`);
+  await page.getByRole('button', { name: `Let ${LONG_NAME} in` }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'chats-settings-long-names');
+  await page.getByRole('button', { name: 'Delete chat' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'chats-settings-end');
+
+  await page.goto('/');
+  await expect(page.getByText('عشاء يوم الجمعة')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'chats-offline');
 });

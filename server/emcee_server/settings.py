@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated
 
 from flask import current_app
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -23,6 +23,8 @@ class Settings(BaseSettings):
     allowed_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     web_directory: Path | None = None
+    terms_url: HttpUrl | None = None
+    privacy_policy_url: HttpUrl | None = None
 
     @field_validator("database_url")
     @classmethod

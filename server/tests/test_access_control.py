@@ -28,6 +28,8 @@ from tests.support.openapi import (
 
 PUBLIC_OPERATIONS = {
     ("get", "/api/v1/downloads"),
+    ("get", "/api/v1/account-archives"),
+    ("get", "/api/v1/legal-links"),
     ("get", "/api/v1/avatars/{user_id}/{avatar_id}"),
     ("get", "/api/v1/health"),
     ("post", "/api/v1/store-notifications"),

@@ -12,6 +12,7 @@ export const accountKeys = {
   devices: ['account', 'devices'],
   passkeys: ['account', 'passkeys'],
   tiers: ['tiers'],
+  legalLinks: ['legalLinks'],
 } as const;
 
 export const QUOTAS = ['aiReplies', 'images', 'weeklyIdeas'] as const;

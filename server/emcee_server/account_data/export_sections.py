@@ -86,7 +86,11 @@ def _build_chat_sections(user_id: UUID) -> Sections:
         .order_by(Message.created_at),
         "reactions": select(Reaction.message_id, Reaction.emoji).filter_by(user_id=user_id),
         "attachments": select(
-            Attachment.chat_id, Attachment.file_name, Attachment.byte_count, Attachment.created_at
+            Attachment.id,
+            Attachment.chat_id,
+            Attachment.file_name,
+            Attachment.byte_count,
+            Attachment.created_at,
         ).filter_by(uploader_id=user_id),
         "sharedNotes": select(Note.chat_id, Note.text, Note.created_at).filter_by(
             author_id=user_id

@@ -9,3 +9,8 @@ class AccountExportSchema(ResponseSchema):
     exported_at = fields.AwareDateTime()
     account = fields.Nested(AccountSchema)
     sections = fields.Dict(keys=fields.String(), values=fields.List(fields.Dict()))
+
+
+class ArchiveLinkSchema(ResponseSchema):
+    url = fields.String(metadata={"description": "Signed, and relative to the server's origin."})
+    file_name = fields.String()

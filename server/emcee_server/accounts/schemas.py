@@ -140,3 +140,8 @@ class PasskeySchema(ResponseSchema):
 
 class PasskeyListSchema(ResponseSchema):
     passkeys = fields.List(fields.Nested(PasskeySchema))
+
+
+class LegalLinksSchema(ResponseSchema):
+    terms_url = fields.String(allow_none=True)
+    privacy_policy_url = fields.String(allow_none=True)

@@ -7,7 +7,7 @@ from emcee_server.accounts.models import User
 from emcee_server.accounts.signals import profile_changed
 from emcee_server.database import db
 
-_NAME_ADJECTIVES = ("Sunny", "Merry", "Cosy", "Lucky", "Witty", "Brave", "Gentle", "Jolly")
+_NAME_ADJECTIVES = ("Sunny", "Merry", "Cozy", "Lucky", "Witty", "Brave", "Gentle", "Jolly")
 _NAME_ANIMALS = ("Otter", "Panda", "Robin", "Koala", "Heron", "Badger", "Puffin", "Lynx")
 
 

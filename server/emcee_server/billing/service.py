@@ -64,7 +64,7 @@ def find_active_subscription(user_id: UUID) -> Subscription | None:
 
 
 def _lock_subscriptions() -> None:
-    # One purchase can touch two rows and three users, and writes are rare, so they take turns.
+    # Writes are rare, and one can change two rows and three users, so one lock serializes them.
     db.session.execute(select(func.pg_advisory_xact_lock(_ADVISORY_LOCK_ID)))
 
 

@@ -28,12 +28,16 @@ def reset_link(user_id: UUID) -> FriendLink:
     return link
 
 
-def get_link_owner(typed_code: str) -> User:
-    user = db.session.scalar(
+def find_link_owner(typed_code: str) -> User | None:
+    return db.session.scalar(
         select(User)
         .join(FriendLink)
         .where(FriendLink.code == normalize_code(typed_code), User.deletion_requested_at.is_(None))
     )
+
+
+def get_link_owner(typed_code: str) -> User:
+    user = find_link_owner(typed_code)
     if user is None:
         raise NotFoundError("friend_link_not_found", "No friend link has this code.")
     return user

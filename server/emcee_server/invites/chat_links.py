@@ -32,7 +32,7 @@ def list_live_links(chat_id: UUID, user_id: UUID) -> list[Invite]:
 
 
 def get_or_create_current_link(chat_id: UUID, user_id: UUID) -> Invite:
-    """Return the user's newest link that is worth sharing, or else a new one."""
+    """Return the user's newest link with `MIN_REMAINING_LIFETIME` left, or else a new one."""
     chat = lock_chat_for_member(chat_id, user_id).chat
     current_link = db.session.scalar(
         _select_managed_links(chat, user_id).where(

@@ -5,10 +5,12 @@ from uuid import UUID
 from emcee_server.accounts.authentication import get_current_user_id
 from emcee_server.blueprints import allow_signed_out, create_blueprint
 from emcee_server.invites import join_requests, joining
+from emcee_server.invites.code_kinds import CodeKind, get_code_kind
 from emcee_server.invites.models import JoinRequest
 from emcee_server.invites.schemas import (
     ChatPreviewSchema,
     JoinStateSchema,
+    LinkCodeSchema,
     OwnJoinRequestListSchema,
 )
 from emcee_server.invites.service import CODE_LOOKUP_LIMIT
@@ -24,6 +26,14 @@ def preview_invite(code: str) -> joining.ChatPreview:
     """Return the preview of the chat that a live link leads to."""
     enforce_ip_rate_limit(CODE_LOOKUP_LIMIT, "invite previews")
     return joining.preview_chat(code)
+
+
+@blueprint.get("/invites/<code>/kind")
+@blueprint.response(200, LinkCodeSchema)
+def identify_code(code: str) -> dict[str, CodeKind]:
+    """Return whether a typed code belongs to a chat, a plan or a user's personal link."""
+    enforce_rate_limit(CODE_LOOKUP_LIMIT, "invite lookups", get_current_user_id())
+    return {"kind": get_code_kind(code)}
 
 
 @blueprint.get("/invites/<code>/state")

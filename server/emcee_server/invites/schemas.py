@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from emcee_server.accounts.schemas import ProfileSchema
 from emcee_server.chats.members import MAX_MEMBER_COUNT
 from emcee_server.chats.models import RoomType, Visibility
+from emcee_server.invites.code_kinds import CodeKind
 from emcee_server.invites.joining import JoinStatus
 from emcee_server.schemas import RequestSchema, ResponseSchema
 from emcee_server.settings import get_settings
@@ -28,6 +29,10 @@ class InviteLinkSchema(ResponseSchema):
 
 class InviteLinkListSchema(ResponseSchema):
     links = fields.List(fields.Nested(InviteLinkSchema))
+
+
+class LinkCodeSchema(ResponseSchema):
+    kind = fields.Enum(CodeKind, by_value=True)
 
 
 class ChatPreviewSchema(ResponseSchema):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sqlalchemy import select
 
 from dev.seed import seed_database
@@ -22,6 +24,16 @@ def test_export_holds_only_the_callers_messages(sam, noor):
 
     assert (message["text"], message["chatId"]) == ("Ramen?", str(chat.id))
     assert message["createdAt"] == own_message.created_at.isoformat()
+
+
+def test_export_holds_a_row_of_answers_for_each_game(sam):
+    chat = create_chat(sam)
+    body = {"clientId": str(uuid4()), "type": "fillin", "rounds": 1}
+    ApiClient(sam).post(f"/chats/{chat.id}/games", body)
+
+    [game] = ApiClient(sam).get("/me/export").json["sections"]["gameAnswers"]
+
+    assert (game["chatId"], game["type"], game["texts"]) == (str(chat.id), "fillin", [])
 
 
 def test_export_keeps_the_name_that_a_removed_parent_last_saw(sam, noor):

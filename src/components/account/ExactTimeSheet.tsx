@@ -11,6 +11,7 @@ import {
   formatWeekday,
   MINUTES_PER_DAY,
 } from '../../utils/freeTimes';
+import { toggleItem } from '../../utils/toggleItem';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { SectionLabel } from '../SectionLabel';
@@ -56,9 +57,8 @@ export function ExactTimeSheet({ visible, onClose, onAdd }: ExactTimeSheetProps)
             key={day}
             label={formatWeekday(day, 'short')}
             selected={days.includes(day)}
-            onPress={() =>
-              setDays(days.includes(day) ? days.filter((item) => item !== day) : [...days, day])
-            }
+            onPress={() => setDays(toggleItem(days, day))}
+            style={styles.day}
           />
         ))}
       </View>
@@ -92,4 +92,6 @@ export function ExactTimeSheet({ visible, onClose, onAdd }: ExactTimeSheetProps)
 
 const useStyles = createStyles(({ spacing }) => ({
   days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // Four days on the first line and three on the second, at every width.
+  day: { flexGrow: 1, minWidth: '21%' },
 }));

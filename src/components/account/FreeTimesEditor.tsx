@@ -3,26 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FreeTime } from '../../api/account';
-import { playHaptic } from '../../services/haptics';
 import { createStyles } from '../../theme';
 import {
   addFreeTime,
-  DAYS,
-  formatClockHour,
   formatClockTime,
   formatWeekday,
   isPeriod,
-  isSameFreeTime,
-  PERIODS,
   removeFreeTime,
 } from '../../utils/freeTimes';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { ExactTimeSheet } from './ExactTimeSheet';
+import { PeriodGrid } from './PeriodGrid';
 
 interface FreeTimesEditorProps {
   value: FreeTime[];
@@ -77,81 +71,8 @@ export function FreeTimesEditor({ value, onChange }: FreeTimesEditorProps) {
   );
 }
 
-function PeriodGrid({ value, onChange }: FreeTimesEditorProps) {
-  const { t } = useTranslation('account');
-  const styles = useStyles();
-  return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.dayName} />
-        {PERIODS.map(({ name, start, end }) => (
-          <View key={name} style={styles.periodName}>
-            <Text variant="caption" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`freeTimes.periods.${name}`)}
-            </Text>
-            <Text variant="micro" color="textMuted" align="center">
-              {t('freeTimes.hourRange', {
-                start: formatClockHour(start),
-                end: formatClockHour(end),
-              })}
-            </Text>
-          </View>
-        ))}
-      </View>
-      {DAYS.map((day) => (
-        <View key={day} style={styles.row}>
-          <Text
-            aria-hidden
-            variant="label"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.dayName}
-          >
-            {formatWeekday(day, 'short')}
-          </Text>
-          {PERIODS.map(({ name, start, end }) => {
-            const freeTime = { day, start, end };
-            const isFree = value.some((item) => isSameFreeTime(item, freeTime));
-            return (
-              <Touchable
-                key={name}
-                role="checkbox"
-                aria-checked={isFree}
-                aria-label={t('freeTimes.cell', {
-                  day: formatWeekday(day, 'long'),
-                  period: t(`freeTimes.periods.${name}`),
-                })}
-                onPress={() => {
-                  playHaptic('selection');
-                  onChange((isFree ? removeFreeTime : addFreeTime)(value, freeTime));
-                }}
-                style={[styles.cell, isFree && styles.freeCell]}
-              >
-                {isFree && <Icon name="checkmark" size={20} color="onTint" />}
-              </Touchable>
-            );
-          })}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors, layout, radii, spacing, tints }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   editor: { gap: spacing.sm },
-  grid: { gap: spacing.xs, marginBottom: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  dayName: { width: 40 },
-  periodName: { flex: 1, alignItems: 'center', alignSelf: 'flex-start', paddingBottom: spacing.xs },
-  cell: {
-    flex: 1,
-    height: layout.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-    backgroundColor: colors.inset,
-  },
-  freeCell: { backgroundColor: tints.sage },
   exactTime: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Interest } from '../../api/account';
 import { playHaptic } from '../../services/haptics';
 import { createStyles, type IconName } from '../../theme';
+import { toggleItem } from '../../utils/toggleItem';
 import { Chip } from '../Chip';
 
 const INTEREST_ICONS: Record<Interest, IconName> = {
@@ -35,9 +36,7 @@ export function InterestsEditor({ value, onChange }: InterestsEditorProps) {
   const styles = useStyles();
   const toggleInterest = (interest: Interest) => {
     playHaptic('selection');
-    onChange(
-      value.includes(interest) ? value.filter((item) => item !== interest) : [...value, interest],
-    );
+    onChange(toggleItem(value, interest));
   };
   return (
     <View style={styles.chips}>

@@ -12,7 +12,7 @@ import { Text } from '../Text';
 import { ShareActions, type ShareAction } from './ShareActions';
 import { ShareCard } from './ShareCard';
 
-/** Above this many remaining uses, the limit is not worth a mention on the card. */
+/** Above this many remaining uses, the card omits the limit. */
 const MAX_SHOWN_USE_COUNT = 25;
 
 export function ChatShareSection({ invitation }: { invitation: ChatInvitation }) {

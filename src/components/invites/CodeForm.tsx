@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIdentifyCode, type LinkCode } from '../../hooks/invites/useLinkCodes';
+import { translateError } from '../../i18n/translateError';
 import { createStyles } from '../../theme';
 import { parseLinkCode } from '../../utils/linkCodes';
 import { Button } from '../Button';
@@ -9,20 +11,29 @@ import { TextField } from '../TextField';
 
 interface CodeFormProps {
   label: string;
-  onSubmit: (code: string) => void;
+  onIdentify: (linkCode: LinkCode) => void;
 }
 
-/** Takes a typed code or a pasted link. */
-export function CodeForm({ label, onSubmit }: CodeFormProps) {
+/** Takes the typed code or the pasted link of a chat, a plan or a friend. */
+export function CodeForm({ label, onIdentify }: CodeFormProps) {
   const { t } = useTranslation(['invites', 'common']);
   const styles = useStyles();
   const [text, setText] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const code = parseLinkCode(text);
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const identifyCode = useIdentifyCode();
 
+  const changeText = (nextText: string) => {
+    setText(nextText);
+    setErrorText(null);
+  };
   const submitCode = () => {
-    setIsSubmitted(true);
-    if (code) onSubmit(code);
+    const code = parseLinkCode(text);
+    if (code === null) return setErrorText(t('byCode.invalid'));
+    setErrorText(null);
+    identifyCode.mutate(code, {
+      onSuccess: onIdentify,
+      onError: (error) => setErrorText(translateError(error)),
+    });
   };
 
   return (
@@ -32,16 +43,20 @@ export function CodeForm({ label, onSubmit }: CodeFormProps) {
         label={label}
         placeholder={t('byCode.placeholder')}
         hint={t('byCode.explanation')}
-        error={isSubmitted && !code ? t('byCode.invalid') : null}
+        error={errorText}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={submitCode}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
       />
-      <Button label={t('common:actions.continue')} onPress={submitCode} />
+      <Button
+        label={t('common:actions.continue')}
+        loading={identifyCode.isPending}
+        onPress={submitCode}
+      />
     </View>
   );
 }

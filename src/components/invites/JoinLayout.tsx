@@ -11,7 +11,7 @@ import { ShareCardSkeleton } from './ShareCardSkeleton';
 
 interface JoinLayoutProps<Data> {
   query: UseQueryResult<Data>;
-  /** The way on from an invite that cannot be used. */
+  /** The button shown for an invite that cannot be used. */
   errorAction: ButtonProps;
   footer: ReactNode;
   children: (data: Data) => ReactNode;

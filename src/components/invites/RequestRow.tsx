@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../../api/chats';
+import { ActionRow } from '../account/ActionRow';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
 
 interface RequestRowProps {
   person: Profile;
@@ -29,29 +29,26 @@ export function RequestRow({
 }: RequestRowProps) {
   const { t } = useTranslation('invites');
   return (
-    <ListRow
+    <ActionRow
       leading={<Avatar person={person} />}
-      title={person.displayName}
+      name={person.displayName}
       subtitle={subtitle}
       onPress={onPress}
-      trailing={
-        <>
-          <IconButton
-            icon="close"
-            variant="inset"
-            label={t('requests.declineName', { name: person.displayName })}
-            disabled={isPending}
-            onPress={() => onDecide(false)}
-          />
-          <Button
-            size="small"
-            label={acceptLabel}
-            aria-label={acceptAccessibleLabel}
-            disabled={isPending}
-            onPress={() => onDecide(true)}
-          />
-        </>
-      }
-    />
+    >
+      <IconButton
+        icon="close"
+        variant="inset"
+        label={t('requests.declineName', { name: person.displayName })}
+        disabled={isPending}
+        onPress={() => onDecide(false)}
+      />
+      <Button
+        size="small"
+        label={acceptLabel}
+        aria-label={acceptAccessibleLabel}
+        disabled={isPending}
+        onPress={() => onDecide(true)}
+      />
+    </ActionRow>
   );
 }

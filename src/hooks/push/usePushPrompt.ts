@@ -6,7 +6,7 @@ import { useCurrentUserId } from '../account/useCurrentUser';
 import { useServerEvent } from '../realtime/useServerEvent';
 import { usePushPermission } from './usePushPermission';
 
-/** Offers notifications after the user's first message, when a reply is worth hearing about. */
+/** Offers notifications once, after the user's first message. */
 export function usePushPrompt(): void {
   const { t } = useTranslation('push');
   const userId = useCurrentUserId();

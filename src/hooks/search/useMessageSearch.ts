@@ -1,18 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { api } from '../../api/client';
-
-const DEBOUNCE_MS = 250;
+import { useDebouncedValue } from '../useDebouncedValue';
 
 /** Searches for `typedText` once typing pauses. `searchText` is the text last searched for. */
 export function useMessageSearch(typedText: string, chatId?: string) {
-  const [searchText, setSearchText] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(typedText.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typedText]);
-
+  const searchText = useDebouncedValue(typedText.trim());
   const query = useInfiniteQuery({
     queryKey: ['messageSearch', searchText, chatId],
     queryFn: ({ pageParam: cursor, signal }) =>

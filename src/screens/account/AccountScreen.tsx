@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExportRow } from '../../components/account/ExportRow';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { ThemeRow } from '../../components/account/ThemeRow';
 import { UsageCard } from '../../components/account/UsageCard';
 import { Avatar } from '../../components/Avatar';
@@ -143,6 +144,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         <Text variant="caption" color="textMuted" align="center">
           {t('account.disclaimer')}
         </Text>
+        <LegalLinks />
         <Text variant="caption" color="textMuted" align="center">
           {t('account.version', { version: Constants.expoConfig?.version })}
         </Text>

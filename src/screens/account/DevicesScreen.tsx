@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/client';
+import { ActionRow } from '../../components/account/ActionRow';
 import { ListIntro } from '../../components/account/ListIntro';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -49,28 +49,27 @@ function DeviceRow({ device, isCurrent }: { device: Schemas['Device']; isCurrent
   };
 
   return (
-    <ListRow
+    <ActionRow
       leading={
         <IconTile icon="phone-portrait-outline" tint={isCurrent ? 'sage' : undefined} size={44} />
       }
-      title={name}
+      name={name}
       subtitle={
         isCurrent
           ? t('devices.current')
           : t('devices.signedIn', { time: formatShortDate(device.createdAt) })
       }
-      trailing={
-        !isCurrent && (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('signOut.action')}
-            aria-label={t('devices.signOutLabel', { name })}
-            loading={signOutDevice.isPending}
-            onPress={confirmSignOut}
-          />
-        )
-      }
-    />
+    >
+      {!isCurrent && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('signOut.action')}
+          aria-label={t('devices.signOutLabel', { name })}
+          loading={signOutDevice.isPending}
+          onPress={confirmSignOut}
+        />
+      )}
+    </ActionRow>
   );
 }

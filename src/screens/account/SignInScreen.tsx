@@ -1,8 +1,11 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BrandHero } from '../../components/account/BrandHero';
 import { FormColumn } from '../../components/account/FormColumn';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInExtrasContext } from '../../components/account/SignInExtrasContext';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -19,12 +22,12 @@ import { createStyles } from '../../theme';
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const renderExtras = useContext(SignInExtrasContext);
   const requestCode = useRequestCode();
-  const signInWithPasskey = useSignInWithPasskey();
   const [emailText, setEmailText] = useState('');
   const [errorText, setErrorText] = useState<string | null>(null);
 
@@ -60,18 +63,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         loading={requestCode.isPending}
         onPress={submitEmail}
       />
-      {arePasskeysSupported() && (
-        <Button
-          variant="secondary"
-          icon="finger-print"
-          label={t('signIn.usePasskey')}
-          loading={signInWithPasskey.isPending}
-          onPress={() => signInWithPasskey.mutate()}
-        />
-      )}
-      <Text variant="caption" color="textMuted" align="center">
-        {t('common:disclaimer')}
-      </Text>
+      {/* Above the keyboard, a small phone has room only for the field and its button. */}
+      {!isKeyboardVisible && <PasskeyAndNotices />}
     </FormColumn>
   );
 
@@ -84,6 +77,30 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       </FormColumn>
       {isWide && form}
     </Screen>
+  );
+}
+
+function PasskeyAndNotices() {
+  const { t } = useTranslation(['account', 'common']);
+  const signInWithPasskey = useSignInWithPasskey();
+  return (
+    <>
+      {arePasskeysSupported() && (
+        <Button
+          variant="secondary"
+          icon="finger-print"
+          label={t('signIn.usePasskey')}
+          loading={signInWithPasskey.isPending}
+          onPress={() => signInWithPasskey.mutate()}
+        />
+      )}
+      <View>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('common:disclaimer')}
+        </Text>
+        <LegalLinks />
+      </View>
+    </>
   );
 }
 

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { isHigherTier, type BillingStatus, type Store, type Tier } from '../../api/billing';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { BillingNote } from '../../components/billing/BillingNote';
 import { PurchaseButton, RestoreButton } from '../../components/billing/PurchaseActions';
 import { TierCard } from '../../components/billing/TierCard';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -60,18 +63,10 @@ function PlanPicker({ status }: { status: BillingStatus }) {
   const selectedTier = upgrades.find((tier) => tier === pickedTier) ?? upgrades[0];
   const { subscription } = status;
 
-  const footer =
-    selectedTier &&
-    (seller ? (
-      <PurchaseButton billing={seller} tier={selectedTier} />
-    ) : (
-      <BillingNote>{t(`notices.${restriction ?? 'unavailable'}`)}</BillingNote>
-    ));
-
   return (
     <Screen
       header={<StackHeader title={t('title')} />}
-      footer={footer}
+      footer={seller && selectedTier && <PurchaseButton billing={seller} tier={selectedTier} />}
       contentStyle={styles.content}
     >
       <View style={styles.intro}>
@@ -82,6 +77,14 @@ function PlanPicker({ status }: { status: BillingStatus }) {
           {t('message')}
         </Text>
       </View>
+      {!seller && selectedTier && (
+        <Card style={styles.notice}>
+          <Icon name="information-circle-outline" color="textMuted" />
+          <Text variant="secondary" style={styles.noticeText}>
+            {t(`notices.${restriction ?? 'unavailable'}`)}
+          </Text>
+        </Card>
+      )}
       <QueryState query={tiersQuery} skeleton={<TierSkeletons />}>
         {({ tiers, fairUseDailyReplyCount }) => (
           <>
@@ -119,6 +122,7 @@ function PlanPicker({ status }: { status: BillingStatus }) {
         </>
       )}
       {seller && <RestoreButton billing={seller} />}
+      <LegalLinks />
     </Screen>
   );
 }
@@ -130,4 +134,6 @@ function TierSkeletons() {
 const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.md },
   intro: { gap: spacing.xs, marginBottom: spacing.xs },
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  noticeText: { flex: 1 },
 }));

@@ -13,22 +13,23 @@ import { Sheet } from '../../components/Sheet';
 import { StackHeader } from '../../components/StackHeader';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useOwnLinkQuery, useResetOwnLink } from '../../hooks/friends/useFriendLinks';
-import type { ScreenProps } from '../../navigation/types';
+import { useOpenLinkCode, type LinkCode } from '../../hooks/invites/useLinkCodes';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { createStyles, getPersonTint } from '../../theme';
 
-export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>) {
+export function AddFriendScreen() {
   const { t } = useTranslation('friends');
   const styles = useStyles();
   const user = useCurrentUser();
   const query = useOwnLinkQuery();
   const resetLink = useResetOwnLink();
+  const openLinkCode = useOpenLinkCode();
   const cardRef = useRef<View>(null);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
 
-  const openFriendLink = (code: string) => {
+  const openEnteredCode = (linkCode: LinkCode) => {
     setIsEnteringCode(false);
-    navigation.navigate('FriendLink', { code });
+    openLinkCode(linkCode);
   };
   const confirmReset = async () => {
     const isConfirmed = await requestConfirmation({
@@ -75,7 +76,7 @@ export function AddFriendScreen({ navigation }: ScreenProps<'AddFriend'>) {
         onClose={() => setIsEnteringCode(false)}
         title={t('link.enterCode')}
       >
-        <CodeForm label={t('link.codeLabel')} onSubmit={openFriendLink} />
+        <CodeForm label={t('link.codeLabel')} onIdentify={openEnteredCode} />
       </Sheet>
     </Screen>
   );

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../../api/chats';
+import { ActionRow } from '../../components/account/ActionRow';
+import { ListIntro } from '../../components/account/ListIntro';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { Text } from '../../components/Text';
 import { useChangeRelation, useFriendsQuery } from '../../hooks/friends/useFriends';
-import { spacing } from '../../theme';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation('friends');
@@ -32,9 +31,7 @@ export function BlockedUsersScreen() {
             />
           ) : (
             <>
-              <Text variant="secondary" color="textMuted" style={{ padding: spacing.lg }}>
-                {t('blocked.explanation')}
-              </Text>
+              <ListIntro>{t('blocked.explanation')}</ListIntro>
               {blockedUsers.map((person) => (
                 <BlockedUserRow key={person.id} person={person} />
               ))}
@@ -50,19 +47,15 @@ function BlockedUserRow({ person }: { person: Profile }) {
   const { t } = useTranslation('friends');
   const changeRelation = useChangeRelation(person.id);
   return (
-    <ListRow
-      leading={<Avatar person={person} />}
-      title={person.displayName}
-      trailing={
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('actions.unblock')}
-          aria-label={t('actions.unblockName', { name: person.displayName })}
-          loading={changeRelation.isPending}
-          onPress={() => changeRelation.mutate({ action: 'unblock' })}
-        />
-      }
-    />
+    <ActionRow leading={<Avatar person={person} />} name={person.displayName}>
+      <Button
+        size="small"
+        variant="secondary"
+        label={t('actions.unblock')}
+        aria-label={t('actions.unblockName', { name: person.displayName })}
+        loading={changeRelation.isPending}
+        onPress={() => changeRelation.mutate({ action: 'unblock' })}
+      />
+    </ActionRow>
   );
 }
