@@ -12,7 +12,7 @@ interface ActionRowProps extends PropsWithChildren {
   onPress?: () => void;
 }
 
-/** A person or a device with buttons, `children`, which move below a name that needs the width. */
+/** A list row whose buttons, `children`, move below a name that needs the width. */
 export function ActionRow({ leading, name, subtitle, onPress, children }: ActionRowProps) {
   const styles = useStyles();
   const subject = (

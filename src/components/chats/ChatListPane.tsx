@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useChatListQuery } from '../../hooks/chats/useChatListQuery';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
@@ -20,15 +19,17 @@ import { SearchButton } from './SearchButton';
 /** The chats list with its header: the home screen on a phone, a side pane in the wide layout. */
 export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
   const { t } = useTranslation('chats');
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
   const query = useChatListQuery();
+  const hasChats = Boolean(query.data?.chats.length);
   const openNewChat = () => navigation.navigate('NewChat');
 
   return (
     <Screen
-      scroll={false}
+      scroll={!hasChats}
+      padded={false}
+      onRefresh={query.refetch}
       hideOfflineBanner={isWide}
       header={
         <RootHeader
@@ -42,7 +43,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
       <QueryState query={query}>
         {({ chats }) =>
           chats.length === 0 ? (
-            <ScrollView contentContainerStyle={styles.emptyContent}>
+            <>
               <UpNextTiles />
               <OwnRequestList />
               <EmptyState
@@ -57,7 +58,7 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
                   onPress={() => navigation.navigate('JoinByCode')}
                 />
               </EmptyState>
-            </ScrollView>
+            </>
           ) : (
             <ChatList
               chats={chats}
@@ -78,7 +79,3 @@ export function ChatListPane({ selectedChatId }: { selectedChatId?: string }) {
     </Screen>
   );
 }
-
-const useStyles = createStyles(() => ({
-  emptyContent: { flexGrow: 1 },
-}));

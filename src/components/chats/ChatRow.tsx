@@ -67,7 +67,13 @@ export const ChatRow = memo(function ChatRow({
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.preview}>
+          <Text
+            variant="secondary"
+            color="textMuted"
+            align="left"
+            numberOfLines={1}
+            style={styles.preview}
+          >
             {preview.highlight && (
               <Text variant="secondary" color="accentText">{`${preview.highlight} `}</Text>
             )}

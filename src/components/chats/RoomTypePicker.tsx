@@ -33,7 +33,12 @@ export function RoomTypePicker({ value, onChange, disabledTypes = [] }: RoomType
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <IconTile {...roomAppearances[roomType]} size={44} />
-              <Text variant="caption" weight={isSelected ? 'semibold' : 'regular'} align="center">
+              <Text
+                variant="caption"
+                weight={isSelected ? 'semibold' : 'regular'}
+                align="center"
+                style={styles.label}
+              >
                 {t(`common:roomTypes.${roomType}`)}
               </Text>
             </Touchable>
@@ -52,17 +57,18 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
-    flexBasis: '30%',
-    minWidth: 104,
+    minWidth: '30%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderWidth: 2,
     borderRadius: radii.lg,
     borderColor: colors.inset,
     backgroundColor: colors.inset,
   },
+  // Makes the options equally wide, until larger text widens one instead of breaking its name.
+  label: { minWidth: 96 },
   selectedOption: { borderColor: colors.text, backgroundColor: colors.canvas },
   // Two lines, so that the form does not shift when the selection changes.
   description: { minHeight: 40 },

@@ -8,8 +8,9 @@ import { useMemberName } from '../../hooks/thread/useMemberName';
 import { copyText } from '../../services/clipboard';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { formatLinkCode } from '../../utils/linkCodes';
+import { ActionRow } from '../account/ActionRow';
 import { Button } from '../Button';
-import { ListRow } from '../ListRow';
+import { IconTile } from '../IconTile';
 
 export function InviteLinkRow({ chatId, link }: { chatId: string; link: InviteLink }) {
   const { t } = useTranslation('invites');
@@ -34,23 +35,20 @@ export function InviteLinkRow({ chatId, link }: { chatId: string; link: InviteLi
   };
 
   return (
-    <ListRow
-      divider
-      icon="copy-outline"
-      title={code}
+    <ActionRow
+      leading={<IconTile icon="link-outline" tint="sky" size={40} />}
+      name={code}
       subtitle={details.filter(Boolean).join(' · ')}
-      accessibilityHint={t('share.copyLink')}
       onPress={() => copyText(link.url)}
-      trailing={
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('links.revoke')}
-          aria-label={t('links.revokeCode', { code })}
-          loading={revokeLink.isPending}
-          onPress={confirmRevocation}
-        />
-      }
-    />
+    >
+      <Button
+        size="small"
+        variant="secondary"
+        label={t('links.revoke')}
+        aria-label={t('links.revokeCode', { code })}
+        loading={revokeLink.isPending}
+        onPress={confirmRevocation}
+      />
+    </ActionRow>
   );
 }

@@ -67,7 +67,7 @@ function ActionButton(action: ShareAction) {
 }
 
 const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
-  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  row: { flexDirection: 'row', justifyContent: 'center' },
   button: { flex: 1, maxWidth: 110, alignItems: 'center', gap: spacing.xs },
   disc: {
     width: layout.controlHeight,

@@ -39,7 +39,7 @@ export function ShareCard({ title, tint, link, caption, ref, children }: ShareCa
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View ref={ref} collapsable={false}>
+    <View ref={ref} collapsable={false} style={styles.frame}>
       <LinearGradient
         colors={[tints[tint], tints[GRADIENT_END_TINTS[tint]]]}
         start={{ x: 0.2, y: 0 }}
@@ -73,6 +73,7 @@ export function ShareCard({ title, tint, link, caption, ref, children }: ShareCa
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  frame: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   card: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, borderRadius: radii.xl },
   title: { fontSize: 26, lineHeight: 33, letterSpacing: -0.3 },
   codes: {

@@ -9,7 +9,7 @@ import { InvitationPreview } from './InvitationPreview';
 import { JoinLayout } from './JoinLayout';
 
 export function SignedOutJoin({ code }: { code: string }) {
-  const { t } = useTranslation(['invites', 'common']);
+  const { t } = useTranslation('invites');
   const navigation = useAppNavigation();
   const query = useChatPreviewQuery(code);
   usePlanCodeRedirect(code, query.error);
@@ -22,7 +22,7 @@ export function SignedOutJoin({ code }: { code: string }) {
   return (
     <JoinLayout
       query={query}
-      errorAction={{ label: t('common:actions.continue'), onPress: () => navigation.goBack() }}
+      errorAction={{ label: t('join.openSignIn'), onPress: () => navigation.popTo('SignIn') }}
       footer={<Button label={t('join.signIn')} onPress={signInToJoin} />}
     >
       {(chat) => <InvitationPreview chat={chat} />}

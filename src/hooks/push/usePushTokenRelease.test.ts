@@ -14,6 +14,7 @@ it('invalidates the push token', async () => {
 
 it('tries again on reconnection after an offline sign-out', async () => {
   jest.mocked(unregisterForNotificationsAsync).mockRejectedValueOnce(new Error('No network'));
+  jest.spyOn(console, 'debug').mockImplementationOnce(() => undefined);
   onlineManager.setOnline(false);
   renderHook(usePushTokenRelease);
 

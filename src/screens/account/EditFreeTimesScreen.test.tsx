@@ -14,18 +14,20 @@ async function saveChanges() {
   return getRequestBodies('patch', '/api/v1/me');
 }
 
-beforeEach(() => {
+function renderEditor() {
   apiMock.onPatch('/api/v1/me').reply(200, buildUser());
   renderWithProviders(<EditFreeTimesScreen />);
-});
+}
 
 it('saves a grid cell as a day and a time range', async () => {
+  renderEditor();
   pressCheckbox('Monday Evening');
 
   expect(await saveChanges()).toEqual([{ freeTimes: [{ day: 0, start: '18:00', end: '23:00' }] }]);
 });
 
 it('saves an exact time that crosses midnight', async () => {
+  renderEditor();
   pressButton('Add an exact time');
   pressCheckbox('Sat');
   for (let stepCount = 0; stepCount < 4; stepCount += 1) pressButton('Increase end time');
@@ -35,6 +37,7 @@ it('saves an exact time that crosses midnight', async () => {
 });
 
 it('asks before it discards a change', async () => {
+  renderEditor();
   pressCheckbox('Monday Evening');
 
   pressButton('Back');

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { ChatNameField } from '../../components/chats/ChatNameField';
 import { RoomTypePicker } from '../../components/chats/RoomTypePicker';
 import { VisibilityPicker } from '../../components/chats/VisibilityPicker';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
@@ -54,23 +55,18 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
   return (
     <Screen
       padded={false}
-      header={
-        <StackHeader
-          title={t('list.newChat')}
-          actions={
-            <Button
-              size="small"
-              variant="ghost"
-              label={t('list.joinByCode')}
-              onPress={() => navigation.navigate('JoinByCode')}
-            />
-          }
-        />
-      }
+      header={<StackHeader title={t('list.newChat')} />}
       footer={
         <Button label={t('form.create')} loading={createChat.isPending} onPress={submitForm} />
       }
     >
+      <ListRow
+        chevron
+        divider
+        icon="keypad-outline"
+        title={t('list.joinByCode')}
+        onPress={() => navigation.navigate('JoinByCode')}
+      />
       <ChatNameField
         ref={nameInput}
         value={name}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListIntro } from '../../components/account/ListIntro';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { InviteLinkRow } from '../../components/invites/InviteLinkRow';
@@ -8,10 +9,8 @@ import { NewLinkSheet } from '../../components/invites/NewLinkSheet';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { Text } from '../../components/Text';
 import { useLinksQuery } from '../../hooks/invites/useInviteLinks';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 
 export function InviteLinksScreen({ route }: ScreenProps<'InviteLinks'>) {
   const { chatId } = route.params;
@@ -36,12 +35,10 @@ export function InviteLinksScreen({ route }: ScreenProps<'InviteLinks'>) {
             />
           ) : (
             <>
+              <ListIntro>{t('links.intro')}</ListIntro>
               {links.map((link) => (
                 <InviteLinkRow key={link.id} chatId={chatId} link={link} />
               ))}
-              <Text variant="caption" color="textMuted" style={{ padding: spacing.lg }}>
-                {t('links.explanation')}
-              </Text>
             </>
           )
         }

@@ -129,6 +129,6 @@ const useStyles = createStyles(({ colors, layout, spacing }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  field: { flex: 1 },
+  field: { flex: 1, maxWidth: layout.maxContentWidth, marginHorizontal: 'auto' },
   list: { paddingVertical: spacing.sm },
 }));
