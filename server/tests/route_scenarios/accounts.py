@@ -14,6 +14,7 @@ AVATAR = encode_image(size=(1024, 1024))
 def read_public_routes(group: Group) -> None:
     Client(group.session).get("/health")
     Client(group.session).get("/readiness")
+    Client(group.session).get("/legal-links")
     for file_name in ("apple-app-site-association", "assetlinks.json"):
         group.session.send_request("GET", f"/.well-known/{file_name}")
 
@@ -79,6 +80,7 @@ def manage_friends(group: Group) -> None:
 def delete_account(group: Group) -> None:
     """Runs last in a round, when the owner has data of every feature."""
     group.owner.get("/me/export")
+    group.owner.get(group.owner.post("/me/archive-links")["url"])
     group.owner.delete("/me")
 
 

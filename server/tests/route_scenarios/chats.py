@@ -56,6 +56,7 @@ def join_private_chat(group: Group) -> None:
     owner.put(f"{chat_path}/invites/current")
     invite = owner.create(f"{chat_path}/invites", maxUses=10)
     invite_path = f"/invites/{invite['code']}"
+    applicant.get(f"{invite_path}/kind")
     applicant.get(invite_path)
     applicant.post(f"{invite_path}/join")
     applicant.get("/me/join-requests")
