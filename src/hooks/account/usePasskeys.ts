@@ -12,7 +12,7 @@ export function useSignInWithPasskey() {
       const { challengeId, options } = await api.post('/api/v1/auth/passkey-challenges');
       const credential = await signWithPasskey(options);
       if (credential === null) return;
-      const body = { challengeId, credential, deviceName: getDeviceName() };
+      const body = { challengeId, credential, deviceName: await getDeviceName() };
       const { token } = await api.post('/api/v1/auth/passkey-sessions', { body });
       await startSession(token);
     },
@@ -33,7 +33,7 @@ export function useAddPasskey() {
       const { challengeId, options } = await api.post('/api/v1/me/passkey-challenges');
       const credential = await createPasskey(options);
       if (credential === null) return;
-      const body = { challengeId, credential, deviceName: getDeviceName() };
+      const body = { challengeId, credential, deviceName: await getDeviceName() };
       await api.post('/api/v1/me/passkeys', { body });
     },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: accountKeys.passkeys }),

@@ -14,7 +14,7 @@ export function useRequestCode() {
 export function useSignInWithCode() {
   return useMutation({
     mutationFn: async (credentials: { email: string; code: string }) => {
-      const body = { ...credentials, deviceName: getDeviceName() };
+      const body = { ...credentials, deviceName: await getDeviceName() };
       const { token } = await api.post('/api/v1/auth/sessions', { body });
       await startSession(token);
     },
