@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '../../testing/apiMock';
 import { getCurrentRoute, renderWithProviders } from '../../testing/render';
@@ -10,7 +10,9 @@ const pressCheckbox = (name: string) => fireEvent.press(screen.getByRole('checkb
 
 async function saveChanges() {
   pressButton('Save');
-  await waitFor(() => expect(getCurrentRoute().name).toBe('PreviousScreen'));
+  await waitForElementToBeRemoved(() =>
+    screen.queryByText('Save', { includeHiddenElements: true }),
+  );
   return getRequestBodies('patch', '/api/v1/me');
 }
 
