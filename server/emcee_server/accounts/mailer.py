@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from functools import cached_property
 from typing import Literal, Protocol
 
 from flask import current_app
@@ -37,15 +38,16 @@ class MailSettings(BaseSettings):
 class _VerifiedConnection(Connection):
     """Flask-Mail's connection with a timeout and certificate verification, which it omits."""
 
-    def __init__(self, settings: MailSettings) -> None:
+    def __init__(self, settings: MailSettings, ssl_context: ssl.SSLContext) -> None:
         super().__init__(Mail().init_app(current_app))  # type: ignore[arg-type]
         self._settings = settings
+        self._ssl_context = ssl_context
 
     def configure_host(self) -> smtplib.SMTP:
         settings = self._settings
         address = (settings.mail_host, settings.mail_port)
         timeout = settings.mail_timeout_seconds
-        context = ssl.create_default_context()
+        context = self._ssl_context
         host = (
             smtplib.SMTP_SSL(*address, timeout=timeout, context=context)
             if settings.mail_security == "tls"
@@ -62,10 +64,15 @@ class SmtpMailer:
     def __init__(self, settings: MailSettings) -> None:
         self._settings = settings
 
+    @cached_property
+    def _ssl_context(self) -> ssl.SSLContext:
+        # Creating one parses the whole CA bundle, which blocks the event loop.
+        return ssl.create_default_context()
+
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         message = Message(subject, [recipient], body, sender=self._settings.mail_sender)
         try:
-            with _VerifiedConnection(self._settings) as connection:
+            with _VerifiedConnection(self._settings, self._ssl_context) as connection:
                 connection.send(message)
         except OSError as error:
             raise MailError(f"SMTP delivery failed with {type(error).__name__}") from error
