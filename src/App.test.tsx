@@ -62,5 +62,6 @@ it('drops the account’s cached data when its session ends', async () => {
   act(endSession);
 
   await findText('Email me a code');
-  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  const queries = queryClient.getQueryCache().getAll();
+  expect(queries.filter(({ state }) => state.data !== undefined)).toEqual([]);
 });

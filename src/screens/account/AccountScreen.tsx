@@ -51,7 +51,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       >
         <Avatar person={user} size={64} />
         <View style={styles.profileTexts}>
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="title" numberOfLines={1}>
             {user.displayName}
           </Text>
           <Text variant="secondary" color="textMuted" numberOfLines={1}>
