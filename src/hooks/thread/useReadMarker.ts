@@ -10,6 +10,11 @@ import { useMessaging } from './useMessaging';
 const subscribeToForeground = (listener: () => void) => focusManager.subscribe(listener);
 const getIsForeground = () => focusManager.isFocused();
 
+/** A reply that the user awaits stays unread until it ends, so that they get a push if they leave. */
+function isAwaitedBy(userId: string, { status, isDeleted, requestedById }: Message): boolean {
+  return status === 'pending' && !isDeleted && requestedById === userId;
+}
+
 /** Marks the messages up to `lastSeenSequenceNumber` read while the thread is on screen. */
 export function useReadMarker(chat: Chat, messages: Message[], lastSeenSequenceNumber: number) {
   const { markRead } = useMessaging();
@@ -17,15 +22,19 @@ export function useReadMarker(chat: Chat, messages: Message[], lastSeenSequenceN
   const isFocused = useIsFocused();
   const isForeground = useSyncExternalStore(subscribeToForeground, getIsForeground);
   const isConnected = useIsConnected();
+  const awaitedReply = messages.find((message) => isAwaitedBy(userId, message));
+  const readSequenceNumber = awaitedReply
+    ? Math.min(lastSeenSequenceNumber, awaitedReply.sequenceNumber - 1)
+    : lastSeenSequenceNumber;
   const hasUnread = messages.some(
     ({ authorId, sequenceNumber }) =>
       sequenceNumber > chat.lastReadSequenceNumber &&
-      sequenceNumber <= lastSeenSequenceNumber &&
+      sequenceNumber <= readSequenceNumber &&
       authorId !== userId,
   );
   const shouldMark = hasUnread && isFocused && isForeground && isConnected;
 
   useEffect(() => {
-    if (shouldMark) void markRead(chat.id, lastSeenSequenceNumber);
-  }, [chat.id, lastSeenSequenceNumber, markRead, shouldMark]);
+    if (shouldMark) void markRead(chat.id, readSequenceNumber);
+  }, [chat.id, readSequenceNumber, markRead, shouldMark]);
 }
