@@ -1,5 +1,3 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
 import { createLogger } from '../../utils/logger';
 import { readByteCount } from './localFiles';
 import type { PickedFile } from './pickers';
@@ -15,6 +13,8 @@ export function isCompressible({ kind, mimeType }: PickedFile): boolean {
 }
 
 async function encodePhoto(photo: PickedFile): Promise<PickedFile> {
+  // Loaded on first use, which keeps it out of the web app's start-up chunk.
+  const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
   const { width = 0, height = 0 } = photo;
   const context = ImageManipulator.manipulate(photo.uri);
   if (Math.max(width, height) > MAX_PHOTO_SIDE) {
