@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   addModelRule,
   captureScreen,
@@ -15,6 +17,7 @@ import {
   getDinnerTime,
 } from '../support/assistant';
 
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Vanderbilt';
 const MARKDOWN_REPLY = `## A calmer bedtime
 1. Keep the **same short routine** every night
 2. Turn screens off an hour before
@@ -44,6 +47,22 @@ test('replies in each state', async ({ openApp }) => {
   await captureScreen(page, 'assistant-failed-and-pending');
 });
 
+test('a streamed reply with a long name and Arabic text', async ({ openApp }) => {
+  const [sam, member] = [await createUser('Sam'), await createUser(LONG_NAME)];
+  const chat = await createChat(sam, [member]);
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await askHostWithRule(member, chat.id, 'أين نتعشى يوم الجمعة؟', {
+    reply: 'اقتراحان **للجميع**:\n\n1. مطعم الرامن قرب المحطة\n2. بيتزا في الحي القديم',
+  });
+  await expect(page.getByRole('button', { name: 'Copy reply' })).toBeVisible();
+  await askHostWithRule(sam, chat.id, 'In English?', {
+    reply: 'Two ideas for everyone: ramen near the station. '.repeat(20),
+    chunk_delay_seconds: 0.3,
+  });
+  await expect(page.getByText(/Two ideas for everyone/).last()).toBeVisible();
+  await captureScreen(page, 'assistant-streaming');
+});
+
 test('action cards', async ({ openApp }) => {
   const [sam, noor] = [await createUser('Sam'), await createUser('Noor')];
   const chat = await createChat(sam, [noor]);
@@ -63,13 +82,18 @@ test('action cards', async ({ openApp }) => {
   await askForCard('In Lyon', 'suggest_places', { ...dinner, city: 'Lyon' }, 'Places in Lyon');
   await captureScreen(page, 'action-places');
 
-  const poll = { question: 'Which film?', options: ['Paddington', 'Alien', 'Amélie'] };
+  const poll = { question: 'Which movie?', options: ['Paddington', 'Alien', 'Amélie'] };
   await askForCard('Let’s play', 'suggest_game', { game_type: 'trivia' }, 'Trivia');
   await askForCard('Can we vote?', 'suggest_poll', poll, poll.question);
   await askForCard('Remember this', 'suggest_note', { text: 'Noor is vegetarian' }, 'vegetarian');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Saved')).toBeVisible();
   await captureScreen(page, 'action-cards');
+
+  await page.route('**/action-cards/*', (route) => route.fulfill({ status: 503 }));
+  await askHostWithRule(sam, chat.id, 'When?', buildToolCallRule('', 'suggest_time_search', {}));
+  await expect(page.getByText('This suggestion didn’t load.')).toBeVisible({ timeout: 20_000 });
+  await captureScreen(page, 'action-error');
 });
 
 test('catch-up', async ({ openApp }) => {
@@ -96,6 +120,23 @@ test('catch-up', async ({ openApp }) => {
   await captureScreen(page, 'catch-up');
 });
 
+test('catch-up while it loads and when it fails', async ({ openApp }) => {
+  const [sam, noor] = [await createUser('Sam'), await createUser('Noor')];
+  const chat = await createChat(sam, [noor], { name: 'Lake weekend' });
+  await addUnreadMessages(chat.id, noor, sam, 24);
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await page.route('**/catch-up', (route) =>
+    route.fulfill({ status: 503, json: { code: 'catch_up_failed' } }),
+  );
+  await page.getByRole('button', { name: 'Catch me up' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'catch-up-error');
+
+  await page.route('**/catch-up', () => undefined);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureScreen(page, 'catch-up-loading');
+});
+
 test('shared notes', async ({ openApp }) => {
   const sam = await signInDemoUser('Sam');
   const page = await openApp(sam, `/chats/${await findChatId('Friday crew')}/notes`);
@@ -108,4 +149,30 @@ test('shared notes', async ({ openApp }) => {
   await page.goto(`/chats/${await findChatId('Book swap')}/notes`);
   await expect(page.getByText('Nothing noted yet')).toBeVisible();
   await captureScreen(page, 'notes-empty');
+});
+
+test('shared notes while they load, when they fail and offline', async ({ openApp }) => {
+  const member = await createUser(LONG_NAME);
+  const chat = await createChat(member, [await createUser('Noor')]);
+  await member.api.post('/api/v1/chats/{chat_id}/notes', {
+    path: { chat_id: chat.id },
+    body: { clientId: randomUUID(), text: 'نور نباتية ولا تأكل السمك أو البيض' },
+  });
+  const page = await openApp(member, '/');
+  const notesRequests = '**/api/v1/chats/*/notes';
+  await page.route(notesRequests, () => undefined);
+  await page.goto(`/chats/${chat.id}/notes`);
+  await expect(page.getByRole('heading', { name: 'Shared notes' })).toBeVisible();
+  await captureScreen(page, 'notes-loading');
+
+  await page.route(notesRequests, (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 20_000 });
+  await captureScreen(page, 'notes-error');
+
+  await page.unroute(notesRequests);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText(/نور نباتية/)).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'notes-offline');
 });

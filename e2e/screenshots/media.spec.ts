@@ -47,6 +47,28 @@ test('attachments and the viewer', async ({ openApp }) => {
   await captureScreen(page, 'media-viewer-video');
 });
 
+test('attachments that fail to load', async ({ openApp }) => {
+  const { sam, path } = await createOwnChat();
+  const page = await openApp(sam, path);
+  const fileName = 'عقد إيجار الشقة الجديدة مع جميع الملحقات والتواقيع 2027.pdf';
+  await pickFiles(page, 'File', [buildDocument(fileName, '%PDF-1.7')]);
+  await pressSheetSend(page);
+  await pickFiles(page, 'Photos', [buildPhoto('portrait.png', 400, 600)]);
+  await captureScreen(page, 'media-review-photo');
+  await pressSheetSend(page);
+  await expect(getButton(page, 'Open photo')).toBeVisible();
+
+  await page.route('**/attachments/*/links', (route) => route.fulfill({ status: 503 }));
+  await getButton(page, 'Open photo').click();
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible({ timeout: 20_000 });
+  await captureScreen(page, 'media-viewer-error');
+
+  await page.goto(path);
+  await expect(getButton(page, 'Couldn’t load. Tap to retry')).toBeVisible({ timeout: 20_000 });
+  await captureScreen(page, 'media-thread-error');
+});
+
 test('picking and uploading', async ({ openApp }) => {
   const { sam, path } = await createOwnChat();
   const page = await openApp(sam, path);

@@ -6,6 +6,7 @@ import {
   expect,
   sendMessage,
   test,
+  type TestUser,
 } from '../support';
 import { askHostWithRule } from '../support/assistant';
 import { sendText } from '../support/thread';
@@ -18,6 +19,17 @@ const ROOM_TYPES = [
   'coparenting',
   'parenting',
 ] as const;
+
+async function openCaseWithSide(party: TestUser, chatId: string, question: string, side: string) {
+  await sendMessage(party, chatId, question, { asksAssistant: true });
+  const { case: dispute } = await party.api.get('/api/v1/chats/{chat_id}/open-case', {
+    path: { chat_id: chatId },
+  });
+  await party.api.put('/api/v1/chats/{chat_id}/cases/{case_id}/side', {
+    path: { chat_id: chatId, case_id: dispute?.id ?? '' },
+    body: { statement: side },
+  });
+}
 
 test('empty rooms', async ({ openApp }) => {
   const [sam, alex] = [await createUser('Sam'), await createUser('Alex')];
@@ -33,14 +45,12 @@ test('empty rooms', async ({ openApp }) => {
 test('a case from the question to the ruling', async ({ openApp }) => {
   const [sam, theo] = [await createUser('Sam'), await createUser('Theo')];
   const chat = await createChat(sam, [theo], { roomType: 'settle', name: 'Who does the dishes' });
-  await sendMessage(theo, chat.id, 'Does the cook ever wash up?', { asksAssistant: true });
-  const { case: dispute } = await theo.api.get('/api/v1/chats/{chat_id}/open-case', {
-    path: { chat_id: chat.id },
-  });
-  await theo.api.put('/api/v1/chats/{chat_id}/cases/{case_id}/side', {
-    path: { chat_id: chat.id, case_id: dispute?.id ?? '' },
-    body: { statement: 'Sam used eleven pans for an omelette. There has to be a limit.' },
-  });
+  await openCaseWithSide(
+    theo,
+    chat.id,
+    'Does the cook ever wash up?',
+    'Sam used eleven pans for an omelette. There has to be a limit.',
+  );
   const page = await openApp(sam, `/chats/${chat.id}`);
   await expect(page.getByText('Waiting for your side')).toBeVisible();
   await captureScreen(page, 'case-collecting');
@@ -60,6 +70,36 @@ test('a case from the question to the ruling', async ({ openApp }) => {
   });
   await expect(page.getByRole('button', { name: 'Copy reply' })).toBeVisible();
   await captureScreen(page, 'case-ruled');
+});
+
+test('a case with a long name and Arabic text', async ({ openApp }) => {
+  const sam = await createUser('Sam');
+  const member = await createUser('Maximiliana Featherstonehaugh-Vanderbilt');
+  const chat = await createChat(sam, [member, await createUser('نور')], { roomType: 'settle' });
+  await openCaseWithSide(
+    member,
+    chat.id,
+    'من يغسل الصحون الليلة؟',
+    'طبخت ثلاث مرات هذا الأسبوع، والآن دور غيري.',
+  );
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await expect(page.getByText('Waiting for your side')).toBeVisible();
+  await captureScreen(page, 'case-long-name');
+
+  await page.getByRole('button', { name: /^Report .*side$/ }).click();
+  await expect(page.getByRole('heading', { name: 'Report this side' })).toBeVisible();
+  await captureScreen(page, 'case-report');
+});
+
+test('a heated draft without a usable rewrite', async ({ openApp }) => {
+  const [sam, alex] = [await createUser('Sam'), await createUser('Alex')];
+  const chat = await createChat(sam, [alex], { roomType: 'coparenting', name: 'Mia’s schedule' });
+  const draft = 'You never pay the 45 you owe.';
+  await addModelRule({ marker: draft, reply: { score: 0.8, rewrite: '' } });
+  const page = await openApp(sam, `/chats/${chat.id}`);
+  await sendText(page, draft);
+  await expect(page.getByText('This may read as heated')).toBeVisible();
+  await captureScreen(page, 'heat-check-no-rewrite');
 });
 
 test('the heat check and the record', async ({ openApp }) => {
@@ -85,6 +125,9 @@ test('the heat check and the record', async ({ openApp }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Send', exact: true }).click();
   await expect(page.getByText('Reworded · see your original')).toBeVisible();
   await captureScreen(page, 'heat-check-sent');
+
+  await page.getByText('Reworded · see your original').click();
+  await captureScreen(page, 'heat-check-original');
 
   await page.goto(`/chats/${chat.id}/record`);
   await expect(page.getByText('Nothing can be altered')).toBeVisible();

@@ -2,6 +2,7 @@ import type { Schemas } from './client';
 
 export type Case = Schemas['Case'];
 
+export const MIN_PARTY_COUNT = 2;
 export const MAX_STATEMENT_LENGTH = 1000;
 
 export const roomKeys = {

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../theme';
 import { Text } from './Text';
+
+const TILE_COLUMN_WIDTH = 56;
+const MIN_TEXT_WIDTH = 140;
 
 interface CardHeadingProps {
   /** Usually an `IconTile`. */
@@ -33,9 +36,10 @@ export function CardHeading({
   action,
 }: CardHeadingProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.heading}>
-      <View style={styles.row}>
+      <View style={[styles.row, { flexBasis: TILE_COLUMN_WIDTH + MIN_TEXT_WIDTH * fontScale }]}>
         {leading}
         <View style={styles.texts}>
           {caption ? (
@@ -75,7 +79,6 @@ const useStyles = createStyles(({ spacing }) => ({
   row: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 196,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

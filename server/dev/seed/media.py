@@ -15,7 +15,7 @@ from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.messages.service import send_message
 
-_PACKING_LIST = b"Boots\nRain jacket\nTwo litres of water\nMore snacks than last time\n"
+_PACKING_LIST = b"Boots\nRain jacket\nTwo liters of water\nMore snacks than last time\n"
 
 
 def add_demo_data(demo: Demo) -> None:

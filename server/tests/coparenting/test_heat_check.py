@@ -47,6 +47,12 @@ def test_check_uses_no_quota(model_server, chat, sam):
     assert get_used_reply_count(sam) == 0
 
 
+def test_check_is_rate_limited(chat, sam):
+    results = [check_heat(chat, sam) for _ in range(61)]
+
+    assert (results[-2], results[-1]["code"]) == (NOT_FLAGGED, "rate_limited")
+
+
 def test_other_room_types_have_no_check(model_server, sam):
     assert check_heat(create_chat(sam), sam)["code"] == "not_coparenting"
 

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { createStyles, type Appearance } from '../../theme';
 import { Card } from '../Card';
+import { CardHeading } from '../CardHeading';
 import { IconTile } from '../IconTile';
-import { Text } from '../Text';
 
 interface SuggestionCardProps extends Appearance, PropsWithChildren {
   title: string;
@@ -18,31 +17,15 @@ export function SuggestionCard(props: SuggestionCardProps) {
   const styles = useStyles();
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon={icon} tint={tint} size={44} />
-        <View style={styles.texts}>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        </View>
-        {action}
-      </View>
+      <CardHeading
+        leading={<IconTile icon={icon} tint={tint} size={44} />}
+        title={title}
+        subtitle={subtitle}
+        action={action}
+      />
       {children}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: 10 },
-  // On a narrow screen the action wraps below the texts.
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
-}));
+const useStyles = createStyles(() => ({ card: { gap: 10 } }));

@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
+
+const MIN_TEXT_WIDTH = 128;
 
 interface SuggestionRowProps {
   title: string;
@@ -10,16 +12,15 @@ interface SuggestionRowProps {
   action: ButtonProps;
 }
 
-/** One place or one time in a `SuggestionCard`. */
+/** One place or one time in a `SuggestionCard`. With large text, its button wraps below. */
 export function SuggestionRow({ title, subtitle, action }: SuggestionRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textMuted">
           {subtitle}
         </Text>
       </View>
@@ -31,11 +32,14 @@ export function SuggestionRow({ title, subtitle, action }: SuggestionRowProps) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     paddingTop: 10,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

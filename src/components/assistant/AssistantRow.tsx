@@ -6,18 +6,18 @@ import { View } from 'react-native';
 import type { Message } from '../../api/messages';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { useRetryReply, useStreamedText } from '../../hooks/assistant/useReply';
+import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import { useMemberName } from '../../hooks/thread/useMemberName';
 import { translateServerKey } from '../../i18n';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { createStyles } from '../../theme';
 import { HostAvatar } from '../Avatar';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { FoldedContent } from '../thread/FoldedContent';
 import { AssistantMarkdown } from './AssistantMarkdown';
+import { RetryNotice } from './RetryNotice';
 
 interface MessageProps {
   message: Message;
@@ -110,40 +110,23 @@ function PendingReply({ message }: MessageProps) {
 }
 
 function FailedReply({ message }: MessageProps) {
-  const { t } = useTranslation(['assistant', 'common']);
-  const styles = useStyles();
+  const { t } = useTranslation('assistant');
+  const { data: chat } = useChatQuery(message.chatId);
   const retry = useRetryReply(message);
   return (
-    <View style={styles.failure}>
-      <Icon name="alert-circle-outline" size={20} color="textMuted" />
-      <Text variant="secondary" color="textMuted" style={styles.fill}>
-        {translateStatus(message) ?? t('systemEvents.assistant_failed')}
-      </Text>
-      <Button
-        label={t('common:actions.retry')}
-        variant="inverse"
-        size="small"
-        loading={retry.isPending}
-        onPress={() => retry.mutate()}
-      />
-    </View>
+    <RetryNotice
+      reason={translateStatus(message) ?? t('systemEvents.assistant_failed')}
+      onRetry={chat?.isReadOnly ? undefined : () => retry.mutate()}
+      isRetrying={retry.isPending}
+    />
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   row: { gap: 6 },
   fill: { flex: 1 },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The margins keep the 44-point target from enlarging the label.
   copyButton: { marginVertical: -10, marginEnd: -spacing.md },
   placeholder: { gap: 10, paddingVertical: 5 },
-  failure: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    backgroundColor: colors.inset,
-  },
 }));

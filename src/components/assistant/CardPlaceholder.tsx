@@ -1,39 +1,24 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { createStyles, radii } from '../../theme';
-import { Button } from '../Button';
-import { Card } from '../Card';
+import { ApiError } from '../../api/ApiError';
+import { radii } from '../../theme';
 import { Skeleton } from '../Skeleton';
-import { Text } from '../Text';
+import { RetryNotice } from './RetryNotice';
 
 interface CardPlaceholderProps {
-  query: { fetchStatus: FetchStatus; refetch: () => unknown };
+  query: { fetchStatus: FetchStatus; error: unknown; refetch: () => unknown };
   height: number;
   errorText: string;
 }
 
-/** Stands in for a thread card whose query has no data yet. */
+/** The loading and error states of a thread card whose query has no data yet. */
 export function CardPlaceholder({ query, height, errorText }: CardPlaceholderProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const { t } = useTranslation('assistant');
   if (query.fetchStatus === 'fetching') return <Skeleton height={height} radius={radii.md} />;
-  return (
-    <Card style={styles.card}>
-      <Text variant="secondary" color="textMuted" style={styles.text}>
-        {errorText}
-      </Text>
-      <Button
-        label={t('actions.retry')}
-        variant="secondary"
-        size="small"
-        onPress={() => query.refetch()}
-      />
-    </Card>
-  );
+  // A former member keeps a Co-Parenting thread's text, but not its cards.
+  if (query.error instanceof ApiError && query.error.status === 404) {
+    return <RetryNotice reason={t('cardNotFound')} />;
+  }
+  return <RetryNotice reason={errorText} onRetry={() => query.refetch()} />;
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-}));

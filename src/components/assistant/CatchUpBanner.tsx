@@ -11,6 +11,7 @@ import { ErrorState } from '../ErrorState';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
 import { ActionBanner } from './ActionBanner';
 import { CatchUpSummary } from './CatchUpSummary';
 
@@ -61,6 +62,9 @@ export function CatchUpBanner(props: CatchUpBannerProps) {
       >
         {catchUp.isPending && (
           <View role="progressbar" aria-label={t('catchUp.loading')} style={styles.placeholder}>
+            <Text variant="secondary" color="textMuted">
+              {t('catchUp.loading')}
+            </Text>
             <Skeleton />
             <Skeleton width="90%" />
             <Skeleton width="55%" />

@@ -47,7 +47,7 @@ export function NoteCard({ chatId, note }: NoteProps) {
     <Card style={styles.note}>
       <View style={styles.texts}>
         <Text>{note.text}</Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted">
           {getName(note.authorId)} · {formatShortDate(note.createdAt)}
         </Text>
       </View>
@@ -70,6 +70,7 @@ export function NoteCard({ chatId, note }: NoteProps) {
 function NoteEditor({ chatId, note, onClose }: NoteProps & { onClose: () => void }) {
   const { t } = useTranslation(['assistant', 'common']);
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const { editNote } = useNoteMutations(chatId);
   const [text, setText] = useState(note.text);
   useDiscardConfirmation(text !== note.text);
@@ -94,7 +95,7 @@ function NoteEditor({ chatId, note, onClose }: NoteProps & { onClose: () => void
         <Button
           label={t('common:actions.save')}
           size="small"
-          disabled={text.trim() === ''}
+          disabled={!isOnline || text.trim() === ''}
           loading={editNote.isPending}
           onPress={() => editNote.mutate({ id: note.id, text }, { onSuccess: onClose })}
         />

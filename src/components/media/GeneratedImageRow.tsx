@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/messages';
-import { useRetryImage } from '../../hooks/media/useAttachment';
+import { useRetryImage } from '../../hooks/assistant/useReply';
 import { createStyles } from '../../theme';
 import { AssistantLabel } from '../assistant/AssistantRow';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
+import { RetryNotice } from '../assistant/RetryNotice';
 import { IconTile } from '../IconTile';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
@@ -44,42 +43,21 @@ function PendingImage() {
 }
 
 function FailedImage({ message }: { message: Message }) {
-  const { t } = useTranslation(['media', 'common']);
-  const styles = useStyles();
+  const { t } = useTranslation('media');
   const { isReadOnly } = useThreadContext();
   const retryImage = useRetryImage(message);
   const isRefused = message.systemEvent?.code === 'image_refused';
   return (
-    <View style={styles.failure}>
-      <Icon name="image-outline" size={20} color="textMuted" />
-      <Text variant="secondary" color="textMuted" style={styles.reason}>
-        {t(isRefused ? 'systemEvents.image_refused' : 'systemEvents.image_failed')}
-      </Text>
-      {!isRefused && !isReadOnly && (
-        <Button
-          label={t('common:actions.retry')}
-          variant="inverse"
-          size="small"
-          loading={retryImage.isPending}
-          onPress={() => retryImage.mutate()}
-        />
-      )}
-    </View>
+    <RetryNotice
+      reason={t(isRefused ? 'systemEvents.image_refused' : 'systemEvents.image_failed')}
+      onRetry={isRefused || isReadOnly ? undefined : () => retryImage.mutate()}
+      isRetrying={retryImage.isPending}
+    />
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   row: { gap: spacing.sm },
   content: { alignItems: 'flex-start' },
   skeleton: { height: '100%' },
-  failure: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: spacing.md,
-    borderRadius: radii.md,
-    backgroundColor: colors.inset,
-  },
-  reason: { flex: 1 },
 }));

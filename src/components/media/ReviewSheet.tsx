@@ -85,7 +85,7 @@ export function ReviewSheet({ chat, files, visible, onRemove, onClose }: ReviewS
       >
         {files.map((file) => (
           <View key={file.uri} style={[styles.preview, files.length === 1 && styles.onlyPreview]}>
-            <FilePreview file={file} />
+            <FilePreview file={file} isOnlyFile={files.length === 1} />
             <IconButton
               icon="close"
               variant="inverse"
@@ -101,11 +101,16 @@ export function ReviewSheet({ chat, files, visible, onRemove, onClose }: ReviewS
   );
 }
 
-function FilePreview({ file }: { file: PickedFile }) {
+function FilePreview({ file, isOnlyFile }: { file: PickedFile; isOnlyFile: boolean }) {
   // A browser reports no size for a photo that it cannot decode.
   if (file.kind === 'image' && file.width) {
     return (
-      <Image accessibilityLabel={file.fileName} source={file.uri} style={StyleSheet.absoluteFill} />
+      <Image
+        accessibilityLabel={file.fileName}
+        source={file.uri}
+        contentFit={isOnlyFile ? 'contain' : 'cover'}
+        style={StyleSheet.absoluteFill}
+      />
     );
   }
   return (
@@ -125,7 +130,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   strip: { marginHorizontal: -spacing.xl },
   stripContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.xl },
   preview: {
-    width: 148,
+    flexGrow: 1,
+    width: 132,
     minHeight: 188,
     alignItems: 'center',
     justifyContent: 'center',
@@ -135,6 +141,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.inset,
   },
-  onlyPreview: { flexGrow: 1, minHeight: 220 },
+  onlyPreview: { minHeight: 220 },
   removeButton: { position: 'absolute', top: 0, end: 0 },
 }));

@@ -96,6 +96,6 @@ const useStyles = createStyles(({ spacing }) => ({
   readout: { alignItems: 'center' },
   time: { fontVariant: ['tabular-nums'] },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -11,22 +11,27 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { createStyles } from '../../theme';
-import { Button } from '../Button';
+import { Button, type ButtonProps } from '../Button';
 
 interface CaseProps {
   dispute: Case;
 }
+
+type CaseButtonProps = CaseProps & Pick<ButtonProps, 'style'>;
 
 /** The buttons of a case that still accepts sides. */
 export function CaseActions({ dispute }: CaseProps) {
   const styles = useStyles();
   const userId = useCurrentUserId();
   const { data: chat } = useChatQuery(dispute.chatId);
+  const canWithdraw = [dispute.openedById, chat?.ownerId].includes(userId);
   return (
     <View style={styles.actions}>
       {dispute.status === 'ready' && <RulingButton dispute={dispute} />}
-      <SideButton dispute={dispute} />
-      {[dispute.openedById, chat?.ownerId].includes(userId) && <WithdrawButton dispute={dispute} />}
+      <View style={styles.row}>
+        <SideButton dispute={dispute} style={styles.rowButton} />
+        {canWithdraw && <WithdrawButton dispute={dispute} style={styles.rowButton} />}
+      </View>
     </View>
   );
 }
@@ -50,7 +55,7 @@ export function RulingButton({ dispute }: CaseProps) {
   );
 }
 
-export function SideButton({ dispute }: CaseProps) {
+export function SideButton({ dispute, style }: CaseButtonProps) {
   const { t } = useTranslation('rooms');
   const navigation = useAppNavigation();
   const userId = useCurrentUserId();
@@ -64,11 +69,12 @@ export function SideButton({ dispute }: CaseProps) {
       onPress={() =>
         navigation.navigate('CaseSide', { chatId: dispute.chatId, caseId: dispute.id })
       }
+      style={style}
     />
   );
 }
 
-function WithdrawButton({ dispute }: CaseProps) {
+function WithdrawButton({ dispute, style }: CaseButtonProps) {
   const { t } = useTranslation('rooms');
   const isOnline = useIsOnline();
   const { withdrawCase } = useCaseMutations(dispute.chatId, dispute.id);
@@ -89,10 +95,13 @@ function WithdrawButton({ dispute }: CaseProps) {
       disabled={!isOnline}
       loading={withdrawCase.isPending}
       onPress={confirmWithdrawal}
+      style={style}
     />
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  actions: { gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  rowButton: { flexGrow: 1 },
 }));

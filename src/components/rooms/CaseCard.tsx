@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import type { Case } from '../../api/rooms';
-import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
+import { MIN_PARTY_COUNT } from '../../api/rooms';
 import { useCaseQuery } from '../../hooks/rooms/useCase';
-import { getProfileName, useChatProfiles } from '../../hooks/thread/useMemberName';
 import { createStyles, roomAppearances } from '../../theme';
 import { CardPlaceholder } from '../assistant/CardPlaceholder';
-import { Avatar } from '../Avatar';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { CardHeading } from '../CardHeading';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { CaseActions } from './CaseActions';
+import { CaseSideRow } from './CaseSideRow';
 
 export function CaseCard({ chatId, cardId }: { chatId: string; cardId: string }) {
   const { t } = useTranslation('rooms');
@@ -25,21 +22,16 @@ export function CaseCard({ chatId, cardId }: { chatId: string; cardId: string })
   const isEditable = dispute.status === 'collecting' || dispute.status === 'ready';
   return (
     <Card role="group" aria-label={t('case.caption')} style={styles.card}>
-      <View style={styles.header}>
-        <IconTile {...roomAppearances.settle} size={44} />
-        <View style={styles.texts}>
-          <Text variant="overline" color="textMuted">
-            {t('case.caption')} · {t(`case.status.${dispute.status}`)}
-          </Text>
-          <Text weight="semibold" numberOfLines={4}>
-            {dispute.question || t('case.deletedQuestion')}
-          </Text>
-        </View>
-      </View>
+      <CardHeading
+        leading={<IconTile {...roomAppearances.settle} size={44} />}
+        caption={`${t('case.caption')} · ${t(`case.status.${dispute.status}`)}`}
+        title={dispute.question || t('case.deletedQuestion')}
+        numberOfLines={4}
+      />
       {dispute.sides.map((side) => (
-        <SideRow key={side.userId} chatId={chatId} side={side} isAwaited={isEditable} />
+        <CaseSideRow key={side.userId} dispute={dispute} side={side} isEditable={isEditable} />
       ))}
-      {isEditable && dispute.sides.length < 2 && (
+      {isEditable && dispute.sides.length < MIN_PARTY_COUNT && (
         <Text variant="caption" color="textMuted">
           {t('case.needsParty')}
         </Text>
@@ -49,49 +41,4 @@ export function CaseCard({ chatId, cardId }: { chatId: string; cardId: string })
   );
 }
 
-interface SideRowProps {
-  chatId: string;
-  side: Case['sides'][number];
-  isAwaited: boolean;
-}
-
-function SideRow({ chatId, side, isAwaited }: SideRowProps) {
-  const { t } = useTranslation(['rooms', 'common']);
-  const styles = useStyles();
-  const profiles = useChatProfiles(chatId);
-  const isOwnSide = side.userId === useCurrentUserId();
-  const waitingText = t(isOwnSide ? 'case.waitingForYou' : 'case.waitingForSide');
-  return (
-    <View style={styles.side}>
-      <Avatar person={profiles[side.userId]} size={28} />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
-          {isOwnSide ? t('common:you') : getProfileName(profiles, side.userId)}
-        </Text>
-        <Text variant="secondary" weight="light" color={side.statement ? 'text' : 'textMuted'}>
-          {side.statement ?? (isAwaited ? waitingText : t('case.noSide'))}
-        </Text>
-      </View>
-      {isAwaited && (
-        <Icon
-          name={side.statement ? 'checkmark-circle' : 'time-outline'}
-          size={20}
-          color={side.statement ? 'success' : 'textMuted'}
-        />
-      )}
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-  side: {
-    flexDirection: 'row',
-    gap: 10,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+const useStyles = createStyles(({ spacing }) => ({ card: { gap: spacing.md } }));

@@ -97,7 +97,7 @@ describe('a flagged draft', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByText('A message is waiting for you')).toBeOnTheScreen();
+    expect(screen.getByText('1 message not sent')).toBeOnTheScreen();
     expect(onSend).not.toHaveBeenCalled();
   });
 

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Chat } from '../../api/messages';
+import { MIN_PARTY_COUNT } from '../../api/rooms';
 import { useOpenCase } from '../../hooks/rooms/useCase';
 import { roomAppearances } from '../../theme';
 import { ActionBanner } from '../assistant/ActionBanner';
 import { RulingButton, SideButton } from './CaseActions';
 
-/** Keeps the open case's next step in reach after its card has scrolled away. */
+/** Keeps the open case's next step visible after its card has scrolled away. */
 export function OpenCaseBanner({ chat }: { chat: Chat }) {
   const { t } = useTranslation('rooms');
   const dispute = useOpenCase(chat);
@@ -14,7 +15,7 @@ export function OpenCaseBanner({ chat }: { chat: Chat }) {
   const { status, sides } = dispute;
   const progressText = t('case.progress', {
     given: sides.filter((side) => side.statement).length,
-    total: Math.max(2, sides.length),
+    total: Math.max(MIN_PARTY_COUNT, sides.length),
   });
   return (
     <ActionBanner

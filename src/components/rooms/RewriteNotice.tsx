@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../../api/messages';
-import { useRewrittenFrom } from '../../hooks/rooms/useChatRecord';
+import { useRewrittenFrom } from '../../hooks/rooms/useRewrittenFrom';
 import { createStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
@@ -20,7 +20,7 @@ export function RewriteNotice({ message }: { message: Message }) {
     <>
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.notice}>
         <Icon name="eye-off-outline" size={13} color="textMuted" />
-        <Text variant="micro" color="textMuted">
+        <Text variant="micro" color="textMuted" style={styles.text}>
           {t('heatCheck.reworded')}
         </Text>
       </Touchable>
@@ -45,6 +45,8 @@ const useStyles = createStyles(({ layout, spacing }) => ({
     alignItems: 'center',
     alignSelf: 'flex-end',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
+  text: { flexShrink: 1 },
 }));

@@ -141,6 +141,6 @@ function DraftComparison({ draft, rewrite }: { draft: string; rewrite: string | 
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   version: { gap: spacing.xs, borderRadius: radii.md },
-  buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowButton: { flexGrow: 1, flexShrink: 1 },
 }));

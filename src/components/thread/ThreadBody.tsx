@@ -5,6 +5,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 import type { Profile } from '../../api/chats';
 import type { Chat, Message } from '../../api/messages';
 import { useStopVoiceOnBlur } from '../../hooks/media/useVoicePlayback';
+import type { ReportTarget } from '../../hooks/moderation/useSendReport';
 import { useDraftActions } from '../../hooks/thread/useDraft';
 import { useChatProfiles } from '../../hooks/thread/useMemberName';
 import { useToggleReaction } from '../../hooks/thread/useMessageMutations';
@@ -52,7 +53,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const { open: openActionsSheet, ...actionsSheet } = useSheetTarget<Message>();
   const { open: openProfile, ...profileSheet } = useSheetTarget<Profile>();
-  const [reportedId, setReportedId] = useState<string | null>(null);
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   useStopVoiceOnBlur();
 
   const isLoaded = useOpeningRange(chat.id, threadQuery, !destination.messageId);
@@ -84,6 +85,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
       isReadOnly: chat.isReadOnly,
       isScreenReaderEnabled,
       openProfile,
+      openReport: setReportTarget,
       jumpToMessage: (id) => void jumpTo({ messageId: id }),
       openActions: (message) => {
         Keyboard.dismiss();
@@ -142,7 +144,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
           visible={actionsSheet.isVisible}
           onClose={actionsSheet.close}
           onEdit={({ id, text }) => focusComposer({ edit: { messageId: id, text } })}
-          onReport={({ id }) => setReportedId(id)}
+          onReport={({ id }) => setReportTarget({ chatId: chat.id, messageId: id })}
         />
       )}
       {profileSheet.target && (
@@ -155,10 +157,7 @@ export function ThreadBody({ chat, destination }: ThreadBodyProps) {
           onClose={profileSheet.close}
         />
       )}
-      <ReportSheet
-        target={reportedId ? { chatId: chat.id, messageId: reportedId } : null}
-        onClose={() => setReportedId(null)}
-      />
+      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </ThreadContext>
   );
 }

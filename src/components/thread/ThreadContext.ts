@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Profile } from '../../api/chats';
 import type { Chat, Message } from '../../api/messages';
+import type { ReportTarget } from '../../hooks/moderation/useSendReport';
 import type { ProfilesById } from '../../hooks/thread/useMemberName';
 
 /** What the rows share. Every row re-renders when it changes, so it holds nothing volatile. */
@@ -13,6 +14,7 @@ export interface ThreadContextValue {
   jumpToMessage(messageId: string): void;
   openActions(message: Message): void;
   openProfile(person: Profile): void;
+  openReport(target: ReportTarget): void;
   startReply(message: Message): void;
   toggleReaction(message: Message, emoji: string): void;
 }

@@ -24,3 +24,12 @@ export function useRetryReply(message: Message) {
       }),
   });
 }
+
+export function useRetryImage(message: Message) {
+  return useMutation({
+    mutationFn: () =>
+      api.post('/api/v1/chats/{chat_id}/generated-images/{message_id}/retry', {
+        path: { chat_id: message.chatId, message_id: message.id },
+      }),
+  });
+}

@@ -4,8 +4,6 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState } from 'react';
 
 import { fetchAttachmentLinks, LINK_STALE_TIME_MS, type Attachment } from '../../api/attachments';
-import { api } from '../../api/client';
-import type { Message } from '../../api/messages';
 import { resolveApiUrl } from '../../config';
 import { findPendingFileUri, saveRemoteFile } from '../../services/media/localFiles';
 import { useCurrentUserId } from '../account/useCurrentUser';
@@ -79,14 +77,5 @@ export function useSaveAttachment(chatId: string) {
       const { url } = await fetchAttachmentLinks(chatId, id);
       await saveRemoteFile(resolveApiUrl(url), fileName, contentType);
     },
-  });
-}
-
-export function useRetryImage(message: Message) {
-  return useMutation({
-    mutationFn: () =>
-      api.post('/api/v1/chats/{chat_id}/generated-images/{message_id}/retry', {
-        path: { chat_id: message.chatId, message_id: message.id },
-      }),
   });
 }

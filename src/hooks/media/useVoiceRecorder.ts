@@ -14,8 +14,7 @@ import { createLogger } from '../../utils/logger';
 
 export type RecorderStatus = 'starting' | 'recording' | 'stopped' | 'denied' | 'unavailable';
 
-export const MAX_RECORDING_MS = 10 * 60_000;
-
+const MAX_RECORDING_MS = 10 * 60_000;
 const LEVEL_COUNT = 40;
 const METER_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -55;

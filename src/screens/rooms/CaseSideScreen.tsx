@@ -14,6 +14,7 @@ import { useCaseMutations, useCaseQuery } from '../../hooks/rooms/useCase';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
+import { requestConfirmation } from '../../stores/confirmationStore';
 import { createStyles, roomAppearances } from '../../theme';
 
 export function CaseSideScreen({ navigation, route }: ScreenProps<'CaseSide'>) {
@@ -33,6 +34,17 @@ export function CaseSideScreen({ navigation, route }: ScreenProps<'CaseSide'>) {
   const closeScreen = () => {
     allowLeaving();
     navigation.goBack();
+  };
+  const confirmLeaving = async () => {
+    const isConfirmed =
+      (storedStatement === '' && statement.trim() === '') ||
+      (await requestConfirmation({
+        title: t('case.leaveTitle'),
+        message: t('case.leaveMessage'),
+        confirmLabel: t('case.leaveConfirm'),
+        destructive: true,
+      }));
+    if (isConfirmed) leaveCase.mutate(undefined, { onSuccess: closeScreen });
   };
 
   return (
@@ -56,7 +68,7 @@ export function CaseSideScreen({ navigation, route }: ScreenProps<'CaseSide'>) {
               <Text variant="overline" color="onTint">
                 {t('case.caption')}
               </Text>
-              <Text variant="heading" color="onTint">
+              <Text variant="heading" color="onTint" numberOfLines={6}>
                 {question || t('case.deletedQuestion')}
               </Text>
             </Card>
@@ -76,7 +88,7 @@ export function CaseSideScreen({ navigation, route }: ScreenProps<'CaseSide'>) {
                 variant="ghost"
                 disabled={!isOnline}
                 loading={leaveCase.isPending}
-                onPress={() => leaveCase.mutate(undefined, { onSuccess: closeScreen })}
+                onPress={confirmLeaving}
               />
             )}
           </>

@@ -5,8 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { Text } from '../../components/Text';
-import { useExportRecord } from '../../hooks/rooms/useChatRecord';
+import { useExportRecord } from '../../hooks/rooms/useExportRecord';
 import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,6 +16,7 @@ const FACTS = [
   { key: 'drafts', icon: 'eye-off-outline' },
   { key: 'access', icon: 'key-outline' },
   { key: 'erasure', icon: 'alert-circle-outline' },
+  { key: 'legal', icon: 'briefcase-outline' },
 ] as const;
 
 export function ChatRecordScreen({ route }: ScreenProps<'ChatRecord'>) {
@@ -32,18 +32,13 @@ export function ChatRecordScreen({ route }: ScreenProps<'ChatRecord'>) {
       contentStyle={styles.content}
       header={<StackHeader title={t('record.title')} subtitle={chat?.name} />}
       footer={
-        <>
-          <Button
-            label={t('record.export')}
-            icon="download-outline"
-            disabled={!isOnline}
-            loading={exportRecord.isPending}
-            onPress={() => exportRecord.mutate()}
-          />
-          <Text variant="caption" color="textMuted" align="center">
-            {t('record.legal')}
-          </Text>
-        </>
+        <Button
+          label={t('record.export')}
+          icon="download-outline"
+          disabled={!isOnline}
+          loading={exportRecord.isPending}
+          onPress={() => exportRecord.mutate()}
+        />
       }
     >
       <EmptyState

@@ -1,18 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import type { Message } from '../../api/messages';
 import { roomKeys } from '../../api/rooms';
-import { saveTextFile } from '../../services/textFiles';
-
-export function useExportRecord(chatId: string) {
-  return useMutation({
-    mutationFn: async () => {
-      const record = await api.get('/api/v1/chats/{chat_id}/record', { path: { chat_id: chatId } });
-      await saveTextFile(record.fileName, record.text, 'text/plain');
-    },
-  });
-}
 
 /** The heated draft that the user's own `message` replaced, if any. */
 export function useRewrittenFrom({ id, chatId }: Message): string | undefined {
