@@ -37,7 +37,7 @@ class ServerEvent:
         run_after_commit(lambda: emit_to_rooms(self.name, data, rooms))
 
     def emit_now(self, user_ids: Iterable[UUID], payload: object) -> None:
-        """Send a transient `payload` that no stored row backs."""
+        """Send a `payload` that is transient or already committed."""
         rooms = [get_user_room(user_id) for user_id in user_ids]
         emit_to_rooms(self.name, self.schema.dump(payload), rooms)
 

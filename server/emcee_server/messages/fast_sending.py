@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import Connection, bindparam, insert, literal, select, update
+from sqlalchemy import Connection, bindparam, insert, literal, or_, select, update
 from sqlalchemy.exc import IntegrityError
 
 from emcee_server.accounts.authentication import SELECT_SESSION_USER_ID
@@ -37,6 +37,8 @@ _updated_chat = (
         _author_id.in_(SELECT_MEMBER_IDS),
         # False if the statement waited for the row lock, when its members may be outdated.
         Chat.thread_version == SNAPSHOT_VERSION,
+        # False if another message was stored since `now` was read.
+        or_(Chat.last_message_at.is_(None), Chat.last_message_at <= bindparam("now")),
     )
     .values(
         last_sequence_number=Chat.last_sequence_number + 1,

@@ -1,10 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from types import SimpleNamespace
 from uuid import uuid4
 
 from emcee_server.accounts.sessions import decode_session_id, start_session
 from emcee_server.chats import members
 from emcee_server.chats.locking import lock_chat
+from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.messages.fast_sending import build_plain_message, try_send_plain_message
 from emcee_server.messages.schemas import MessageSchema
@@ -53,6 +55,17 @@ def test_resend_does_not_change_the_thread_version(sam):
 
     db.session.refresh(chat)
     assert chat.thread_version == original["threadVersion"]
+
+
+def test_nothing_is_stored_after_a_message_with_a_later_time(sam):
+    chat = create_chat(sam)
+    chat.last_message_at = get_current_time() + timedelta(minutes=1)
+    session_id = decode_session_id(start_session(sam.id))
+    db.session.commit()
+
+    message = try_send_plain_message(session_id, build_plain_message(chat.id, uuid4(), "Hello"))
+
+    assert message is None
 
 
 def test_nothing_is_stored_for_an_author_removed_during_the_wait_for_the_lock(app, sam, noor):
