@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { addModelRule, createChat, createUser, expect, test } from './support';
 import { askHostWithRule, buildToolCallRule, getDinnerTime } from './support/assistant';
 import { createPlace } from './support/plans';
-import { closePoll, createPoll, EVERY_EVENING } from './support/polls';
+import { closePoll, createPoll, createTimeSearch, EVERY_EVENING } from './support/polls';
 import { findRow, openMessageActions } from './support/thread';
 
 // A city that no other test and no demo place uses.
@@ -94,4 +94,17 @@ test('Find a time offers shared slots once two members opt in', async ({ openApp
   await noorPage.getByRole('button', { name: 'Count me in' }).click();
 
   await expect(samPage.getByText('all 2 free')).toHaveCount(3);
+});
+
+test('the creator deletes a Find a time card with a long press', async ({ openApp }) => {
+  const sam = await createUser('Sam');
+  const chat = await createChat(sam);
+  await createTimeSearch(sam, chat.id);
+  const page = await openApp(sam, `/chats/${chat.id}`);
+
+  await openMessageActions(page, 'Nobody has joined yet');
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByLabel('Delete this message?').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(findRow(page, 'Message deleted')).toBeVisible();
 });

@@ -139,5 +139,5 @@ function PlanButtons({ poll }: PollProps) {
 const useStyles = createStyles(({ spacing }) => ({
   options: { gap: 6 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  turnout: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
+  turnout: { flexGrow: 1, flexShrink: 1, flexBasis: 148, minWidth: 0 },
 }));
