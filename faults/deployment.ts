@@ -5,6 +5,8 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 
+import { cancelWaits } from './waiting';
+
 export const SERVICE_NAMES = [
   'slowWorker',
   'deadlineWorker',
@@ -38,12 +40,14 @@ export async function startDeployment() {
     stdio: ['pipe', 'pipe', openSync(LOG_PATH, 'w')],
   });
   const exit = once(child, 'exit');
+  const exitError = new Error(`The deployment exited. Its log is ${LOG_PATH}`);
+  child.on('exit', () => cancelWaits(exitError));
   const commands = child.stdin as Writable;
   const lines = createInterface(child.stdout as Readable)[Symbol.asyncIterator]();
 
   async function readResult(): Promise<unknown> {
     const line = await lines.next();
-    if (line.done) throw new Error(`The deployment exited. Its log is ${LOG_PATH}`);
+    if (line.done) throw exitError;
     return JSON.parse(line.value);
   }
 

@@ -24,19 +24,18 @@ const { messageCount, cycleCount } = options.short
 describe(`after ${messageCount} messages under the faults of seed ${options.seed}`, () => {
   let deployment: Deployment | undefined;
   let proxy: Proxy | undefined;
-  let devices: Device[] = [];
+  const devices: Device[] = [];
   let gameResults: Promise<PromiseSettledResult<number>[]>;
 
   before(async () => {
     deployment = await startDeployment();
     proxy = await startProxy(deployment.webPorts);
-    const { url } = proxy;
-    const devicesByChat = await Promise.all(
-      deployment.chats.map(({ chatId, members }) =>
-        Promise.all(members.map((member) => openDevice(url, chatId, member))),
-      ),
+    for (const { chatId, members } of deployment.chats) {
+      for (const member of members) devices.push(await openDevice(proxy.url, chatId, member));
+    }
+    const devicesByChat = deployment.chats.map(({ chatId }) =>
+      devices.filter((device) => device.chatId === chatId),
     );
-    devices = devicesByChat.flat();
 
     let isSending = true;
     gameResults = Promise.allSettled(

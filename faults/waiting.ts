@@ -7,6 +7,18 @@ const TIMEOUT_MS = 300_000;
 /** In Node, axios reports a response whose body was cut off as `unknown`. */
 const RETRYABLE_CODES = new Set(['server_busy', 'unknown']);
 
+const cancellation = new AbortController();
+
+/** Makes every current and later wait reject, so that none keeps the process alive. */
+export function cancelWaits(reason: Error): void {
+  cancellation.abort(reason);
+}
+
+async function waitBeforeRetry(delayMs: number): Promise<void> {
+  await sleep(delayMs);
+  cancellation.signal.throwIfAborted();
+}
+
 /** Repeats `check` until it does not throw. After the timeout, rejects with its last error. */
 export async function waitUntilPasses(check: () => unknown, intervalMs = 1000): Promise<void> {
   const deadline = Date.now() + TIMEOUT_MS;
@@ -16,7 +28,7 @@ export async function waitUntilPasses(check: () => unknown, intervalMs = 1000): 
       return;
     } catch (error) {
       if (Date.now() > deadline) throw error;
-      await sleep(intervalMs);
+      await waitBeforeRetry(intervalMs);
     }
   }
 }
@@ -31,7 +43,7 @@ export async function retryRequest<Result>(request: () => Promise<Result>): Prom
       const isTransient =
         error instanceof ApiError && (error.isTransient || RETRYABLE_CODES.has(error.code));
       if (!isTransient || Date.now() > deadline) throw error;
-      await sleep(500);
+      await waitBeforeRetry(500);
     }
   }
 }
