@@ -18,6 +18,7 @@ function createProject(platform) {
     modulePathIgnorePatterns: ['<rootDir>/.local/', '<rootDir>/dist/', '<rootDir>/server/'],
     testMatch: ['<rootDir>/{src,dev,modules}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/jest/wrapTimersInAct.ts'],
     // The Node build of axios lets a test call a server on the loopback interface.
     moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
     transform: {
