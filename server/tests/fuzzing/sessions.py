@@ -44,6 +44,8 @@ def send_case(case, headers):
     delete_redis_keys(get_settings())
     response = run_isolated(case.call, app=current_app._get_current_object(), headers=headers)
     assert response.status_code != HTTPStatus.INTERNAL_SERVER_ERROR
+    # The database is up, so this error would stand for a statement that PostgreSQL refused.
+    assert b'"server_busy"' not in response.content
     case.validate_response(response, checks=CHECKS)
     return response
 

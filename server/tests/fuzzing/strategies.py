@@ -10,7 +10,7 @@ from schemathesis import GenerationMode
 from tests.support.openapi import DOCUMENT
 
 FUZZ_SETTINGS = settings(
-    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "6")),
+    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10")),
     # The examples of a test share its fixtures.
     suppress_health_check=list(HealthCheck),
 )
