@@ -40,6 +40,8 @@ services:
   slow-worker:
     <<: *server
     command: celery --app=worker:celery_app worker --pool=threads --concurrency=64 --queues=emcee.slow
+    # On SIGTERM it finishes its jobs, and an image can take 120 s.
+    stop_grace_period: 130s
 
   beat:
     <<: *server

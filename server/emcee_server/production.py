@@ -28,19 +28,21 @@ logger = logging.getLogger(__name__)
 # Below the 30 s after which gunicorn kills a silent worker and hides the connection error.
 DATABASE_WAIT_SECONDS = 20
 
+SETTINGS_TYPES: list[type[BaseSettings]] = [
+    Settings,
+    AppAssociationSettings,
+    AttachmentSettings,
+    BillingSettings,
+    ImageSettings,
+    MailSettings,
+    ModelSettings,
+    PushSettings,
+]
+
 
 def create_production_app(async_mode: AsyncMode = "threading") -> Flask:
     configure_logging()
-    _require_valid_settings(
-        [
-            Settings,
-            MailSettings,
-            AttachmentSettings,
-            PushSettings,
-            BillingSettings,
-            AppAssociationSettings,
-        ]
-    )
+    _require_valid_settings()
     app = create_app(Settings(), create_production_services(), async_mode=async_mode)
     with app.app_context():
         wait_for_database()
@@ -74,9 +76,9 @@ def wait_for_database() -> None:
             time.sleep(1)
 
 
-def _require_valid_settings(settings_types: list[type[BaseSettings]]) -> None:
+def _require_valid_settings() -> None:
     problems: list[str] = []
-    for settings_type in settings_types:
+    for settings_type in SETTINGS_TYPES:
         try:
             settings_type()
         except ValidationError as error:

@@ -36,7 +36,7 @@ class JsonFormatter(logging.Formatter):
 def _get_message(record: logging.LogRecord) -> str:
     # With an exception, Celery logs its message, and Flask and gunicorn log the request's URL.
     if record.exc_info and not record.name.startswith("emcee_server."):
-        return "Unhandled exception"
+        return "exception"
     return record.getMessage()
 
 
