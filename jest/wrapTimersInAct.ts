@@ -5,10 +5,17 @@ import { act } from 'react';
 // Its mock replaces `requestAnimationFrame` when it is loaded, so it must be loaded first.
 import 'react-native-worklets';
 
+const ACT_FLAG_NAME = 'IS_REACT_ACT_ENVIRONMENT';
+
+/** Also during `waitFor`, which clears the flag: a render left pending would outlast the wait. */
 function runInAct(callback: () => void): void {
-  // Testing Library clears the flag during `waitFor`, where React expects no `act`.
-  if (Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT')) act(() => void callback());
-  else callback();
+  const previousFlag: unknown = Reflect.get(globalThis, ACT_FLAG_NAME);
+  Reflect.set(globalThis, ACT_FLAG_NAME, true);
+  try {
+    act(() => void callback());
+  } finally {
+    Reflect.set(globalThis, ACT_FLAG_NAME, previousFlag);
+  }
 }
 
 const requestFrame = globalThis.requestAnimationFrame;
