@@ -25,6 +25,8 @@ _SCALARS = _TEXTS | st.integers() | _NUMBERS | st.booleans() | st.none() | _EXTR
 JSON_VALUES = _SCALARS | st.recursive(
     _SCALARS, lambda values: st.lists(values) | st.dictionaries(_TEXTS, values), max_leaves=4
 )
+# A value of the declared type passes more of the validation than an arbitrary one.
+_VALUES_BY_TYPE = {"string": _TEXTS, "integer": st.integers(), "boolean": st.booleans()}
 
 _UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)
 
@@ -48,7 +50,8 @@ def corrupt_value(draw, value, schema, replacements):
     properties = schema.get("properties", {})
     name = draw(st.sampled_from([*properties, None]))
     if name is None:
-        return draw(replacements)
+        typed_values = _VALUES_BY_TYPE.get(str(schema.get("type")), replacements)
+        return draw(typed_values if draw(st.booleans()) else replacements)
     item = value.get(name) or {}
     return value | {name: draw(corrupt_value(item, properties[name], replacements))}
 
