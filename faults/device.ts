@@ -10,20 +10,10 @@ import { createSocketClient, type SocketClient } from '../src/api/socket';
 import { createSocketIoTransport } from '../src/api/socketTransport';
 import { createSyncApi } from '../src/api/syncApi';
 import { createMessagingClient } from '../src/messaging/messagingClient';
-import type { KeyValueStorage } from '../src/messaging/outboxStorage';
+import { createMemoryStorage } from '../src/testing/memoryStorage';
 import type { Member } from './deployment';
 
 export type Device = Awaited<ReturnType<typeof openDevice>>;
-
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getAllKeys: async () => [...values.keys()],
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
 
 /** The app's clients, outbox and sync for one member, with the chats list and a thread open. */
 export async function openDevice(url: string, chatId: string, { userId, token }: Member) {

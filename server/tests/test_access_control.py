@@ -1,6 +1,5 @@
 """Walks every route and socket event. A new one fails here until it is protected or listed."""
 
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -10,12 +9,9 @@ from sqlalchemy import delete
 from emcee_server.accounts.models import UserSession
 from emcee_server.blueprints import API_PREFIX
 from emcee_server.chats.models import RoomType
-from emcee_server.clock import get_current_time
 from emcee_server.database import db
 from emcee_server.realtime import CLIENT_EVENTS
-from emcee_server.weekly_ideas.models import WeeklyIdea
-from tests.factories import create_chat, create_message
-from tests.places.factories import create_place
+from tests.factories import create_chat, create_message, create_weekly_idea
 from tests.plans.factories import TYPED_VENUE, create_plan
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.openapi import (
@@ -85,20 +81,6 @@ def shared_values(sam, noor):
         **{name: str(value) for name, value in identifiers.items()},
         **{to_camel(name): str(value) for name, value in identifiers.items()},
     }
-
-
-def create_weekly_idea(*users):
-    first_user_id, second_user_id = sorted(user.id for user in users)
-    idea = WeeklyIdea(
-        week_start=get_current_time().date(),
-        first_user_id=first_user_id,
-        second_user_id=second_user_id,
-        place=create_place(),
-        suggested_at=get_current_time() + timedelta(days=1),
-    )
-    db.session.add(idea)
-    db.session.commit()
-    return idea
 
 
 def call_operation(client, method, path, known_values):

@@ -4,18 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { createMemorySocketServer } from '../../dev/memorySocketServer';
 import { createSocketClient } from '../api/socket';
 import { createMessagingClient } from '../messaging/messagingClient';
-import type { KeyValueStorage } from '../messaging/outboxStorage';
 import { createFakeChatServer } from './fakeChatServer';
-
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getAllKeys: async () => [...values.keys()].sort(),
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
+import { createMemoryStorage } from './memoryStorage';
 
 /** Lets pending promises and timers up to `durationMs` run. Requires jest's fake timers. */
 export async function advanceTime(durationMs = 0): Promise<void> {

@@ -1,8 +1,7 @@
-from tests.factories import create_user
+from tests.factories import create_user, create_weekly_idea
 from tests.places.factories import LYON
 from tests.plans.factories import build_plan_body
 from tests.route_scenarios.group import Group
-from tests.test_access_control import create_weekly_idea
 
 
 def browse_places(group: Group) -> None:
