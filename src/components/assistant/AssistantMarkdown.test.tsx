@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Image, Linking } from 'react-native';
+import { Image, Linking, View } from 'react-native';
 
 import { renderWithProviders } from '../../testing/render';
 import { AssistantMarkdown } from './AssistantMarkdown';
@@ -30,6 +30,16 @@ describe('AssistantMarkdown', () => {
     renderWithProviders(<AssistantMarkdown text="![Pixel](https://example.com/pixel.png)" />);
 
     expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+  });
+
+  it.each([
+    ['1. **مطعم** Nori', true],
+    ['1. Nori **مطعم**', false],
+  ])('lays out %s by its first letter', (text, isRightToLeft) => {
+    renderWithProviders(<AssistantMarkdown text={text} />);
+
+    const views = screen.UNSAFE_queryAllByType(View);
+    expect(views.some(({ props }) => props.style?.direction === 'rtl')).toBe(isRightToLeft);
   });
 
   it('shows HTML as text', () => {

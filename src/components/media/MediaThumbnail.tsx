@@ -45,7 +45,7 @@ export function MediaThumbnail({ message, attachment, onLongPress }: MediaThumbn
         {showsFailure ? (
           <>
             <Icon name="cloud-offline-outline" size={28} color="textMuted" />
-            <Text variant="caption" color="textMuted" align="center">
+            <Text variant="caption" color="textMuted" align="center" style={styles.failureText}>
               {t('photo.reload')}
             </Text>
           </>
@@ -86,6 +86,7 @@ function VideoBadges({ durationMs }: { durationMs: number | null }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   touchable: { maxWidth: '100%' },
+  failureText: { paddingHorizontal: spacing.md },
   playDisc: {
     width: 52,
     height: 52,

@@ -24,7 +24,7 @@ export function ViewerStatus({ message, onRetry }: { message?: string; onRetry?(
       <Text variant="message" color="white" align="center">
         {message}
       </Text>
-      {onRetry && <Button label={t('actions.retry')} onPress={onRetry} />}
+      {onRetry && <Button icon="refresh" label={t('actions.retry')} onPress={onRetry} />}
     </View>
   );
 }

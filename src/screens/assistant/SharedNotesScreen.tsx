@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -17,7 +18,7 @@ import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
-import { createStyles } from '../../theme';
+import { createStyles, radii } from '../../theme';
 
 export function SharedNotesScreen({ route }: ScreenProps<'SharedNotes'>) {
   const { chatId } = route.params;
@@ -31,7 +32,7 @@ export function SharedNotesScreen({ route }: ScreenProps<'SharedNotes'>) {
       footer={notesQuery.data && <NewNoteField chatId={chatId} />}
       onRefresh={notesQuery.refetch}
     >
-      <QueryState query={notesQuery}>
+      <QueryState query={notesQuery} skeleton={<NotesSkeleton />}>
         {(notes) =>
           notes.length === 0 ? (
             <EmptyState
@@ -54,6 +55,18 @@ export function SharedNotesScreen({ route }: ScreenProps<'SharedNotes'>) {
         }
       </QueryState>
     </Screen>
+  );
+}
+
+function NotesSkeleton() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.notes}>
+      {[0, 1, 2].map((index) => (
+        <Skeleton key={index} height={72} radius={radii.md} />
+      ))}
+    </View>
   );
 }
 
