@@ -49,3 +49,94 @@ test('a game resumes after 60 days with the server unreachable', async ({ openAp
 
   await expect(page.getByText(/I heard “the second one/)).toBeVisible();
 });
+
+test('three players take each one-phone game to its podium', async ({ openApp }) => {
+  const names = ['Ann', 'Bo', 'Cy'];
+  const page = await openApp(await createUser('Sam'), '/game-night');
+  await installSpeechStandIn(page);
+  await addPlayers(page, names);
+
+  async function beginOneRound(gameName: string) {
+    await page.getByRole('radio', { name: gameName }).click();
+    const decreaseButton = page.getByRole('button', { name: 'Decrease rounds' });
+    while (await decreaseButton.isEnabled()) await decreaseButton.click();
+    await pressButton(page, `Start ${gameName}`);
+    await pressButton(page, 'Let’s play');
+  }
+  async function castVotes(voterNames: string[], optionName: string | RegExp) {
+    await pressButton(page, 'Start voting');
+    for (const name of voterNames) {
+      await pressButton(page, `I’m ${name}`);
+      await page.getByRole('button', { name: optionName }).first().click();
+    }
+  }
+  const endTurn = () => pressButton(page, /^(Next|See the podium)$/);
+  async function expectPodium(headline: string | RegExp) {
+    await expect(page.getByRole('heading', { name: headline })).toBeVisible();
+    await pressButton(page, 'Done');
+  }
+
+  await test.step('Trivia', async () => {
+    await beginOneRound('Trivia');
+
+    for (const name of names) {
+      await expect(page.getByText(`${name}, this one’s for you.`)).toBeVisible();
+      await emitTranscript(page, 'the first one');
+      await pressButton(page, /^Lock in/);
+      await endTurn();
+    }
+
+    // The options are shuffled, so any result is possible.
+    await expectPodium(/wins!|tie!|No points/);
+  });
+
+  await test.step('Would You Rather', async () => {
+    await beginOneRound('Would You Rather');
+
+    await castVotes(names, /^[a-z]/);
+    await endTurn();
+
+    await expectPodium('It’s a tie!');
+  });
+
+  await test.step('Most Likely To', async () => {
+    await beginOneRound('Most Likely To');
+
+    await castVotes(names, /^Bo$/);
+    await endTurn();
+
+    await expectPodium('Bo wins!');
+  });
+
+  await test.step('Two Truths and a Lie', async () => {
+    await beginOneRound('Two Truths and a Lie');
+
+    for (const name of names) {
+      await pressButton(page, `I’m ${name}`);
+      await page.getByLabel('First truth').fill('I can juggle');
+      await page.getByLabel('Second truth').fill('I hate olives');
+      await page.getByLabel('Your lie').fill('I own a llama');
+      await pressButton(page, 'Done, read them out');
+      await castVotes(
+        names.filter((voterName) => voterName !== name),
+        name === 'Cy' ? /juggle/ : /llama/,
+      );
+      await endTurn();
+    }
+
+    await expectPodium('Cy wins!');
+  });
+
+  await test.step('Charades', async () => {
+    await beginOneRound('Charades');
+
+    for (const name of names) {
+      await pressButton(page, `I’m ${name}`);
+      await pressButton(page, name === 'Ann' ? 'Correct' : 'Skip');
+      await pressButton(page, 'Skip this turn');
+      await endTurn();
+    }
+
+    await expectPodium('Ann wins!');
+  });
+});

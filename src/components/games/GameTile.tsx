@@ -39,7 +39,7 @@ export function GameTile({ name, detail, icon, tint, selected, onPress }: GameTi
         <Text weight="semibold" color="onTint" maxFontSizeMultiplier={1.5}>
           {name}
         </Text>
-        <Text variant="caption" color="onTint">
+        <Text variant="caption" color="onTint" maxFontSizeMultiplier={1.5}>
           {detail}
         </Text>
       </View>

@@ -41,8 +41,10 @@ function SpadesTable({ view }: { view: SpadesView }) {
   const [openSheet, setOpenSheet] = useState<'scores' | 'lastTrick' | null>(null);
   // A selection lasts for one step, so that a turn that timed out leaves no card selected.
   const [selection, setSelection] = useState<{ card: string; step: number } | null>(null);
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
-  const cardWidths = CARD_WIDTHS[isCompact ? 'compact' : 'regular'];
+  const isSmallWindow = height < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
+  // Large text takes its room from the spacing, not from the cards.
+  const isCompact = isSmallWindow || height / fontScale < MIN_REGULAR_HEIGHT;
+  const cardWidths = CARD_WIDTHS[isSmallWindow ? 'compact' : 'regular'];
   const playableCards = canAct ? view.legalCards : [];
   const selectedCard = canAct && selection?.step === game.step ? selection.card : null;
   const isBidding = view.stage === 'bidding';

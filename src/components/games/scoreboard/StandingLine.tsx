@@ -29,7 +29,7 @@ export function StandingLine({ player, scoreText, detail, avatarSize = 28 }: Sta
       </View>
       <StandingAvatar player={player} size={avatarSize} />
       <View style={styles.names}>
-        <Text align="left" numberOfLines={player.members ? 2 : 1}>
+        <Text align="left" numberOfLines={player.members ? 3 : 1}>
           {player.isViewer ? t('you') : player.name}
         </Text>
         {detail ? (
