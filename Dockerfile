@@ -5,7 +5,7 @@ WORKDIR /build
 COPY package.json package-lock.json .npmrc ./
 RUN npm ci
 COPY . .
-RUN npx expo export --platform web --output-dir dist
+RUN npm run export:web -- --output-dir dist
 
 FROM python:3.11-slim AS server-packages
 WORKDIR /app

@@ -115,3 +115,15 @@ test('the list stays at its end when a new card grows', async ({ openApp }) => {
 
   await expect(findRow(page, 'Salad')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('the jump button hides when a larger window shows the whole thread', async ({ openApp }) => {
+  const { sam, noor, chatId, path } = await createSharedChat();
+  for (let index = 1; index <= 12; index += 1) await sendMessage(noor, chatId, `Note ${index}`);
+  const page = await openApp(sam, path, { viewport: { width: 390, height: 400 } });
+  const jumpButton = page.getByRole('button', { name: 'Jump to latest' });
+  await expect(jumpButton).toBeVisible();
+
+  await page.setViewportSize({ width: 390, height: 900 });
+
+  await expect(jumpButton).toBeHidden();
+});

@@ -46,8 +46,8 @@ export async function exportWebApp(): Promise<void> {
   console.log('Exporting the web app');
   rmSync(SOURCE_HASH_PATH, { force: true });
   await promisify(execFile)(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', WEB_EXPORT_DIRECTORY],
+    'npm',
+    ['run', 'export:web', '--', '--output-dir', WEB_EXPORT_DIRECTORY],
     {
       cwd: ROOT_DIRECTORY,
       // Without an API address the web app calls its own origin, so the export fits any port.

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createStyles } from '../theme';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export function RootHeader({ title, actions }: RootHeaderProps) {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       {isWide ? (
         <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
           {title}
@@ -40,19 +41,11 @@ export function RootHeader({ title, actions }: RootHeaderProps) {
         </>
       )}
       <View style={[styles.side, styles.actions]}>{actions}</View>
-    </View>
+    </HeaderBar>
   );
 }
 
-const useStyles = createStyles(({ colors, layout }) => ({
-  header: {
-    minHeight: layout.headerHeight,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 6,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
+const useStyles = createStyles(() => ({
   title: { marginStart: 10 },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -50,7 +51,7 @@ export function StackHeader({
     </>
   );
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       {backButton && (
         <IconButton
           icon={backButton.icon}
@@ -66,19 +67,11 @@ export function StackHeader({
         <View style={titlesStyle}>{titles}</View>
       )}
       {actions}
-    </View>
+    </HeaderBar>
   );
 }
 
-const useStyles = createStyles(({ colors, layout, spacing }) => ({
-  header: {
-    minHeight: layout.headerHeight,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 6,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
+const useStyles = createStyles(({ layout, spacing }) => ({
   titles: {
     flex: 1,
     minHeight: layout.touchTarget,

@@ -55,7 +55,7 @@ const useStyles = createStyles(({ colors, layout, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderBottomWidth: 2,
     borderColor: colors.transparent,
   },

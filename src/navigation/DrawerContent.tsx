@@ -10,7 +10,8 @@ import { Logo } from '../components/Logo';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyles } from '../theme';
-import { DRAWER_ENTRIES, isDrawerRoute, type DrawerRouteName } from './drawerEntries';
+import { DRAWER_ENTRIES, type DrawerRouteName } from './drawerEntries';
+import { findActiveEntryName } from './findActiveEntryName';
 import { navigationRef } from './navigationRef';
 import { HOME_ROUTE_NAMES, registeredRoutes } from './phases';
 
@@ -23,7 +24,7 @@ export function DrawerContent({ state, navigation, descriptors }: DrawerContentC
   const isPermanent = Object.values(descriptors)[0]?.options.drawerType === 'permanent';
   const isVisible = useDrawerStatus() === 'open' || isPermanent;
   const stackRouteNames = state.routes[0]?.state?.routes.map(({ name }) => name) ?? [];
-  const activeName = stackRouteNames.filter(isDrawerRoute).at(-1) ?? HOME_ROUTE_NAME;
+  const activeName = findActiveEntryName(stackRouteNames);
 
   const openEntry = (name: DrawerRouteName) => {
     // The home screen stays underneath, so that Android back returns to it.

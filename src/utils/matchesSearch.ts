@@ -1,4 +1,4 @@
-import { foldText } from '../components/search/searchSnippet';
+import { foldText } from './foldText';
 
 /** Whether `name` contains `searchText`, ignoring case and accents. */
 export function matchesSearch(name: string, searchText: string): boolean {

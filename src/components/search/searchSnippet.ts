@@ -1,3 +1,5 @@
+import { foldText } from '../../utils/foldText';
+
 export interface SnippetPart {
   text: string;
   isMatch: boolean;
@@ -6,13 +8,6 @@ export interface SnippetPart {
 const LEADING_WORD_COUNT = 6;
 const MAX_WORD_COUNT = 40;
 const SEPARATORS = /([^\p{L}\p{N}\p{M}]+)/u;
-
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Returns the part of `text` around the first word that starts with a word of `searchText`. */
 export function buildSnippet(text: string, searchText: string): SnippetPart[] {

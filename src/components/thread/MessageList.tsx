@@ -56,13 +56,22 @@ export function MessageList(props: MessageListProps) {
   const [isLoaded, setIsLoaded] = useState(false);
   const isPinnedToEnd = useRef(initialIndex < 0 && !thread.hasNewer);
   const lastOffset = useRef(0);
+  const heights = useRef({ list: 0, content: 0 });
   const highlightedMessageId = useHighlightedMessageId(position);
+
+  // A list that opens at its top and stays there sends no scroll event.
+  function reportUnscrolledPosition(): void {
+    if (lastOffset.current > 0 || isPinnedToEnd.current) return;
+    const { list, content } = heights.current;
+    onIsAtEndChange(content - list <= list * END_THRESHOLD);
+  }
 
   const scrollToPosition = useEffectEvent(() => {
     const index = findTargetIndex(rows, position);
     if (index >= 0) isPinnedToEnd.current = false;
     if (position.target === 'latest') listRef.current?.scrollToEnd({ animated: false });
     else if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
+    if (index === 0) reportUnscrolledPosition();
   });
   useEffect(() => {
     if (isLoaded) scrollToPosition();
@@ -84,8 +93,19 @@ export function MessageList(props: MessageListProps) {
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
+  function updateHeights(changes: Partial<typeof heights.current>): void {
+    Object.assign(heights.current, changes);
+    keepEndVisible();
+    if (isLoaded) reportUnscrolledPosition();
+  }
+
   return (
-    <View role="list" aria-label={t('list.label')} style={styles.fill}>
+    <View
+      role="list"
+      aria-label={t('list.label')}
+      onLayout={({ nativeEvent }) => updateHeights({ list: nativeEvent.layout.height })}
+      style={styles.fill}
+    >
       <FlashList
         ref={listRef}
         data={rows}
@@ -101,7 +121,7 @@ export function MessageList(props: MessageListProps) {
         keyboardShouldPersistTaps="handled"
         onLoad={() => setIsLoaded(true)}
         onScroll={handleScroll}
-        onContentSizeChange={keepEndVisible}
+        onContentSizeChange={(_width, content) => updateHeights({ content })}
         onStartReached={olderPaging.loadPage}
         onStartReachedThreshold={1}
         onEndReached={newerPaging.loadPage}

@@ -1,4 +1,4 @@
-import { foldText } from '../search/searchSnippet';
+import { foldText } from '../../utils/foldText';
 
 export interface MentionQuery {
   /** The indexes of the "@" and of the caret. */

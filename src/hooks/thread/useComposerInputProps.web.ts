@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useWindowDimensions, type TextInputProps } from 'react-native';
 
 import type { ComposerInputOptions } from './useComposerInputProps';
 
@@ -15,9 +15,10 @@ function fitHeightToText(textArea: HTMLTextAreaElement): void {
 /** In a browser, the text area is resized to its text, and Enter without Shift calls `onEnter`. */
 export function useComposerInputProps(options: ComposerInputOptions): TextInputProps {
   const { inputRef, text, onEnter } = options;
+  const { width: windowWidth } = useWindowDimensions();
   useLayoutEffect(
     () => fitHeightToText(inputRef.current as unknown as HTMLTextAreaElement),
-    [inputRef, text],
+    [inputRef, text, windowWidth],
   );
 
   return {
