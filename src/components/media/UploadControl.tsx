@@ -58,12 +58,28 @@ function HalfRing({ progress, rotationDegrees }: { progress: number; rotationDeg
 }
 
 const useStyles = createStyles(({ colors, radii }) => {
-  const ring = { width: RING_SIZE, height: RING_SIZE, borderWidth: RING_WIDTH, borderRadius: RING_SIZE / 2 };
+  const ring = {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    borderWidth: RING_WIDTH,
+    borderRadius: RING_SIZE / 2,
+  };
   return {
     disc: { borderRadius: radii.pill, backgroundColor: colors.panel },
-    track: { ...ring, position: 'absolute', top: RING_INSET, left: RING_INSET, borderColor: colors.border },
+    track: {
+      ...ring,
+      position: 'absolute',
+      top: RING_INSET,
+      left: RING_INSET,
+      borderColor: colors.border,
+    },
     half: { position: 'absolute', inset: -RING_WIDTH, alignItems: 'flex-end' },
     clip: { width: RING_SIZE / 2, alignItems: 'flex-end', overflow: 'hidden' },
-    arc: { ...ring, borderColor: colors.transparent, borderTopColor: colors.accent, borderRightColor: colors.accent },
+    arc: {
+      ...ring,
+      borderColor: colors.transparent,
+      borderTopColor: colors.accent,
+      borderRightColor: colors.accent,
+    },
   };
 });
