@@ -123,3 +123,20 @@ test('a link shows the address only after its holder has answered', async ({ ope
 
   await expect(page.getByText('3 Rue Papillon')).toBeVisible();
 });
+
+test('the calendar sets a date in the next month', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), '/plans/new');
+  await page.getByRole('button', { name: /change date/ }).click();
+  const calendar = page.getByRole('dialog');
+  const today = new Date();
+  const nextMonth = new Date(today.getFullYear(), today.getMonth() + 1);
+
+  await calendar.getByRole('button', { name: 'Next' }).click();
+  await calendar
+    .getByTestId(
+      `react-native-paper-dates-day-${nextMonth.getFullYear()}-${nextMonth.getMonth()}-20`,
+    )
+    .click();
+
+  await expect(page.getByRole('button', { name: / 20, change date/ })).toBeVisible();
+});

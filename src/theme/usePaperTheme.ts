@@ -38,7 +38,7 @@ function buildPaperTheme({ scheme, colors, fonts }: Theme): typeof PaperTheme {
         level0: colors.transparent,
         level1: colors.panel,
         level2: colors.panel,
-        level3: colors.panel,
+        level3: colors.canvas,
         level4: colors.inset,
         level5: colors.inset,
       },
