@@ -1,12 +1,14 @@
 """Decides from its content what an upload is. Its name and its declared type are ignored."""
 
 import re
+from contextlib import suppress
 from pathlib import Path
 
 import filetype
 
 from emcee_server.attachments.camera_files import erase_coordinates, is_camera_file
 from emcee_server.attachments.images import process_image
+from emcee_server.attachments.limits import UnreadableMediaError
 from emcee_server.attachments.media_files import process_media_file
 from emcee_server.attachments.models import AttachmentKind
 from emcee_server.attachments.processed_file import ProcessedFile
@@ -35,7 +37,6 @@ _MEDIA_FILE_TYPES = {
     "audio/x-flac",
     "audio/x-wav",
     "video/x-flv",
-    "video/x-matroska",
     "video/x-ms-wmv",
     "video/x-msvideo",
 }
@@ -52,8 +53,12 @@ def process_upload(source_path: Path, *, is_voice: bool = False) -> ProcessedFil
         return process_image(source_path)
     if content_type in _VIDEO_TYPES and has_video_stream(source_path):
         return process_video(source_path, content_type)
-    if content_type in _VIDEO_TYPES | _MEDIA_FILE_TYPES:
+    if content_type == "video/x-matroska":
         return process_media_file(source_path, content_type)
+    if content_type in _VIDEO_TYPES | _MEDIA_FILE_TYPES:
+        # Some of these signatures have only two bytes, so a file of another kind can match.
+        with suppress(UnreadableMediaError):
+            return process_media_file(source_path, content_type)
     if is_camera_file(source_path):
         erase_coordinates(source_path)
     return ProcessedFile(AttachmentKind.FILE, source_path, content_type)

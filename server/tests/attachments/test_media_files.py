@@ -15,6 +15,7 @@ AUDIO_FORMATS = [
     ("mp3", "mp3"),
     ("ipod", "aac"),
     ("mp4", "aac"),
+    ("mov", "pcm_mulaw"),
     ("ogg", "libopus"),
     ("webm", "libopus"),
     ("flac", "flac"),
@@ -104,16 +105,22 @@ def test_audio_file_loses_its_cover_art(send_and_download, format_name, codec_na
     assert cover_art not in send_and_download(content)
 
 
-def test_damaged_audio_file_is_refused(chat, sam):
+def test_damaged_audio_file_stays_byte_identical(send_and_download):
     content = build_tagged_audio("flac", "flac")[:100]
+
+    assert send_and_download(content) == content
+
+
+def test_damaged_matroska_file_is_refused(chat, sam):
+    content = build_video(format_name="matroska")[:100]
 
     assert upload_file(chat, sam, content).json["code"] == "media_unreadable"
 
 
 @pytest.mark.parametrize(
     "content",
-    [f"%PDF-1.7 {LOCATION}".encode(), b"ID3,name\n1,Sam\n"],
-    ids=["pdf", "text that starts like an mp3 file"],
+    [f"%PDF-1.7 {LOCATION}".encode(), b"ID3,name\n1,Sam\n", b"\xff\xfb" + bytes(range(256))],
+    ids=["pdf", "text that starts like an mp3 tag", "data that starts like an mp3 frame"],
 )
 def test_document_stays_byte_identical(send_and_download, content):
     assert send_and_download(content) == content
