@@ -15,10 +15,11 @@ from emcee_server.account_data.schemas import AccountExportSchema
 from emcee_server.accounts.models import User
 from emcee_server.attachments.models import Attachment, FileVariant
 from emcee_server.attachments.store import AttachmentStore, attachment_store_slot
+from emcee_server.attachments.threads import run_in_thread
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
 
-CHUNK_BYTE_COUNT = 256 * 1024
+CHUNK_BYTE_COUNT = 1024 * 1024
 
 
 class _ChunkBuffer:
@@ -69,7 +70,7 @@ def _generate_chunks(
 ) -> Iterator[bytes]:
     output = _ChunkBuffer()
     with ZipFile(output, "w") as archive:
-        archive.writestr(_create_entry("data.json"), document, ZIP_DEFLATED)
+        run_in_thread(archive.writestr, _create_entry("data.json"), document)
         for path, file_key in file_keys_by_path.items():
             # The user can delete a message during the download.
             with suppress(FileNotFoundError), store.open_file(file_key) as source:
@@ -82,9 +83,12 @@ def _copy_file(
 ) -> Iterator[bytes]:
     with archive.open(_create_entry(path), "w") as destination:
         while data := source.read(CHUNK_BYTE_COUNT):
-            destination.write(data)
+            run_in_thread(destination.write, data)
             yield output.take_chunk()
 
 
 def _create_entry(path: str) -> ZipInfo:
-    return ZipInfo(path, get_current_time().timetuple()[:6])
+    entry = ZipInfo(path, get_current_time().timetuple()[:6])
+    # A streamed entry's size follows its data. Java's reader accepts that only if it is deflated.
+    entry.compress_type = ZIP_DEFLATED
+    return entry

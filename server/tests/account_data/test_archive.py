@@ -1,7 +1,7 @@
 import json
 from datetime import timedelta
 from io import BytesIO
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import time_machine
 
@@ -40,6 +40,12 @@ def test_archive_holds_the_content_of_an_attachment(sam):
     attachment_id = send_file(create_chat(sam), sam, content, "Café.pdf")["attachment"]["id"]
 
     assert download_archive(sam).read(f"attachments/{attachment_id}/Café.pdf") == content
+
+
+def test_every_entry_is_deflated_for_streaming_readers(sam):
+    send_file(create_chat(sam), sam)
+
+    assert {entry.compress_type for entry in download_archive(sam).infolist()} == {ZIP_DEFLATED}
 
 
 def test_archive_holds_the_profile_photo(sam):
