@@ -1,4 +1,4 @@
-"""Whether a message is worth a push to a member, and what that push says."""
+"""Decides whether a message is pushed to a member, and builds its notification."""
 
 import re
 from datetime import timedelta
@@ -33,6 +33,11 @@ def needs_push(message: Message, membership: Membership) -> bool:
     )
 
 
+def get_sender_id(message: Message) -> UUID | None:
+    """Return the user whose block applies: the author, or the requester of the host's reply."""
+    return message.author_id or message.requested_by_id
+
+
 def build_message_notification(chat: Chat, message: Message, user_id: UUID) -> Notification:
     author = db.session.get(User, message.author_id) if message.author_id else None
     is_mention = user_id in message.mentioned_user_ids
@@ -45,7 +50,7 @@ def build_message_notification(chat: Chat, message: Message, user_id: UUID) -> N
         body=f"{author.display_name if author else 'Emcee'}: {content}",
         route=f"/chats/{chat.id}",
         collapse_key=f"chat:{chat.id}",
-        sender_id=message.author_id,
+        sender_id=get_sender_id(message),
         chat_id=chat.id,
     )
 

@@ -19,6 +19,7 @@ from emcee_server.messages.models import Message
 from emcee_server.notifications.message_pushes import (
     READ_GRACE_PERIOD,
     build_message_notification,
+    get_sender_id,
     needs_push,
 )
 from emcee_server.notifications.models import NotificationCursor
@@ -62,18 +63,20 @@ def _notify_chat(chat: Chat, after_sequence_number: int) -> None:
         NotificationCursor(chat_id=chat.id, sequence_number=messages[-1].sequence_number)
     )
     memberships = select(Membership).where(Membership.chat_id == chat.id, IS_ACTIVE)
-    blocks = _list_blocks_of_authors(messages)
+    blocks = _list_blocks_of_senders(messages)
     for membership in db.session.scalars(memberships):
         user_id = membership.user_id
-        unblocked_messages = [item for item in messages if (user_id, item.author_id) not in blocks]
+        unblocked_messages = [
+            item for item in messages if (user_id, get_sender_id(item)) not in blocks
+        ]
         if message := _choose_message(membership, unblocked_messages):
             notify_users([user_id], build_message_notification(chat, message, user_id))
 
 
-def _list_blocks_of_authors(messages: Sequence[Message]) -> set[tuple[UUID, UUID]]:
-    """Return (blocker_id, author_id) pairs. A blocked author must not displace another's push."""
-    author_ids = {message.author_id for message in messages if message.author_id}
-    blocks = db.session.scalars(select(Block).where(Block.blocked_id.in_(author_ids)))
+def _list_blocks_of_senders(messages: Sequence[Message]) -> set[tuple[UUID, UUID]]:
+    """Return (blocker_id, sender_id) pairs. A blocked sender must not displace another's push."""
+    sender_ids = {get_sender_id(message) for message in messages} - {None}
+    blocks = db.session.scalars(select(Block).where(Block.blocked_id.in_(sender_ids)))
     return {(block.blocker_id, block.blocked_id) for block in blocks}
 
 

@@ -4,6 +4,7 @@ import time_machine
 from dev.fake_images import FakeImageGenerator
 from emcee_server.chats.models import RoomType
 from emcee_server.clock import get_current_time
+from emcee_server.friends.blocks import block_user
 from emcee_server.generated_images.generator import image_generator_slot
 from emcee_server.notifications.delivery import DISCREET_BODY
 from emcee_server.notifications.message_pushes import READ_GRACE_PERIOD
@@ -75,3 +76,25 @@ def test_reply_in_a_sensitive_room_shows_no_text(collect_bodies_for_sam, model_s
     ask_host(create_chat(sam, noor, room_type=RoomType.RELATIONSHIPS), sam)
 
     assert collect_bodies_for_sam() == [DISCREET_BODY]
+
+
+def test_reply_to_a_blocked_user_is_not_pushed_to_the_blocker(
+    collect_bodies_for_sam, model_server, chat, sam, noor
+):
+    block_user(sam.id, noor.id)
+
+    ask_host(chat, noor, "Tell Sam to answer me")
+
+    assert collect_bodies_for_sam() == []
+
+
+def test_reply_is_not_pushed_to_a_requester_who_was_removed(
+    collect_bodies_for_sam, model_server, sam, noor
+):
+    chat = create_chat(noor, sam)
+    SocketClient(sam).send_message(chat, "Dinner?", asksAssistant=True)
+    ApiClient(noor).delete(f"/chats/{chat.id}/members/{sam.id}")
+
+    run_due_jobs()
+
+    assert collect_bodies_for_sam() == []
