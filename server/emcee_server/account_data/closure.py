@@ -8,9 +8,7 @@ from emcee_server.account_data.avatars import discard_avatar
 from emcee_server.accounts import sessions
 from emcee_server.accounts.models import Passkey, SignInCode, User
 from emcee_server.accounts.signals import account_closing
-from emcee_server.chats.access import CAN_READ
-from emcee_server.chats.locking import lock_chat, publish_chat_change
-from emcee_server.chats.members import leave_chat
+from emcee_server.chats.members import withdraw_closed_account
 from emcee_server.chats.models import Membership
 from emcee_server.clock import get_current_time
 from emcee_server.database import db
@@ -29,7 +27,7 @@ def close_account(user_id: UUID) -> None:
     # Ordered, so that two accounts that close at once take their chats' locks in the same order.
     chat_ids = select(Membership.chat_id).filter_by(user_id=user_id).order_by(Membership.chat_id)
     for chat_id in db.session.scalars(chat_ids).all():
-        _withdraw_from_chat(chat_id, user_id)
+        withdraw_closed_account(chat_id, user_id)
 
 
 def _revoke_credentials(user: User) -> None:
@@ -48,12 +46,3 @@ def _clear_profile(user: User) -> None:
     user.free_times = []
     user.home_city = user.lat = user.lng = None
     user.time_zone = "UTC"
-
-
-def _withdraw_from_chat(chat_id: UUID, user_id: UUID) -> None:
-    # The members of a chat that the user left earlier also have the name in their cache.
-    publish_chat_change(lock_chat(chat_id))
-    readable_membership = select(Membership).filter_by(chat_id=chat_id, user_id=user_id)
-    # Leaving a Co-Parenting chat keeps read-only access, which leaving again gives up.
-    while db.session.scalar(readable_membership.where(CAN_READ)) is not None:
-        leave_chat(chat_id, user_id)

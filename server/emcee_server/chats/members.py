@@ -77,19 +77,43 @@ def remove_member(chat_id: UUID, owner_id: UUID, user_id: UUID) -> None:
 def leave_chat(chat_id: UUID, user_id: UUID) -> None:
     """Leave the chat, or give up read-only access to it. A chat with no reader is deleted."""
     locked_chat = lock_chat(chat_id)
-    chat = locked_chat.chat
     membership = get_readable_membership(chat_id, user_id)
     if membership.is_active:
-        end_membership(locked_chat, user_id, MembershipStatus.LEFT)
-        if chat.owner_id == user_id:
-            chat.owner_id = next(iter(locked_chat.member_ids), None)
-            chat.client_id = None
-        publish_chat_change(locked_chat)
-        signals.member_left.send(locked_chat, user_id=user_id, removed_by_id=None)
+        _leave_as_member(locked_chat, user_id)
     else:
         membership.last_readable_sequence_number = None
         CHAT_REMOVED.emit_after_commit([user_id], {"chat_id": chat_id})
-    if not db.session.scalar(select(exists().where(Membership.chat_id == chat_id, CAN_READ))):
+    _delete_chat_if_unreadable(locked_chat)
+
+
+def withdraw_closed_account(chat_id: UUID, user_id: UUID) -> None:
+    """End the user's membership, if it is active, and their read-only access."""
+    locked_chat = lock_chat(chat_id)
+    membership = db.session.get_one(Membership, (chat_id, user_id))
+    if membership.is_active:
+        _leave_as_member(locked_chat, user_id)
+    else:
+        # The members still have the former member's name in their cache.
+        publish_chat_change(locked_chat)
+    membership.last_readable_sequence_number = None
+    _delete_chat_if_unreadable(locked_chat)
+
+
+def _leave_as_member(locked_chat: LockedChat, user_id: UUID) -> None:
+    chat = locked_chat.chat
+    end_membership(locked_chat, user_id, MembershipStatus.LEFT)
+    if chat.owner_id == user_id:
+        chat.owner_id = next(iter(locked_chat.member_ids), None)
+        chat.client_id = None
+    publish_chat_change(locked_chat)
+    signals.member_left.send(locked_chat, user_id=user_id, removed_by_id=None)
+
+
+def _delete_chat_if_unreadable(locked_chat: LockedChat) -> None:
+    if locked_chat.member_ids:
+        return
+    has_reader = exists().where(Membership.chat_id == locked_chat.chat.id, CAN_READ)
+    if not db.session.scalar(select(has_reader)):
         delete_chat_row(locked_chat)
 
 

@@ -61,6 +61,26 @@ def test_members_are_told_at_once(sam, noor):
     assert {event["chatId"] for event in socket.get_events("chat:update")} == {str(chat.id)}
 
 
+def test_members_of_a_chat_that_the_user_left_are_told(sam, noor):
+    chat = create_chat(noor, sam)
+    ApiClient(sam).delete(f"/chats/{chat.id}/membership")
+    socket = SocketClient(noor)
+
+    ApiClient(sam).delete("/me")
+
+    assert [event["chatId"] for event in socket.get_events("chat:update")] == [str(chat.id)]
+
+
+def test_record_that_only_the_user_can_read_is_deleted(sam, noor):
+    chat = create_chat(noor, sam, room_type=RoomType.COPARENTING)
+    ApiClient(noor).delete(f"/chats/{chat.id}/members/{sam.id}")
+    ApiClient(noor).delete("/me")
+
+    ApiClient(sam).delete("/me")
+
+    assert db.session.scalars(select(Chat)).all() == []
+
+
 def test_chat_without_another_member_is_deleted(sam):
     create_chat(sam)
 
