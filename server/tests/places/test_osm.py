@@ -92,6 +92,8 @@ def test_row_numbers_are_not_used_as_source_ids():
         ({"amenity": None, "leisure": "bowling_alley"}, "specialty", "Bowling alley"),
         ({"cuisine": "bubble_tea;cake"}, "specialty", "Bubble tea"),
         ({"name": " Café\n\x00Lune "}, "name", "Café Lune"),
+        ({"name": "\x1b[1;31mCafé\x1b[0m\rLune"}, "name", "Café Lune"),
+        ({"name": "Café\u202e Lune\x9b"}, "name", "Café Lune"),
         ({"name": 1912}, "name", "1912"),
         ({"contact:phone": "+33 4 65 71 00 01"}, "phone", "+33 4 65 71 00 01"),
         ({"phone": "+33 4 65 71 00 01;+33 4 65 71 00 02"}, "phone", "+33 4 65 71 00 01"),

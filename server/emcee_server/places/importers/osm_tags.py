@@ -46,13 +46,16 @@ _CLASSIFYING_KEYS = ("amenity", "leisure", "tourism", "shop", "natural")
 _PHONE_KEYS = ("phone", "contact:phone", "mobile", "contact:mobile")
 _WEBSITE_KEYS = ("website", "contact:website", "url")
 _PHONE_SEPARATORS = re.compile(r"[;,]|(?<=\d)[\s/]+(?=\+)")
-# Typos that have only one reading: a typographic dash, a three-letter weekday, a missing space
-# before or after a weekday, and a final semicolon.
+# The pattern and the replacement of each typo that has only one reading.
 _OPENING_HOURS_CORRECTIONS = (
+    # A typographic dash.
     (r"[\u2010-\u2015]", "-"),
-    (r"\b(?=Mon|Tue|Wed|Thu|Fri|Sat|Sun)(..).\b", r"\1"),
-    (r"(?<=\d),(?=[A-Z])", ", "),
-    (r"(?<=Mo|Tu|We|Th|Fr|Sa|Su)(?=\d)", " "),
+    # A three-letter weekday.
+    *((rf"\b{day}\b", day[:2]) for day in ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")),
+    # A missing space before or after a weekday.
+    (r"(\d),([A-Z])", r"\1, \2"),
+    (r"(Mo|Tu|We|Th|Fr|Sa|Su)(\d)", r"\1 \2"),
+    # A final semicolon.
     (r"[; ]+$", ""),
 )
 # Countries that write the house number before the street. Most others write it after.

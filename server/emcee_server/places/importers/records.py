@@ -6,10 +6,12 @@ from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 from urllib.parse import urlsplit
 
+from emcee_server.text import normalize_line
+
 MAX_TEXT_LENGTH = 200
 MAX_URL_LENGTH = 2_000
 
-_WHITESPACE_AND_CONTROLS = re.compile(r"[\s\x00-\x1f\x7f\ud800-\udfff]+")
+_TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[\d;]*m")
 _URL_SCHEME = re.compile(r"[a-z][a-z0-9+]*:(?!\d)", re.IGNORECASE)
 
 RecordT = TypeVar("RecordT")
@@ -33,7 +35,9 @@ def clean_text(value: object, max_length: int = MAX_TEXT_LENGTH) -> str | None:
     """Return `value` as one trimmed line, or None if it is missing or blank."""
     if not isinstance(value, str | int):
         return None
-    return _WHITESPACE_AND_CONTROLS.sub(" ", str(value)).strip()[:max_length] or None
+    # `normalize_line` would delete a carriage return, which can separate two words.
+    words = _TERMINAL_COLOR_CODE.sub("", str(value)).split()
+    return normalize_line(" ".join(words))[:max_length] or None
 
 
 def clean_web_url(value: object) -> str | None:
