@@ -27,11 +27,11 @@ def list_columns():
     return [column for table in db.metadata.sorted_tables for column in table.columns]
 
 
-def find_columns_containing(text, columns):
+def find_columns_containing(pattern, columns):
     return [
         str(column)
         for column in columns
-        if db.session.scalar(select(func.count()).where(cast(column, Text).contains(text)))
+        if db.session.scalar(select(func.count()).where(cast(column, Text).regexp_match(pattern)))
     ]
 
 
@@ -77,7 +77,8 @@ def test_erasing_a_demo_account_leaves_its_name_only_in_the_words_of_others(app)
 
     delete_account(user)
 
-    assert find_columns_containing("Sam", list_columns()) == ["messages.text"]
+    # A whole word, because the demo game can draw the question about Seven Samurai.
+    assert find_columns_containing(r"Sam\M", list_columns()) == ["messages.text"]
 
 
 def test_message_text_is_gone_from_every_table(sam, noor):
