@@ -46,6 +46,17 @@ def test_rename_is_announced_in_the_thread(sam, noor):
     ]
 
 
+def test_making_a_chat_public_is_announced_in_the_thread(sam, noor):
+    chat = create_chat(sam, noor, room_type=RoomType.RELATIONSHIPS)
+    member = SocketClient(noor)
+
+    ApiClient(sam).patch(f"/chats/{chat.id}", {"visibility": "public"})
+
+    assert [message["systemEvent"] for message in member.get_events("message:new")] == [
+        {"code": "visibility_changed", "params": {"userId": str(sam.id), "value": "public"}}
+    ]
+
+
 @pytest.mark.parametrize(("method", "body"), [("PATCH", {"name": "Mine"}), ("DELETE", None)])
 def test_only_the_owner_changes_or_deletes_a_chat(sam, noor, method, body):
     chat = create_chat(sam, noor)

@@ -40,6 +40,12 @@ def test_record_omits_the_original_draft_even_for_its_author(chat, sam):
     assert HEATED_DRAFT not in export_record(chat, sam)
 
 
+def test_account_export_omits_the_original_draft(chat, sam):
+    send_rewrite(chat, sam)
+
+    assert HEATED_DRAFT not in ApiClient(sam).get("/me/export").text
+
+
 def test_record_has_authors_and_the_readers_local_time(chat, sam, noor):
     noor.time_zone = "Europe/Paris"
     with time_machine.travel(datetime(2027, 1, 5, 16, 30, tzinfo=UTC), tick=False):

@@ -29,8 +29,21 @@ def test_round_with_votes_passes_through_every_phase():
     ]  # fmt: skip
 
 
-def test_start_needs_minimum_player_count():
-    game = Simulation(GameType.FILL_IN, player_ids=["ann", "bo"])
+@pytest.mark.parametrize(
+    ("game_type", "player_count"),
+    [
+        (GameType.BET_ON_ME, 1),
+        (GameType.WOULD_YOU_RATHER, 1),
+        (GameType.TWO_TRUTHS, 1),
+        (GameType.ESCALATED, 1),
+        (GameType.FILL_IN, 2),
+        (GameType.MOST_LIKELY, 2),
+        (GameType.COURT, 2),
+        (GameType.WHO_SAID, 2),
+    ],
+)
+def test_start_needs_minimum_player_count(game_type, player_count):
+    game = Simulation(game_type, player_ids=["ann", "bo"][:player_count])
 
     assert get_error_code(game.start_game) == "not_enough_players"
 

@@ -4,6 +4,7 @@ from emcee_server.games import hosting
 from emcee_server.games.rules.state import HostRequest
 from emcee_server.model_client.prompt import DISCLAIMER
 from tests.model_server import get_prompt_data, get_prompt_text
+from tests.support.assistant import get_used_reply_count
 from tests.support.jobs import run_due_jobs
 
 QUESTION = {"question": "Who is the shark?", "answer": "Bruce", "wrong_answers": ["A", "B", "C"]}
@@ -22,6 +23,14 @@ def test_model_writes_questions_for_custom_topic(table, model_server):
 
     view = table.read_game()["views"]["trivia"]
     assert (view["source"], view["round"]["question"]) == ("model", "Who is the shark?")
+
+
+def test_written_questions_use_no_quota(table, model_server, sam):
+    model_server.add_rule(marker="90s films", reply={"questions": [QUESTION]})
+
+    table.start_answering(topic="90s films")
+
+    assert get_used_reply_count(sam) == 0
 
 
 @pytest.mark.parametrize(

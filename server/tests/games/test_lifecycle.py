@@ -1,11 +1,13 @@
 """Creating and ending games, their messages, the packs and the leaderboard."""
 
+from datetime import datetime, timedelta
 from random import Random
 from uuid import uuid4
 
 import pytest
 
 from emcee_server.chats.models import RoomType
+from emcee_server.clock import get_current_time
 from emcee_server.games import service
 from emcee_server.games.pack_loader import draw_prompts, load_pack
 from emcee_server.games.rules.registry import RULES_BY_TYPE
@@ -27,6 +29,24 @@ def test_game_posts_live_card_and_then_results(table):
     table.finish_game()
 
     assert list_card_types(table) == ["game", "gameResult"]
+
+
+def test_finished_story_is_readable_by_a_member_who_did_not_play(table, sam, noor, theo):
+    table.start_answering("escalated", players=[sam, noor])
+    table.submit(sam, text="A goose arrived.")
+
+    table.finish_game()
+
+    assert "A goose arrived." in str(table.read_game(theo)["views"]["escalated"])
+
+
+@pytest.mark.parametrize("timer_seconds", [60, 90])
+def test_chosen_timer_sets_the_deadline(table, timer_seconds):
+    table.start_answering(timerSeconds=timer_seconds)
+
+    deadline = datetime.fromisoformat(table.read_game()["deadlineAt"])
+
+    assert deadline - get_current_time() == timedelta(seconds=timer_seconds)
 
 
 def test_create_with_same_client_id_returns_same_game(table):

@@ -158,6 +158,15 @@ def test_signed_out_device_gets_no_push(push_services, sam):
     assert push_services["ios"].requests == []
 
 
+def test_device_of_a_deleted_account_gets_no_push(push_services, sam):
+    register_device(sam, "ios")
+    ApiClient(sam).delete("/me")
+
+    push_to(sam)
+
+    assert push_services["ios"].requests == []
+
+
 def test_device_taken_over_by_another_account_gets_no_push_for_the_first(push_services, sam, noor):
     register_device(sam, "ios")
     register_device(noor, "ios")
