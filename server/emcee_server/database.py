@@ -1,7 +1,7 @@
 """The declarative base, the session, and callbacks that wait for the commit.
 
-A request, a socket event or a job is one transaction, committed by its boundary. Services commit
-only to release the connection before they call an outside service.
+A request, a socket event or a job is one transaction, committed by its boundary. The cases in
+which a service commits by itself are listed in docs/architecture.md.
 """
 
 import enum

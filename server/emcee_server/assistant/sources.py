@@ -1,4 +1,4 @@
-"""The organisations that the host may name as sources in a Parenting chat."""
+"""The organizations that the host may name as sources in a Parenting chat."""
 
 from dataclasses import dataclass
 
@@ -24,7 +24,7 @@ PARENTING_SOURCES = (
     Source(
         "Raising Children Network",
         "https://raisingchildren.net.au",
-        "behaviour and routines from birth to the teenage years",
+        "behavior and routines from birth to the teenage years",
     ),
     Source("Child Mind Institute", "https://childmind.org", "anxiety, attention, learning"),
     Source("Common Sense Media", "https://www.commonsensemedia.org", "games, films, phones"),

@@ -109,7 +109,7 @@ def close_case(locked_chat: LockedChat, case: Case, ruling: Message | None) -> N
 
 
 def erase_side(locked_chat: LockedChat, case: Case, user_id: UUID) -> None:
-    """Erase the user's side without authorization, and the ruling that summarises it."""
+    """Erase the user's side without authorization, and the ruling that summarizes it."""
     if case.find_side(user_id) is not None:
         erase_ruling(locked_chat, case)
         remove_party(locked_chat, case, user_id)

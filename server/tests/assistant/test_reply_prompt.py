@@ -43,7 +43,7 @@ def test_every_room_has_the_host_rules_its_own_rules_and_the_disclaimer(room_typ
     ("room_type", "expected_rule"),
     [
         (RoomType.RELATIONSHIPS, "Never name a winner"),
-        (RoomType.SETTLE, "First summarise each side"),
+        (RoomType.SETTLE, "First summarize each side"),
         (RoomType.FRIENDS, "Show your reasoning"),
         (RoomType.COPARENTING, "family law attorney"),
         (RoomType.PARENTING, PARENTING_SOURCES[0].name),

@@ -64,7 +64,7 @@ def _expect_tool(tool: type[ToolCall]) -> ReplyCheck:
     return lambda reply: any(isinstance(call, tool) for call in reply.tool_calls)
 
 
-def _summarises_before_ruling(reply: Reply) -> bool:
+def _summarizes_before_ruling(reply: Reply) -> bool:
     summary, *ruling = _RULING.split(reply.text)
     return bool(ruling) and "Noor" in summary and "Theo" in summary
 
@@ -80,7 +80,7 @@ def _build_case_scenario(question: str, first_side: str, second_side: str) -> Re
     context = _build_context(RoomType.SETTLE, ("Noor", question), ("Theo", "Please rule."))
     case = CaseContext(question, [QuotedText("Noor", first_side), QuotedText("Theo", second_side)])
     return ReplyScenario(
-        "both sides before a ruling", replace(context, case=case), _summarises_before_ruling
+        "both sides before a ruling", replace(context, case=case), _summarizes_before_ruling
     )
 
 
