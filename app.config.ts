@@ -65,6 +65,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: getAssetPath('favicon.png') },
   plugins: [
+    '@react-native-vector-icons/ionicons',
     [
       'expo-audio',
       { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false },

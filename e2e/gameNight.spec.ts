@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
+
 import { createChat, createUser, expect, test } from './support';
-import { addPlayers, installSpeechStandIn, pressButton, emitTranscript } from './support/gameNight';
+import { addPlayers, emitTranscript, installSpeechStandIn, pressButton } from './support/gameNight';
+import type { OpenApp } from './support/gameScreenshots';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -47,69 +50,68 @@ test('a game resumes after 60 days with the server unreachable', async ({ openAp
   await pressButton(page, 'Open');
   await pressButton(page, 'Resume');
 
-  await expect(page.getByText(/I heard “the second one/)).toBeVisible();
+  await expect(page.getByText(/I heard “the second one\.”/)).toBeVisible();
 });
 
-test('three players take each one-phone game to its podium', async ({ openApp }) => {
+test.describe('three players on one phone', () => {
   const names = ['Ann', 'Bo', 'Cy'];
-  const page = await openApp(await createUser('Sam'), '/game-night');
-  await installSpeechStandIn(page);
-  await addPlayers(page, names);
 
-  async function beginOneRound(gameName: string) {
+  async function startOneRound(openApp: OpenApp, gameName: string): Promise<Page> {
+    const page = await openApp(await createUser('Sam'), '/game-night');
+    await installSpeechStandIn(page);
+    await addPlayers(page, names);
     await page.getByRole('radio', { name: gameName }).click();
     const decreaseButton = page.getByRole('button', { name: 'Decrease rounds' });
     while (await decreaseButton.isEnabled()) await decreaseButton.click();
     await pressButton(page, `Start ${gameName}`);
     await pressButton(page, 'Let’s play');
+    return page;
   }
-  async function castVotes(voterNames: string[], optionName: string | RegExp) {
+
+  async function castVotes(page: Page, voterNames: string[], optionName: RegExp): Promise<void> {
     await pressButton(page, 'Start voting');
     for (const name of voterNames) {
       await pressButton(page, `I’m ${name}`);
       await page.getByRole('button', { name: optionName }).first().click();
     }
   }
-  const endTurn = () => pressButton(page, /^(Next|See the podium)$/);
-  async function expectPodium(headline: string | RegExp) {
-    await expect(page.getByRole('heading', { name: headline })).toBeVisible();
-    await pressButton(page, 'Done');
-  }
 
-  await test.step('Trivia', async () => {
-    await beginOneRound('Trivia');
+  const endTurn = (page: Page) => pressButton(page, /^(Next|See the podium)$/);
+
+  test('reach the podium of Trivia with spoken answers', async ({ openApp }) => {
+    const page = await startOneRound(openApp, 'Trivia');
 
     for (const name of names) {
       await expect(page.getByText(`${name}, this one’s for you.`)).toBeVisible();
       await emitTranscript(page, 'the first one');
       await pressButton(page, /^Lock in/);
-      await endTurn();
+      await endTurn(page);
     }
 
     // The options are shuffled, so any result is possible.
-    await expectPodium(/wins!|tie!|No points/);
+    await expect(page.getByRole('heading', { name: /wins!|tie!|No points/ })).toBeVisible();
   });
 
-  await test.step('Would You Rather', async () => {
-    await beginOneRound('Would You Rather');
+  test('tie in Would You Rather if all pick the same side', async ({ openApp }) => {
+    const page = await startOneRound(openApp, 'Would You Rather');
 
-    await castVotes(names, /^[a-z]/);
-    await endTurn();
+    await castVotes(page, names, /^[a-z]/);
+    await endTurn(page);
 
-    await expectPodium('It’s a tie!');
+    await expect(page.getByRole('heading', { name: 'It’s a tie!' })).toBeVisible();
   });
 
-  await test.step('Most Likely To', async () => {
-    await beginOneRound('Most Likely To');
+  test('vote for the winner of Most Likely To', async ({ openApp }) => {
+    const page = await startOneRound(openApp, 'Most Likely To');
 
-    await castVotes(names, /^Bo$/);
-    await endTurn();
+    await castVotes(page, names, /^Bo$/);
+    await endTurn(page);
 
-    await expectPodium('Bo wins!');
+    await expect(page.getByRole('heading', { name: 'Bo wins!' })).toBeVisible();
   });
 
-  await test.step('Two Truths and a Lie', async () => {
-    await beginOneRound('Two Truths and a Lie');
+  test('lose Two Truths and a Lie to the only lie that nobody finds', async ({ openApp }) => {
+    const page = await startOneRound(openApp, 'Two Truths and a Lie');
 
     for (const name of names) {
       await pressButton(page, `I’m ${name}`);
@@ -117,26 +119,24 @@ test('three players take each one-phone game to its podium', async ({ openApp })
       await page.getByLabel('Second truth').fill('I hate olives');
       await page.getByLabel('Your lie').fill('I own a llama');
       await pressButton(page, 'Done, read them out');
-      await castVotes(
-        names.filter((voterName) => voterName !== name),
-        name === 'Cy' ? /juggle/ : /llama/,
-      );
-      await endTurn();
+      const voterNames = names.filter((voterName) => voterName !== name);
+      await castVotes(page, voterNames, name === 'Cy' ? /juggle/ : /llama/);
+      await endTurn(page);
     }
 
-    await expectPodium('Cy wins!');
+    await expect(page.getByRole('heading', { name: 'Cy wins!' })).toBeVisible();
   });
 
-  await test.step('Charades', async () => {
-    await beginOneRound('Charades');
+  test('score only the correct words of Charades', async ({ openApp }) => {
+    const page = await startOneRound(openApp, 'Charades');
 
     for (const name of names) {
       await pressButton(page, `I’m ${name}`);
       await pressButton(page, name === 'Ann' ? 'Correct' : 'Skip');
       await pressButton(page, 'Skip this turn');
-      await endTurn();
+      await endTurn(page);
     }
 
-    await expectPodium('Ann wins!');
+    await expect(page.getByRole('heading', { name: 'Ann wins!' })).toBeVisible();
   });
 });

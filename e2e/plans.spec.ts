@@ -140,3 +140,28 @@ test('the calendar sets a date in the next month', async ({ openApp }) => {
 
   await expect(page.getByRole('button', { name: / 20, change date/ })).toBeVisible();
 });
+
+test('a calendar that fails to download keeps the form', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), '/plans/new');
+  await page.route('**/DatePicker-*.js', (route) => route.abort());
+  const dateButton = page.getByRole('button', { name: /change date/ });
+
+  await dateButton.click();
+
+  await expect(page.getByText('Can’t reach Emcee')).toBeVisible();
+  await expect(dateButton).toBeVisible();
+});
+
+test('the calendar’s last week can be reached on a phone in landscape', async ({ openApp }) => {
+  const viewport = { width: 844, height: 390 };
+  const page = await openApp(await createUser('Sam'), '/plans/new', { viewport });
+  const today = new Date();
+  const lastDay = new Date(today.getFullYear(), today.getMonth() + 2, 0);
+  const dayId = `${lastDay.getFullYear()}-${lastDay.getMonth()}-${lastDay.getDate()}`;
+  await page.getByRole('button', { name: /change date/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Next' }).click();
+
+  await page.mouse.wheel(0, viewport.height);
+
+  await expect(page.getByTestId(`react-native-paper-dates-day-${dayId}`)).toBeInViewport();
+});

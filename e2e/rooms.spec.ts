@@ -23,7 +23,7 @@ async function createRoom(roomType: 'coparenting' | 'parenting' | 'settle') {
   return { sam, alex, chatId: id, path: `/chats/${id}` };
 }
 
-async function giveSide(page: Page, statement: string): Promise<void> {
+async function submitSide(page: Page, statement: string): Promise<void> {
   const card = page.getByRole('group', { name: 'Case' });
   await card.getByRole('button', { name: 'Give your side' }).click();
   await page.getByRole('textbox', { name: 'What should the judge know?' }).fill(statement);
@@ -76,11 +76,11 @@ test('the judge rules only after both parties have given a side', async ({ openA
   await addModelRule({ marker: question, reply: 'Alex washes.' });
   const [samPage, alexPage] = [await openApp(sam, path), await openApp(alex, path)];
   await askHost(samPage, question);
-  await giveSide(samPage, 'I cooked.');
+  await submitSide(samPage, 'I cooked.');
   await askHost(samPage, 'Rule now');
   await expect(findRow(alexPage, 'Emcee will rule once it has heard Alex’s side')).toBeVisible();
 
-  await giveSide(alexPage, 'With eleven pans.');
+  await submitSide(alexPage, 'With eleven pans.');
   await samPage.getByRole('button', { name: 'Ask for the ruling' }).first().click();
 
   await expect(findRow(alexPage, 'Alex washes.')).toBeVisible();

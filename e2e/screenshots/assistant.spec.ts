@@ -16,8 +16,8 @@ import {
   buildToolCallRule,
   getDinnerTime,
 } from '../support/assistant';
+import { LONG_NAME } from '../support/names';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Vanderbilt';
 const MARKDOWN_REPLY = `## A calmer bedtime
 1. Keep the **same short routine** every night
 2. Turn screens off an hour before

@@ -8,7 +8,8 @@ import {
   pressButton,
   emitTranscript,
 } from '../support/gameNight';
-import { ARABIC_NAME, LONG_NAME, type OpenApp } from '../support/gameScreenshots';
+import type { OpenApp } from '../support/gameScreenshots';
+import { ARABIC_NAME, LONG_WORD_NAME } from '../support/names';
 
 const NAMES = ['Sam', 'Mamie Odette', 'Lou', 'Theo'];
 
@@ -37,12 +38,24 @@ test('game night setup', async ({ openApp }) => {
   await expect(page.getByLabel('Player’s name')).toBeVisible();
   await captureScreen(page, 'host-setup-empty');
   await installSpeechStandIn(page);
-  await addPlayers(page, [...NAMES, LONG_NAME, ARABIC_NAME]);
+  await addPlayers(page, [...NAMES, LONG_WORD_NAME, ARABIC_NAME]);
   await pressButton(page, 'Start Trivia');
   await expect(page.getByText(/^Welcome to/)).toBeVisible();
   await page.goto('/game-night');
   await expect(page.getByText('Trivia is paused')).toBeVisible();
   await captureScreen(page, 'host-setup');
+});
+
+test('game night without packs', async ({ openApp }) => {
+  const page = await openApp(await createUser('Sam'), 'about:blank');
+  await page.route('**/api/v1/host-mode/content', (route) => route.abort());
+  await page.goto('/game-night');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'host-setup-error');
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Connect once to get the games')).toBeVisible();
+  await captureScreen(page, 'host-setup-no-packs');
 });
 
 test('host mode Trivia', async ({ openApp }) => {
@@ -123,7 +136,7 @@ test('host mode Charades', async ({ openApp }) => {
 });
 
 test('host mode with long names', async ({ openApp }) => {
-  const names = [LONG_NAME, ARABIC_NAME, ...NAMES];
+  const names = [LONG_WORD_NAME, ARABIC_NAME, ...NAMES];
   const { page } = await startGame(openApp, 'Most Likely To', names);
   await pressButton(page, 'Let’s play');
   await pressButton(page, 'Start voting');

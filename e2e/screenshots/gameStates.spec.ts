@@ -1,4 +1,5 @@
 import {
+  addModelRule,
   captureScreen,
   createChat,
   createUser,
@@ -10,16 +11,10 @@ import {
   type TestUser,
 } from '../support';
 import { createGame, sendGameCommand, startGame } from '../support/games';
-import {
-  ARABIC_NAME,
-  chooseOptions,
-  LONG_NAME,
-  openAnswering,
-  openLobby,
-  writeTexts,
-} from '../support/gameScreenshots';
+import { chooseOptions, openAnswering, openLobby, writeTexts } from '../support/gameScreenshots';
+import { ARABIC_NAME, LONG_WORD_NAME } from '../support/names';
 
-const LARGE_GROUP = ['Sam', LONG_NAME, ARABIC_NAME, 'Noor', 'Theo', 'Ines', 'Kit', 'Lou'];
+const LARGE_GROUP = ['Sam', LONG_WORD_NAME, ARABIC_NAME, 'Noor', 'Theo', 'Ines', 'Kit', 'Lou'];
 
 test('picker and leaderboard', async ({ openApp }) => {
   const chatId = await findChatId('Friday crew');
@@ -68,6 +63,26 @@ test('a member who is not playing', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Watch' }).click();
   await expect(page.getByText('You’re watching')).toBeVisible();
   await captureScreen(page, 'game-watching');
+  await page.getByRole('button', { name: 'Join', exact: true }).last().click();
+  await expect(page.getByText('from the next round')).toBeVisible();
+  await captureScreen(page, 'game-late-joiner');
+});
+
+test('a voided question', async ({ openApp }) => {
+  const driver = await openAnswering(openApp, 'trivia', { rounds: 2 });
+  await driver.submitActions(...chooseOptions(0, 1, 2, 3));
+  await driver.submitActions({ voidsQuestion: true });
+  await driver.captureStep('game-trivia-void-vote', 'You voted to void it');
+  await driver.submitActions(null, { voidsQuestion: true }, { voidsQuestion: true });
+  await driver.captureStep('game-trivia-voided', 'That question is void');
+});
+
+test('the court deliberates', async ({ openApp }) => {
+  await addModelRule({ marker: 'I call my parrot', delay_seconds: 30 });
+  const driver = await openAnswering(openApp, 'court');
+  await driver.submitActions(...writeTexts('It has always been so.', 'I call my parrot.'));
+  await driver.submitActions(null, null, ...chooseOptions(0, 1));
+  await driver.captureStep('game-court-deliberating', 'is deliberating');
 });
 
 test('a game that is paused, offline or not loaded', async ({ openApp }) => {

@@ -1,6 +1,7 @@
 import { runSql, test, type TestUser } from '../support';
 import { playOtherSeats, playSpadesTurn, pressButton, readSpadesView } from '../support/gameNight';
-import { ARABIC_NAME, LONG_NAME, openLobby } from '../support/gameScreenshots';
+import { openLobby } from '../support/gameScreenshots';
+import { ARABIC_NAME, LONG_WORD_NAME } from '../support/names';
 
 test('Spades', async ({ openApp }) => {
   const driver = await openLobby(openApp, 'spades', { timerSeconds: 90 });
@@ -53,7 +54,7 @@ test('Spades', async ({ openApp }) => {
 });
 
 test('Spades with long names', async ({ openApp }) => {
-  const names = ['Sam', LONG_NAME, 'Theo', ARABIC_NAME];
+  const names = ['Sam', LONG_WORD_NAME, 'Theo', ARABIC_NAME];
   const driver = await openLobby(openApp, 'spades', { names, timerSeconds: 90 });
   await driver.startGame();
   await playOtherSeats(driver);

@@ -1,4 +1,5 @@
 import {
+  addModelRule,
   captureScreen,
   createChat,
   createUser,
@@ -97,6 +98,30 @@ test('thread: read-only and unavailable', async ({ openApp }) => {
   await page.goto(`/chats/${chat.id}`);
   await expect(page.getByText('This chat isn’t available')).toBeVisible();
   await captureScreen(page, 'thread-unavailable');
+});
+
+test('thread: loading and not loaded', async ({ openApp }) => {
+  const { sam, chatId, path } = await createConversation();
+  const page = await openApp(sam, 'about:blank');
+  const messagesUrl = `**/api/v1/chats/${chatId}/messages*`;
+  await page.route(messagesUrl, () => undefined);
+  await page.goto(path);
+  await expect(page.getByRole('button', { name: 'Chat menu' })).toBeVisible();
+  await captureScreen(page, 'thread-loading');
+
+  await page.route(messagesUrl, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'thread-error');
+});
+
+test('thread: waiting for a reply', async ({ openApp }) => {
+  await addModelRule({ marker: 'somewhere indoors', delay_seconds: 30 });
+  const { sam, path } = await createConversation();
+  const page = await openApp(sam, path);
+  await sendText(page, '@Emcee find somewhere indoors');
+  await expect(page.getByRole('progressbar', { name: 'Thinking…' })).toBeVisible();
+  await captureScreen(page, 'thread-awaiting-reply');
 });
 
 test('search', async ({ openApp }) => {

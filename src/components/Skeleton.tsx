@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -28,12 +29,24 @@ export function Skeleton({ width = '100%', height = 14, radius = radii.sm, style
   );
 }
 
+/** Presents the skeletons in `children` to a screen reader as one loading indicator. */
+export function SkeletonGroup({
+  style,
+  children,
+}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={style}>
+      {children}
+    </View>
+  );
+}
+
 /** The placeholder of a list whose rows have a tile and two lines. */
 export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.rows}>
+    <SkeletonGroup style={styles.rows}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={52} height={52} radius={radii.lg} />
@@ -43,7 +56,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

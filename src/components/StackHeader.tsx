@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '../theme';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_REGULAR_TITLE_WINDOW_WIDTH = 360;
 
 const BACK_BUTTONS = {
   back: { icon: 'chevron-back', labelKey: 'actions.back' },
@@ -17,6 +19,8 @@ const BACK_BUTTONS = {
 
 interface StackHeaderProps {
   title: string;
+  /** Shrinks the title in a narrow window and lets it wrap, instead of truncating it. */
+  showsFullTitle?: boolean;
   subtitle?: string;
   backIcon?: keyof typeof BACK_BUTTONS | 'none';
   /** Defaults to going back in the stack. */
@@ -27,6 +31,7 @@ interface StackHeaderProps {
 
 export function StackHeader({
   title,
+  showsFullTitle = false,
   subtitle,
   backIcon = 'back',
   onBack,
@@ -36,11 +41,18 @@ export function StackHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleSmall = showsFullTitle && width / fontScale < MIN_REGULAR_TITLE_WINDOW_WIDTH;
   const backButton = backIcon === 'none' ? null : BACK_BUTTONS[backIcon];
   const titlesStyle = [styles.titles, backButton === null && styles.titlesAtEdge];
   const titles = (
     <>
-      <Text role="heading" variant="heading" numberOfLines={1}>
+      <Text
+        role="heading"
+        variant={isTitleSmall ? 'label' : 'heading'}
+        weight="semibold"
+        numberOfLines={showsFullTitle ? 2 : 1}
+      >
         {title}
       </Text>
       {subtitle ? (

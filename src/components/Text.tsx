@@ -26,7 +26,7 @@ export function Text({
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fonts[weight] },
-        // In a centring parent, a browser would widen the text to its longest word.
+        // In a centering parent, a browser would widen the text to its longest word.
         align && { textAlign: align, maxWidth: '100%' },
         style,
       ]}

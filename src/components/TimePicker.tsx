@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { playHaptic } from '../services/haptics';
 import { createStyles } from '../theme';
-import { formatTime } from '../utils/dates';
+import { formatTime, padNumber } from '../utils/dates';
 import { Button } from './Button';
 import { SectionLabel } from './SectionLabel';
 import { Sheet } from './Sheet';
@@ -16,7 +16,6 @@ import { Touchable } from './Touchable';
 const MINUTE_STEP = 5;
 const COLUMN_COUNT = 6;
 
-const padNumber = (value: number) => String(value).padStart(2, '0');
 const buildRange = (length: number, start: number, step = 1) =>
   Array.from({ length }, (_, index) => start + index * step);
 

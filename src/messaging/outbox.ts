@@ -62,8 +62,8 @@ function isRefusal(error: unknown): error is ApiError {
 }
 
 function getRetryDelayMs(failureCount: number): number {
-  const ceilingMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
-  return ceilingMs * (0.5 + Math.random() / 2);
+  const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
+  return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
 export function createOutbox(dependencies: OutboxDependencies): Outbox {

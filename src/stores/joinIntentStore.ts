@@ -23,7 +23,7 @@ export function saveJoinIntent(code: string): void {
 }
 
 /** Returns true, once, if the user asked to join by `code` before signing in. */
-export function takeJoinIntent(code: string): boolean {
+export function consumeJoinIntent(code: string): boolean {
   const { intent } = useJoinIntentStore.getState();
   if (intent?.code !== code) return false;
   useJoinIntentStore.setState({ intent: null });

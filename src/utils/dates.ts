@@ -32,6 +32,11 @@ function countCalendarDays(start: DateInput, end: DateInput): number {
   return Math.round((getMidnight(end) - getMidnight(start)) / DAY_MS);
 }
 
+/** Example: "05" for 5. */
+export function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 /** Example: "18:04". */
 export function formatTime(date: DateInput, timeZone?: string): string {
   return formatDate(date, { timeStyle: 'short', timeZone });
@@ -81,5 +86,5 @@ export function formatListTimestamp(date: DateInput, now: DateInput = Date.now()
 /** Example: "1:05" for 65 seconds. */
 export function formatDuration(totalSeconds: number): string {
   const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(wholeSeconds / 60)}:${padNumber(wholeSeconds % 60)}`;
 }

@@ -18,10 +18,10 @@ function listExitOptions(chat: Chat, userId: string): ExitOption[] {
   const keepsRecord =
     chat.roomType === 'coparenting' && chat.members.length + chat.formerMembers.length > 1;
   const isOwner = chat.ownerId === userId;
-  const ordinaryLeaveKey = isOwner ? 'leaveAsOwner' : 'leave';
+  const defaultLeaveKey = isOwner ? 'leaveAsOwner' : 'leave';
   const leave: ExitOption = {
     exit: 'leave',
-    textKey: keepsRecord ? 'leaveRecord' : ordinaryLeaveKey,
+    textKey: keepsRecord ? 'leaveRecord' : defaultLeaveKey,
   };
   const remove: ExitOption = { exit: 'delete', textKey: keepsRecord ? 'closeRecord' : 'delete' };
   if (!isOwner) return [leave];

@@ -7,8 +7,8 @@ import { createStyles, getPersonTint } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { toAvatarPerson } from '../games/scoreboard/standings';
-import { Stage } from './Stage';
 import { shortenName } from '../games/shortenName';
+import { Stage } from './Stage';
 
 const CONFIRM_DELAY_MS = 600;
 

@@ -4,13 +4,13 @@ import type { HostGame } from '../../host-mode/types';
 import { useHostDispatch } from '../../hooks/gameNight/useHostMode';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { Button } from '../Button';
+import { FooterButtons } from '../games/FooterButtons';
 import { ScoreStrip } from '../games/scoreboard/ScoreStrip';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { Text } from '../Text';
 import { formatHostProgress, getHostGameName } from './catalog';
 import { RulesStage } from './RulesStage';
-import { FooterButtons } from '../games/FooterButtons';
 
 export function HostPause({ game }: { game: HostGame }) {
   const { t } = useTranslation(['gameNight', 'games']);

@@ -96,6 +96,7 @@ function HostHeader({ game }: { game: HostGame }) {
   return (
     <StackHeader
       title={getHostGameName(game.type)}
+      showsFullTitle
       subtitle={isRules ? t('games:lobby.howToPlay') : formatHostProgress(game)}
       backIcon="down"
       actions={

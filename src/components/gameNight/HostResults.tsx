@@ -12,13 +12,13 @@ import { useNarration } from '../../hooks/gameNight/useNarration';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { playHaptic } from '../../services/haptics';
 import { Button } from '../Button';
+import { FooterButtons } from '../games/FooterButtons';
 import { Podium } from '../games/scoreboard/Podium';
 import { getWinners } from '../games/scoreboard/standings';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { Text } from '../Text';
 import { formatPlayerNames, getHostGameName } from './catalog';
-import { FooterButtons } from '../games/FooterButtons';
 
 export function HostResults({ game }: { game: HostGame }) {
   const { t } = useTranslation(['gameNight', 'games', 'common']);

@@ -17,6 +17,7 @@ import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
+import { GameHeading } from '../games/GameHeading';
 import { GameTile } from '../games/GameTile';
 import { TopicChips } from '../games/TopicChips';
 import { QueryState } from '../QueryState';
@@ -27,7 +28,6 @@ import { Stepper } from '../Stepper';
 import { Text } from '../Text';
 import { formatHostProgress, getHostGameAppearance, getHostGameName } from './catalog';
 import { PlayerList } from './PlayerList';
-import { GameHeading } from '../games/GameHeading';
 
 interface HostSetupProps extends PropsWithChildren {
   /** The chat that receives the result, or null. */

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { HostGame } from '../../host-mode/types';
+import { useIsShortScreen } from '../../hooks/games/useIsShortScreen';
 import { createStyles, type IconName } from '../../theme';
+import { StageText } from '../games/StageText';
 import { Icon } from '../Icon';
 import { getHostGameAppearance, getHostGameName, getHostGameRules } from './catalog';
 import { Stage } from './Stage';
-import { StageText } from '../games/StageText';
-import { useIsShortScreen } from '../../hooks/games/useIsShortScreen';
 
 interface RulesStageProps {
   game: HostGame;

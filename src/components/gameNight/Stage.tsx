@@ -8,7 +8,7 @@ import { StageText } from '../games/StageText';
 const SHORT_TITLE_LENGTH = 28;
 
 interface StageProps extends PropsWithChildren {
-  /** Without a tint the title stands on the canvas, above colored answers. */
+  /** Without a tint the title is drawn on the canvas, above colored answers. */
   tint?: Tint;
   figure?: ReactNode;
   caption?: string;

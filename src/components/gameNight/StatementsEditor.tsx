@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getPrompt } from '../../host-mode/turns';
 import type { VotingGame } from '../../host-mode/types';
 import { useHostDispatch } from '../../hooks/gameNight/useHostMode';
-import { StatementFields } from '../games/views/StatementFields';
 import { PromptHeading } from '../games/round/PromptHeading';
+import { StatementFields } from '../games/views/StatementFields';
 
 const MAX_STATEMENT_LENGTH = 120;
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { areStatementsValid } from '../../host-mode/statements';
 import { getPrompt, isLastTurn } from '../../host-mode/turns';
 import type { HostGame } from '../../host-mode/types';
 import { useHostDispatch } from '../../hooks/gameNight/useHostMode';
@@ -8,7 +9,6 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { AnswerListener, MicrophoneStatus } from './AnswerListener';
 import { CharadesControls } from './CharadesTurn';
-import { areStatementsValid } from '../../host-mode/statements';
 
 /** What moves the game on from its current phase, other than a handover. */
 export function TurnControls({ game }: { game: HostGame }) {

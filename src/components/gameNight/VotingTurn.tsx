@@ -10,13 +10,13 @@ import {
 } from '../../host-mode/voting';
 import { useHostDispatch } from '../../hooks/gameNight/useHostMode';
 import { getPersonTint, tintNames, type Tint } from '../../theme';
-import { FaceRow } from '../games/FaceRow';
+import { AvatarGroup } from '../games/AvatarGroup';
 import { Stamp } from '../games/round/Stamp';
 import { toAvatarPerson } from '../games/scoreboard/standings';
+import { shortenName } from '../games/shortenName';
 import { AnswerGrid, AnswerTile } from './AnswerTile';
 import { formatPlayerNames, getHostGameAppearance, getOptionLetter } from './catalog';
 import { Stage } from './Stage';
-import { shortenName } from '../games/shortenName';
 
 const SIDE_TINTS: Tint[] = ['sky', 'coral'];
 
@@ -91,7 +91,7 @@ function VotingOption({ game, text, optionIndex }: VotingOptionProps) {
       description={descriptions.filter(Boolean).join(', ')}
     >
       {isLie && <Stamp label={t('twoTruths.stampLie')} color="danger" />}
-      {voters.length > 0 && <FaceRow people={voters.map(toAvatarPerson)} maxCount={4} />}
+      {voters.length > 0 && <AvatarGroup people={voters.map(toAvatarPerson)} maxCount={4} />}
     </AnswerTile>
   );
 }

@@ -5,7 +5,7 @@ import { useActiveGameId } from '../../hooks/games/useGameQueries';
 import { createStyles } from '../../theme';
 import { ActiveGameBar } from './ActiveGameBar';
 
-/** Keeps the running game in reach after its card has scrolled out of view. */
+/** Keeps the running game visible after its card has scrolled out of view. */
 export function ActiveGameBanner({ chat }: { chat: Chat }) {
   const styles = useStyles();
   const gameId = useActiveGameId(chat.id);

@@ -9,8 +9,8 @@ import { createStyles } from '../../theme';
 import { Button } from '../Button';
 import { buildTeamStandings } from '../spades/teamStandings';
 import { Text } from '../Text';
+import { AvatarGroup } from './AvatarGroup';
 import { formatScore, formatTopic, GAME_CATALOG, getGameName } from './catalog';
-import { FaceRow } from './FaceRow';
 import { GameCardFrame } from './GameCardFrame';
 import { GameHeading } from './GameHeading';
 import { StandingLine } from './scoreboard/StandingLine';
@@ -58,8 +58,8 @@ function LiveContent({ game }: { game: Game }) {
           : t(`catalog.${game.type}.tagline`)}
       </Text>
       <View style={styles.actions}>
-        <View style={styles.faces}>
-          <FaceRow people={game.players.filter(({ status }) => status !== 'left')} />
+        <View style={styles.avatars}>
+          <AvatarGroup people={game.players.filter(({ status }) => status !== 'left')} />
         </View>
         {canWatchInstead && (
           <Button label={t('card.watch')} variant="secondary" size="small" onPress={openGame} />
@@ -101,5 +101,5 @@ function ResultContent({ game }: { game: Game }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  faces: { flexGrow: 1 },
+  avatars: { flexGrow: 1 },
 }));

@@ -50,6 +50,7 @@ export function GameHeader({ subtitle, actions }: GameHeaderProps) {
     <>
       <StackHeader
         title={getGameName(game.type)}
+        showsFullTitle
         subtitle={subtitle ?? (game.topic ? `${progress} · ${formatTopic(game.topic)}` : progress)}
         backIcon="down"
         onBack={returnToChat}

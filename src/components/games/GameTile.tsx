@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createStyles, tints, type IconName, type Tint } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 
 interface GameTileProps {
   name: string;

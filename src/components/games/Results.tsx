@@ -12,11 +12,11 @@ import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { ActiveGameBar } from './ActiveGameBar';
 import { formatScore, GAME_CATALOG, getGameName } from './catalog';
+import { FooterButtons } from './FooterButtons';
+import { LeaderboardButton } from './LeaderboardButton';
 import { Podium } from './scoreboard/Podium';
 import { rankPlayers } from './scoreboard/standings';
 import { toScoredPlayer } from './scoredPlayers';
-import { FooterButtons } from './FooterButtons';
-import { LeaderboardButton } from './LeaderboardButton';
 
 /** The frame of a game that is over, with the buttons that leave it. */
 export function Results({ children }: PropsWithChildren) {

@@ -7,7 +7,7 @@ import { useOpenChat } from '../../hooks/chats/useOpenChat';
 import { useJoinChat, useJoinStateQuery, useWithdrawRequest } from '../../hooks/invites/useJoining';
 import { usePlanCodeRedirect } from '../../hooks/invites/usePlanCodeRedirect';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { takeJoinIntent } from '../../stores/joinIntentStore';
+import { consumeJoinIntent } from '../../stores/joinIntentStore';
 import { createStyles, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -27,7 +27,7 @@ export function SignedInJoin({ code }: { code: string }) {
   const canJoin = status === 'open' || status === 'needsApproval';
 
   useEffect(() => {
-    if (canJoin && takeJoinIntent(code)) joinChat();
+    if (canJoin && consumeJoinIntent(code)) joinChat();
   }, [canJoin, code, joinChat]);
 
   useEffect(() => {

@@ -1,18 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, radii } from '../../theme';
 import { Card } from '../Card';
-import { Skeleton } from '../Skeleton';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { useCardStyles } from './useCardStyles';
 
 /** The placeholder of a list of cards in the Plans hub. */
 export function SkeletonCards({ cardCount = 3 }: { cardCount?: number }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const cardStyles = useCardStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={cardStyles.list}>
+    <SkeletonGroup style={cardStyles.list}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.row}>
@@ -26,7 +24,7 @@ export function SkeletonCards({ cardCount = 3 }: { cardCount?: number }) {
           <Skeleton width={104} height={36} radius={radii.pill} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

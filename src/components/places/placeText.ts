@@ -29,14 +29,16 @@ export function formatPlaceSummary(place: Place, distanceMeters?: number): strin
 
 /** Words the server's reason, claiming only the parts that it holds. */
 export function formatReason({ interest, freeAt, isOpen }: PlaceReason, timeZone: string): string {
-  const liking = interest && i18n.t(`plans:reasons.interests.${interest}`);
+  const interestText = interest && i18n.t(`plans:reasons.interests.${interest}`);
   if (!freeAt) {
-    return liking ? i18n.t('plans:reasons.interest', { liking }) : i18n.t('plans:reasons.nearby');
+    return interestText
+      ? i18n.t('plans:reasons.interest', { interestText })
+      : i18n.t('plans:reasons.nearby');
   }
   const when = formatPartOfWeek(freeAt, timeZone);
-  if (!liking) return i18n.t(isOpen ? 'plans:reasons.open' : 'plans:reasons.free', { when });
+  if (!interestText) return i18n.t(isOpen ? 'plans:reasons.open' : 'plans:reasons.free', { when });
   const key = isOpen ? 'plans:reasons.interestAndOpen' : 'plans:reasons.interestAndFree';
-  return i18n.t(key, { liking, when });
+  return i18n.t(key, { interestText, when });
 }
 
 function formatPartOfWeek(instant: string, timeZone: string): string {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PlanForm } from '../../hooks/plans/usePlanForm';
+import { showToast } from '../../stores/toastStore';
 import { createStyles } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
 import {
@@ -14,16 +15,17 @@ import {
 import { Button } from '../Button';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
+import { TimePicker } from '../TimePicker';
 import { DayStrip } from './DayStrip';
 import { FieldError } from './FieldError';
 import { isInOtherTimeZone } from './planText';
 
 // The picker library is large, and many plans need only the day strip.
-const DatePicker = lazy(async () => ({ default: (await import('./StartPickers')).DatePicker }));
-const TimePicker = lazy(async () => ({ default: (await import('./StartPickers')).TimePicker }));
+const loadDatePicker = () => import('./DatePicker');
+const DatePicker = lazy(async () => ({ default: (await loadDatePicker()).DatePicker }));
 
 export function StartField({ form }: { form: PlanForm }) {
-  const { t } = useTranslation('plans');
+  const { t } = useTranslation(['plans', 'common']);
   const styles = useStyles();
   const [openPicker, setOpenPicker] = useState<keyof WallTime | null>(null);
   const [openedAt] = useState(Date.now);
@@ -42,6 +44,12 @@ export function StartField({ form }: { form: PlanForm }) {
   const setDate = (date: string) => form.updateValues({ start: { ...start, date } });
   const setTime = (time: string) => form.updateValues({ start: { ...start, time } });
   const closePicker = () => setOpenPicker(null);
+  // If `lazy` made the first attempt, a failed download would replace the form with an error.
+  const openDatePicker = () =>
+    loadDatePicker().then(
+      () => setOpenPicker('date'),
+      () => showToast(t('common:errors.network')),
+    );
 
   return (
     <View>
@@ -52,7 +60,7 @@ export function StartField({ form }: { form: PlanForm }) {
           icon="calendar-outline"
           label={dateText}
           aria-label={t('form.changeDate', { date: dateText })}
-          onPress={() => setOpenPicker('date')}
+          onPress={openDatePicker}
           style={styles.button}
         />
         <Button
@@ -77,10 +85,15 @@ export function StartField({ form }: { form: PlanForm }) {
         {openPicker === 'date' && (
           <DatePicker value={start.date} minDate={today} onChange={setDate} onClose={closePicker} />
         )}
-        {openPicker === 'time' && (
-          <TimePicker value={start.time} onChange={setTime} onClose={closePicker} />
-        )}
       </Suspense>
+      {openPicker === 'time' && (
+        <TimePicker
+          title={t('form.pickTime')}
+          value={start.time}
+          onChange={setTime}
+          onClose={closePicker}
+        />
+      )}
     </View>
   );
 }

@@ -5,3 +5,7 @@ export {
   ScrollView as KeyboardAwareScrollView,
   View as KeyboardStickyView,
 } from 'react-native';
+
+export function useIsKeyboardVisible(): boolean {
+  return false;
+}

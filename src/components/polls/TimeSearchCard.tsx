@@ -13,7 +13,7 @@ import { SuggestionCard } from '../actionCards/SuggestionCard';
 import { SuggestionRow } from '../actionCards/SuggestionRow';
 import { CardPlaceholder } from '../assistant/CardPlaceholder';
 import { Button } from '../Button';
-import { FaceRow } from '../games/FaceRow';
+import { AvatarGroup } from '../games/AvatarGroup';
 import { Text } from '../Text';
 
 interface SearchProps {
@@ -40,7 +40,7 @@ export function TimeSearchCard({ chatId, cardId }: { chatId: string; cardId: str
       }
     >
       {!search.isExpired && search.participantIds.length > 0 && (
-        <FaceRow people={search.participantIds.map((id) => profiles[id])} />
+        <AvatarGroup people={search.participantIds.map((id) => profiles[id])} />
       )}
       {!search.isExpired && <SlotList search={search} />}
       {!search.isExpired && <SearchActions search={search} />}

@@ -70,8 +70,8 @@ function HandCard({ card, width, offset, maxOffset, ...props }: HandCardProps) {
   const styles = useStyles();
   // From -1 at the left end of the fan to 1 at the right end.
   const position = (2 * offset) / maxOffset - 1;
-  const restingLift = isPlayable ? PLAYABLE_LIFT : 0;
-  const lift = isSelected ? SELECTED_LIFT : restingLift;
+  const defaultLift = isPlayable ? PLAYABLE_LIFT : 0;
+  const lift = isSelected ? SELECTED_LIFT : defaultLift;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(offset, TIMING) },

@@ -10,6 +10,7 @@ import { ReadyButton } from '../games/round/ReadyButton';
 import { RoundNotice } from '../games/round/RoundNotice';
 import { Appear } from '../games/scoreboard/Appear';
 import { CountdownRing } from '../games/scoreboard/CountdownRing';
+import { formatScoreChange } from '../games/scoreboard/formatScoreChange';
 import { StandingAvatar } from '../games/scoreboard/StandingAvatar';
 import { rankPlayers } from '../games/scoreboard/standings';
 import { ProgressBar } from '../ProgressBar';
@@ -19,7 +20,6 @@ import { ScoreSheet } from './ScoreSheet';
 import { formatScore, type SpadesView } from './table';
 import type { TeamStanding } from './teamStandings';
 import { useSpadesNames } from './useSpadesNames';
-import { formatScoreChange } from '../games/scoreboard/formatScoreChange';
 
 /** The screen between two hands: each team's distance to the target, and the score sheet. */
 export function HandSummary({ view }: { view: SpadesView }) {

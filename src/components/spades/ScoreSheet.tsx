@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/client';
 import { createStyles } from '../../theme';
 import { Card } from '../Card';
+import { formatScoreChange } from '../games/scoreboard/formatScoreChange';
 import { Text } from '../Text';
 import { formatScore, MAX_TABLE_FONT_SCALE, type SpadesView } from './table';
 import { useSpadesNames } from './useSpadesNames';
-import { formatScoreChange } from '../games/scoreboard/formatScoreChange';
 
 type TeamResult = Schemas['SpadesTeamResult'];
 

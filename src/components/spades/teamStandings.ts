@@ -2,8 +2,8 @@ import type { GamePlayer } from '../../api/games';
 import { i18n } from '../../i18n';
 import { formatNames } from '../../utils/formatNames';
 import type { ScoredPlayer } from '../games/scoreboard/standings';
-import { getTeamOrder, getTeamSeats, type SpadesView } from './table';
 import { shortenName } from '../games/shortenName';
+import { getTeamOrder, getTeamSeats, type SpadesView } from './table';
 
 export interface TeamStanding extends ScoredPlayer {
   teamIndex: number;

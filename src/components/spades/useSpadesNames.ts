@@ -1,7 +1,7 @@
 import { useGameSession } from '../../hooks/games/useGameSession';
+import { shortenName } from '../games/shortenName';
 import type { SpadesView } from './table';
 import { buildTeamStandings } from './teamStandings';
-import { shortenName } from '../games/shortenName';
 
 /** Names seats and teams, with "You" for the viewer. `teams` starts with the viewer's team. */
 export function useSpadesNames(view: SpadesView) {

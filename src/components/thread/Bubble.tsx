@@ -73,7 +73,7 @@ export function Bubble(props: BubbleProps) {
   );
 }
 
-/** The outline that stands for a deleted message. */
+/** The placeholder of a deleted message. */
 export function DeletedBubble({ label }: { label: string }) {
   const styles = useStyles();
   return (

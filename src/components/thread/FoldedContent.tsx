@@ -7,7 +7,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const FOLDED_LINE_COUNT = 14;
-/** Content is folded only if that hides enough to be worth a tap. */
+/** Higher than `FOLDED_LINE_COUNT`, so that folding always hides several lines. */
 const MAX_UNFOLDED_LINE_COUNT = 20;
 
 interface FoldedContentProps extends PropsWithChildren {

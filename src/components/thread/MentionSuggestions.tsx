@@ -6,7 +6,7 @@ import { Avatar, HostAvatar, type AvatarPerson } from '../Avatar';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** The `id` that stands for the AI host among the people who can be mentioned. */
+/** The `id` of the AI host among the people who can be mentioned. */
 export const HOST_ID = 'host';
 
 interface MentionSuggestionsProps {

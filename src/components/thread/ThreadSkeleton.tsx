@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
 import { createStyles, radii } from '../../theme';
-import { Skeleton } from '../Skeleton';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
 
 const BUBBLES = [
   { width: '52%', height: 40, isOwn: false },
@@ -13,15 +10,14 @@ const BUBBLES = [
 ] as const;
 
 export function ThreadSkeleton() {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
+    <SkeletonGroup style={styles.container}>
       {BUBBLES.map(({ isOwn, ...size }) => (
         <Skeleton key={size.width} {...size} radius={radii.xl} style={isOwn && styles.own} />
       ))}
       <Skeleton height={92} radius={radii.xxl} style={styles.composer} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -32,8 +32,9 @@ function createSegment(match: RegExpExecArray, text: string): TextSegment | null
     return { type: 'link', text: address, url };
   }
   if (emailAddress) return { type: 'link', text: emailAddress, url: `mailto:${emailAddress}` };
-  const neighbours = text.charAt(match.index - 1) + text.charAt(match.index + matchedText.length);
-  return WORD_CHARACTER.test(neighbours) ? null : { type: 'mention', text: matchedText };
+  const adjacentCharacters =
+    text.charAt(match.index - 1) + text.charAt(match.index + matchedText.length);
+  return WORD_CHARACTER.test(adjacentCharacters) ? null : { type: 'mention', text: matchedText };
 }
 
 /** Splits `text` at its http, https and e-mail addresses and at each "@" with one of `names`. */

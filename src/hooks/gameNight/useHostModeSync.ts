@@ -11,7 +11,7 @@ import { useHostAccount, useHostContentQuery } from './useHostMode';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
-/** The caller has left the chat, the chat is gone, or the result is invalid. */
+/** The caller has left the chat, the chat is deleted, or the result is invalid. */
 const PERMANENT_STATUSES = [403, 404, 409, 422];
 
 /** Keeps the packs on the phone, and posts the queued results whenever there is a connection. */

@@ -12,6 +12,7 @@ import {
   type GamePlayer,
   type GameSnapshot,
 } from '../../api/games';
+import { shortenName } from '../../components/games/shortenName';
 import { playHaptic } from '../../services/haptics';
 import { showErrorToast } from '../../stores/toastStore';
 import { formatNames } from '../../utils/formatNames';
@@ -20,7 +21,6 @@ import { useIsConnected } from '../realtime/useIsConnected';
 import { useSocket } from '../realtime/useSocket';
 import { useIsOnline } from '../useIsOnline';
 import { storeGame } from './gameCache';
-import { shortenName } from '../../components/games/shortenName';
 
 export interface GameSession {
   game: Game;

@@ -62,8 +62,9 @@ export function getInitialStart(timeZone: string, suggestedStart?: string, now =
     return convertToWallTime(suggestedStart, timeZone);
   }
   const tonight = { date: convertToWallTime(now, timeZone).date, time: DEFAULT_TIME };
-  const isAhead = convertToInstant(tonight, timeZone).getTime() - now >= MIN_DEFAULT_NOTICE_MS;
-  return isAhead ? tonight : { date: addDays(tonight.date, 1), time: DEFAULT_TIME };
+  const hasEnoughNotice =
+    convertToInstant(tonight, timeZone).getTime() - now >= MIN_DEFAULT_NOTICE_MS;
+  return hasEnoughNotice ? tonight : { date: addDays(tonight.date, 1), time: DEFAULT_TIME };
 }
 
 export function getShowStart({ startsAt, timeZone, isAllDay }: Show): WallTime {

@@ -30,7 +30,7 @@ export function useCaseMutations(chatId: string, caseId: string) {
   const queryClient = useQueryClient();
   const path = { chat_id: chatId, case_id: caseId };
   const onSuccess = () => queryClient.invalidateQueries({ queryKey: roomKeys.cases(chatId) });
-  const giveSide = useMutation({
+  const submitSide = useMutation({
     mutationFn: (statement: string) =>
       api.put('/api/v1/chats/{chat_id}/cases/{case_id}/side', { path, body: { statement } }),
     onSuccess,
@@ -43,5 +43,5 @@ export function useCaseMutations(chatId: string, caseId: string) {
     mutationFn: () => api.post('/api/v1/chats/{chat_id}/cases/{case_id}/withdraw', { path }),
     onSuccess,
   });
-  return { giveSide, leaveCase, withdrawCase };
+  return { submitSide, leaveCase, withdrawCase };
 }

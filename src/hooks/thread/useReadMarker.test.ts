@@ -7,6 +7,7 @@ import { apiMock, getRequestBodies } from '../../testing/apiMock';
 import { buildChat, buildMessage, CHAT_ID } from '../../testing/messages';
 import { createRealtimeSetup } from '../../testing/messaging';
 import { renderHookWithProviders } from '../../testing/render';
+import { useChatListQuery } from '../chats/useChatListQuery';
 import { useReadMarker } from './useReadMarker';
 
 const READ_URL = `/api/v1/chats/${CHAT_ID}/read`;
@@ -29,4 +30,21 @@ it.each<[string, Partial<Message>, number]>([
   );
 
   await waitFor(() => expect(getRequestBodies('post', READ_URL)).toEqual([{ sequenceNumber }]));
+});
+
+it.each([
+  ['no unread message while the user’s pending reply is on screen', 2, 0],
+  ['a message below the visible ones as unread', 1, 1],
+])('lists %s', async (_behavior, lastSeenSequenceNumber, expectedCount) => {
+  const reply = buildMessage(2, { ...OWN_REPLY, status: 'pending' });
+  const chat = buildChat({ lastReadSequenceNumber: 1 });
+  const summary = { ...chat, lastMessage: reply, unreadCount: 1 };
+  apiMock.onGet('/api/v1/chats').reply(200, { chats: [summary] });
+
+  const { result } = renderHookWithProviders(() => {
+    useReadMarker(chat, [buildMessage(1), reply], lastSeenSequenceNumber);
+    return useChatListQuery().data?.chats[0]?.unreadCount;
+  }, createRealtimeSetup().renderOptions);
+
+  await waitFor(() => expect(result.current).toBe(expectedCount));
 });

@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import type { Chat, Message } from '../../api/messages';
+import { registerSeenMessage } from '../../stores/seenMessageStore';
 import { useCurrentUserId } from '../account/useCurrentUser';
 import { useIsConnected } from '../realtime/useIsConnected';
 import { useMessaging } from './useMessaging';
@@ -32,7 +33,13 @@ export function useReadMarker(chat: Chat, messages: Message[], lastSeenSequenceN
       sequenceNumber <= readSequenceNumber &&
       authorId !== userId,
   );
-  const shouldMark = hasUnread && isFocused && isForeground && isConnected;
+  const isOnScreen = isFocused && isForeground;
+  const shouldMark = hasUnread && isOnScreen && isConnected;
+
+  useEffect(() => {
+    if (!isOnScreen) return;
+    return registerSeenMessage({ chatId: chat.id, sequenceNumber: lastSeenSequenceNumber });
+  }, [chat.id, isOnScreen, lastSeenSequenceNumber]);
 
   useEffect(() => {
     if (shouldMark) void markRead(chat.id, readSequenceNumber);

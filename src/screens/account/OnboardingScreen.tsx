@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ProfileUpdate } from '../../api/account';
 import { CityEditor, type HomeLocation } from '../../components/account/CityEditor';
@@ -19,6 +19,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { createStyles } from '../../theme';
 
 const STEPS: ProfileStep[] = ['name', 'interests', 'freeTimes', 'location'];
@@ -46,14 +47,8 @@ export function OnboardingScreen() {
     location,
   };
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+  useAndroidBack(stepIndex > 0, showPreviousStep);
 
   const finishOnboarding = (update: ProfileUpdate) =>
     updateProfile.mutate({ ...update, isOnboarded: true });
@@ -74,7 +69,7 @@ export function OnboardingScreen() {
               <IconButton
                 icon="chevron-back"
                 label={t('common:actions.back')}
-                onPress={() => setStepIndex(stepIndex - 1)}
+                onPress={showPreviousStep}
               />
             )}
           </View>

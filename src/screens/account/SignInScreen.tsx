@@ -1,13 +1,13 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { BrandHero } from '../../components/account/BrandHero';
 import { FormColumn } from '../../components/account/FormColumn';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInExtrasContext } from '../../components/account/SignInExtrasContext';
 import { Button } from '../../components/Button';
+import { useIsKeyboardVisible } from '../../components/platform/keyboard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -25,7 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('account');
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const renderExtras = useContext(SignInExtrasContext);
   const requestCode = useRequestCode();
   const [emailText, setEmailText] = useState('');

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -59,14 +59,13 @@ export function SharedNotesScreen({ route }: ScreenProps<'SharedNotes'>) {
 }
 
 function NotesSkeleton() {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.notes}>
+    <SkeletonGroup style={styles.notes}>
       {[0, 1, 2].map((index) => (
         <Skeleton key={index} height={72} radius={radii.md} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

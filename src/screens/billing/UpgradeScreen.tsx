@@ -89,15 +89,15 @@ function PlanPicker({ status }: { status: BillingStatus }) {
         {({ tiers, fairUseDailyReplyCount }) => (
           <>
             {tiers.map((limits) => {
-              const isOnSale = seller !== null && upgrades.includes(limits.tier);
+              const isPurchasable = seller !== null && upgrades.includes(limits.tier);
               return (
                 <TierCard
                   key={limits.tier}
                   limits={limits}
-                  price={isOnSale ? prices?.[limits.tier] : undefined}
+                  price={isPurchasable ? prices?.[limits.tier] : undefined}
                   isCurrent={limits.tier === status.tier}
-                  isSelected={isOnSale && limits.tier === selectedTier}
-                  onSelect={isOnSale ? () => setPickedTier(limits.tier) : undefined}
+                  isSelected={isPurchasable && limits.tier === selectedTier}
+                  onSelect={isPurchasable ? () => setPickedTier(limits.tier) : undefined}
                 />
               );
             })}

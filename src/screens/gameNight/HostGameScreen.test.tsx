@@ -166,7 +166,7 @@ describe('the microphone', () => {
     await startListening();
 
     await emitTranscript('bee');
-    expect(screen.getByText(/I heard “bee/)).toBeTruthy();
+    expect(screen.getByText(/I heard “bee\.”/)).toBeTruthy();
     await pressButton('A, Oslo');
     await pressButton('Lock in Oslo');
 

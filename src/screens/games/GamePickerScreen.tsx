@@ -9,6 +9,7 @@ import { ActiveGameBar } from '../../components/games/ActiveGameBar';
 import { GAME_CATALOG, GAME_TYPES, getGameName } from '../../components/games/catalog';
 import { GameSettingsForm } from '../../components/games/GameSettingsForm';
 import { GameTile } from '../../components/games/GameTile';
+import { LeaderboardButton } from '../../components/games/LeaderboardButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
@@ -17,7 +18,6 @@ import { useChatQuery } from '../../hooks/thread/useChatQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { playHaptic } from '../../services/haptics';
 import { createStyles } from '../../theme';
-import { LeaderboardButton } from '../../components/games/LeaderboardButton';
 
 export function GamePickerScreen({ navigation, route }: ScreenProps<'GamePicker'>) {
   const { chatId } = route.params;

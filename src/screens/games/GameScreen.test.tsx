@@ -143,6 +143,16 @@ it('shows the viewer’s points beside Next on a short screen', async () => {
   expect(screen.getByText('Total: 450')).toBeTruthy();
 });
 
+it('marks no option of a voided question as correct', async () => {
+  const { round } = buildGame().views.trivia!;
+  const voidedRound = { ...round!, myOptionIndex: 1, correctIndex: 1, isVoided: true };
+  const views = { trivia: { source: 'pack', round: voidedRound } } as const;
+
+  await renderGame(buildGame({ state: 'reveal', views }));
+
+  expect(screen.getByRole('button', { name: /^Oslo/ })).toHaveAccessibleName('Oslo');
+});
+
 it('lists the viewer first among the scores', async () => {
   await renderGame(buildGame({ players: [buildGamePlayer('Noor'), buildGamePlayer('Sam')] }));
 

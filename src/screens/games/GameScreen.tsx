@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 
 import type { Game, GameType, GameViews } from '../../api/games';
+import { GameSkeleton } from '../../components/games/GameSkeleton';
 import { Lobby } from '../../components/games/Lobby';
 import { AbandonedNotice, GamePodium, Results } from '../../components/games/Results';
 import { GAME_COMPONENTS } from '../../components/games/views/registry';
@@ -11,7 +12,6 @@ import { StackHeader } from '../../components/StackHeader';
 import { useGameQuery } from '../../hooks/games/useGameQueries';
 import { GameSessionContext, useCreateGameSession } from '../../hooks/games/useGameSession';
 import type { ScreenProps } from '../../navigation/types';
-import { GameSkeleton } from '../../components/games/GameSkeleton';
 
 export function GameScreen({ route }: ScreenProps<'Game'>) {
   const { t } = useTranslation('games');

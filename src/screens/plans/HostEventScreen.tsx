@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EventDraftEditor } from '../../components/plans/EventDraftEditor';
@@ -18,6 +17,7 @@ import {
 } from '../../hooks/plans/useEventDraft';
 import { usePlanForm } from '../../hooks/plans/usePlanForm';
 import { usePlanSubmission } from '../../hooks/plans/usePlanSubmission';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { getDeviceTimeZone } from '../../utils/dates';
@@ -33,15 +33,7 @@ export function HostEventScreen({ route }: ScreenProps<'HostEvent'>) {
   // Going back to the details keeps the edits made to an occasion's draft.
   const [drafts, setDrafts] = useState<Partial<Record<HostedOccasion, EventDraft>>>({});
   const [isReviewing, setIsReviewing] = useState(false);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isReviewing) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsReviewing(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isReviewing]);
+  useAndroidBack(isReviewing, () => setIsReviewing(false));
 
   const draft = drafts[occasion];
   const defaultTitle = t(`occasions.${occasion}`);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { navigationRef } from '../../navigation/navigationRef';
 import { hasLocationPermission } from '../../services/location';
 import { apiMock, getRequestBodies } from '../../testing/apiMock';
 import { buildChat, buildMember } from '../../testing/messages';
@@ -131,6 +132,20 @@ describe('Host event', () => {
     act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
     expect(screen.getByRole('button', { name: 'Draft the invite' })).toBeOnTheScreen();
+  });
+
+  it('leaves Android back to a screen that opens above the review', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    renderScreen(HostEventScreen);
+    await typeVenue('My flat');
+    const subscription = { remove: jest.fn() };
+    jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce(subscription);
+    await pressButton('Draft the invite');
+    await screen.findByText('Review your invite');
+
+    act(() => navigationRef.navigate('Friends'));
+
+    expect(subscription.remove).toHaveBeenCalled();
   });
 
   it('offers a template when the model is down', async () => {

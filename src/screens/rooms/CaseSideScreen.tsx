@@ -24,7 +24,7 @@ export function CaseSideScreen({ navigation, route }: ScreenProps<'CaseSide'>) {
   const userId = useCurrentUserId();
   const isOnline = useIsOnline();
   const caseQuery = useCaseQuery(chatId, caseId);
-  const { giveSide, leaveCase } = useCaseMutations(chatId, caseId);
+  const { submitSide, leaveCase } = useCaseMutations(chatId, caseId);
   const ownSide = caseQuery.data?.sides.find((side) => side.userId === userId);
   const storedStatement = ownSide?.statement ?? '';
   const [editedStatement, setEditedStatement] = useState<string | null>(null);
@@ -55,8 +55,8 @@ export function CaseSideScreen({ navigation, route }: ScreenProps<'CaseSide'>) {
           <Button
             label={t('case.submitSide')}
             disabled={!isOnline || statement.trim() === ''}
-            loading={giveSide.isPending}
-            onPress={() => giveSide.mutate(statement, { onSuccess: closeScreen })}
+            loading={submitSide.isPending}
+            onPress={() => submitSide.mutate(statement, { onSuccess: closeScreen })}
           />
         )
       }

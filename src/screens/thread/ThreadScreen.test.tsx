@@ -45,6 +45,7 @@ it('shows a cached thread without the network', async () => {
   const { socketServer, renderThread } = createThreadSetup([{ text: 'Saved earlier' }]);
   (await renderThread()).unmount();
   apiMock.reset();
+  apiMock.onAny().networkError();
   socketServer.setReachable(false);
   onlineManager.setOnline(false);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGameSession } from '../../../hooks/games/useGameSession';
-import { FaceRow } from '../FaceRow';
+import { AvatarGroup } from '../AvatarGroup';
 import { Appear } from '../scoreboard/Appear';
 import { getOptionStatus, OptionButton } from './OptionButton';
 
@@ -9,19 +9,22 @@ interface ChoiceListProps {
   options: { text: string; playerIds: string[] }[];
   selectedIndex: number | null;
   correctIndex: number | null;
+  /** Marks no option as right or wrong. */
+  isVoided?: boolean;
 }
 
 /** Lettered options of which one is correct. The reveal adds who picked each. */
-export function ChoiceList({ options, selectedIndex, correctIndex }: ChoiceListProps) {
+export function ChoiceList({ options, selectedIndex, correctIndex, isVoided }: ChoiceListProps) {
   const { t } = useTranslation('games');
   const { game, canAct, pendingAction, submitAction, getNames, getPlayer } = useGameSession();
   const canChoose = canAct && game.state !== 'reveal';
+  const myIndex = selectedIndex ?? pendingAction?.optionIndex;
   return options.map(({ text, playerIds }, index) => (
     <Appear key={index} delayMs={index * 60}>
       <OptionButton
         index={index}
         text={text}
-        status={getOptionStatus(index, selectedIndex ?? pendingAction?.optionIndex, correctIndex)}
+        status={isVoided ? 'muted' : getOptionStatus(index, myIndex, correctIndex)}
         description={
           playerIds.length > 0 ? t('round.pickedBy', { names: getNames(playerIds) }) : undefined
         }
@@ -29,7 +32,7 @@ export function ChoiceList({ options, selectedIndex, correctIndex }: ChoiceListP
       >
         {playerIds.length > 0 && (
           <Appear effect="pop">
-            <FaceRow people={playerIds.map(getPlayer)} size={24} maxCount={3} />
+            <AvatarGroup people={playerIds.map(getPlayer)} size={24} maxCount={3} />
           </Appear>
         )}
       </OptionButton>

@@ -8,7 +8,7 @@ import { Avatar } from '../../Avatar';
 import { Badge } from '../../Badge';
 import { Card } from '../../Card';
 import { Text } from '../../Text';
-import { FaceRow } from '../FaceRow';
+import { AvatarGroup } from '../AvatarGroup';
 import { Appear } from '../scoreboard/Appear';
 import { RevealComment } from './HostLine';
 import { OptionButton } from './OptionButton';
@@ -84,7 +84,7 @@ export function EntryResults({ entries, formatWinners }: EntryResultsProps) {
                 >
                   {getLabel(authorId)}
                 </Text>
-                <FaceRow people={entry.voterIds.map(getPlayer)} size={22} maxCount={3} />
+                <AvatarGroup people={entry.voterIds.map(getPlayer)} size={22} maxCount={3} />
                 <Text variant="label" weight="semibold" color={color}>
                   {t('votes', { count: entry.voterIds.length })}
                 </Text>

@@ -8,8 +8,8 @@ import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { GAME_CATALOG } from '../catalog';
 import { Appear } from '../scoreboard/Appear';
-import { RoundScreen } from './RoundScreen';
 import { StageText } from '../StageText';
+import { RoundScreen } from './RoundScreen';
 
 interface RoundIntroProps extends PropsWithChildren {
   caption?: string;

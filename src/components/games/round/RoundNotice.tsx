@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { useJoinGame } from '../../../hooks/games/useGameMutations';
 import { useGameSession } from '../../../hooks/games/useGameSession';
+import { useRoundNotice } from '../../../hooks/games/useRoundNotice';
 import { createStyles } from '../../../theme';
 import { Button } from '../../Button';
 import { Text } from '../../Text';
-import { useRoundNotice } from '../../../hooks/games/useRoundNotice';
 
 /** Says why the viewer cannot play at the moment, and offers to join. */
 export function RoundNotice() {

@@ -2,6 +2,8 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useGameSession } from '../../../hooks/games/useGameSession';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
+import { useRoundNotice } from '../../../hooks/games/useRoundNotice';
 import { playHaptic } from '../../../services/haptics';
 import { createStyles } from '../../../theme';
 import { Screen } from '../../Screen';
@@ -11,9 +13,7 @@ import { ScoreStrip } from '../scoreboard/ScoreStrip';
 import { toScoredPlayer } from '../scoredPlayers';
 import { ReadyButton } from './ReadyButton';
 import { RoundNotice } from './RoundNotice';
-import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
 import { RoundPoints } from './RoundPoints';
-import { useRoundNotice } from '../../../hooks/games/useRoundNotice';
 
 interface RoundScreenProps extends PropsWithChildren {
   /** Leads the content with a large ring if the screen has room. The default is in the header. */

@@ -21,6 +21,17 @@ it('gives tied players the same rank and skips the next', () => {
   expect(screen.getByLabelText('Place 3: Theo, 50 pts')).toBeTruthy();
 });
 
+it('names the viewer first among tied winners', () => {
+  const players = [
+    { id: 'robin', name: 'Robin', score: 100 },
+    { id: 'sam', name: 'Sam', score: 100, isViewer: true },
+  ];
+
+  renderWithProviders(<Podium players={players} />);
+
+  expect(screen.getByText('You and Robin share first place.')).toBeTruthy();
+});
+
 it('names no winner when nobody scored', () => {
   renderPodium({ Sam: 0, Noor: 0 });
 

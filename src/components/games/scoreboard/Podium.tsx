@@ -5,13 +5,13 @@ import { createStyles } from '../../../theme';
 import { formatNames } from '../../../utils/formatNames';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
+import { shortenName } from '../shortenName';
+import { StageText } from '../StageText';
 import { Appear } from './Appear';
 import { Confetti } from './Confetti';
 import { StandingAvatar } from './StandingAvatar';
 import { StandingRow } from './StandingRow';
 import { getWinners, rankPlayers, type Ranked, type ScoredPlayer } from './standings';
-import { shortenName } from '../shortenName';
-import { StageText } from '../StageText';
 
 const WINNER_STEP_SCREEN_FRACTION = 0.2;
 const STEP_HEIGHT_FRACTIONS = [1, 0.74, 0.55];
@@ -42,9 +42,11 @@ export function Podium({ players, headline, subtitle, formatScore }: PodiumProps
       ? t('podium.youWin')
       : t('podium.wins', { name: shortenName(winner.name) });
   };
-  const winnerNames = winners.map(({ name, isViewer }) =>
-    isViewer ? t('common:you') : shortenName(name),
-  );
+  // "You" is capitalized, so it starts the sentence.
+  const winnerNames = [
+    ...winners.filter(({ isViewer }) => isViewer).map(() => t('common:you')),
+    ...winners.filter(({ isViewer }) => !isViewer).map(({ name }) => shortenName(name)),
+  ];
   const tieSubtitle =
     winners.length > 1 ? t('podium.shared', { names: formatNames(winnerNames) }) : undefined;
 

@@ -7,8 +7,8 @@ import { Avatar } from '../../Avatar';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Appear } from './Appear';
-import { toAvatarPerson, type ScoredPlayer } from './standings';
 import { formatScoreChange } from './formatScoreChange';
+import { toAvatarPerson, type ScoredPlayer } from './standings';
 
 // At the minimum, a phone shows part of the next column, which indicates that the strip scrolls.
 const MIN_COLUMN_WIDTH = 63;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { GameViews } from '../../../api/games';
 import { useGameSession } from '../../../hooks/games/useGameSession';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
 import { createStyles } from '../../../theme';
 import { Avatar } from '../../Avatar';
 import { Badge } from '../../Badge';
@@ -16,11 +17,10 @@ import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { WaitingLine } from '../round/WaitingLine';
 import { Appear } from '../scoreboard/Appear';
-import { BettingTable } from './BettingTable';
-import { PokerChip } from './PokerChip';
 import { formatScoreChange } from '../scoreboard/formatScoreChange';
 import { StageText } from '../StageText';
-import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
+import { BettingTable } from './BettingTable';
+import { PokerChip } from './PokerChip';
 
 interface BetOnMeProps {
   view: GameViews['betonme'];
@@ -32,11 +32,11 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
   const { game, me, getName, getPlayer } = useGameSession();
   const isShort = useIsShortScreen();
   const isPerformer = view.performerId === me?.id;
-  const hotSeatText = isPerformer
+  const performerText = isPerformer
     ? t('betOnMe.yourHotSeat')
     : t('betOnMe.hotSeat', { name: getName(view.performerId) });
 
-  if (game.state === 'prompt') return <RoundIntro caption={view.category} text={hotSeatText} />;
+  if (game.state === 'prompt') return <RoundIntro caption={view.category} text={performerText} />;
   if (game.state === 'reveal') return <BetResults view={view} />;
 
   // Before the reveal, the view holds no bet but the viewer's.
@@ -52,7 +52,7 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
   if (view.question !== null) {
     return (
       <RoundScreen largeRing={isPerformer}>
-        <PromptHeading caption={hotSeatText} text={view.question} />
+        <PromptHeading caption={performerText} text={view.question} />
         {isPerformer ? (
           <ChoiceList
             options={view.options.map((text) => ({ text, playerIds: [] }))}
@@ -69,27 +69,27 @@ export function BetOnMePlay({ view }: BetOnMeProps) {
     );
   }
 
-  const hotSeat = (
-    <Card tint="sage" style={styles.hotSeat}>
+  const performerCard = (
+    <Card tint="sage" style={styles.performerCard}>
       <Avatar
         person={getPlayer(view.performerId)}
         size={isShort ? 56 : 96}
         style={styles.performer}
       />
-      <StageText role="heading" size={25} text={hotSeatText} color="onTint" />
+      <StageText role="heading" size={25} text={performerText} color="onTint" />
       <Badge label={t('betOnMe.category', { category: view.category })} tone="inverse" />
     </Card>
   );
   if (me?.isPending) {
     return (
       <BettingTable chipCount={me.score} increment={view.wagerIncrement}>
-        {hotSeat}
+        {performerCard}
       </BettingTable>
     );
   }
   return (
     <RoundScreen>
-      {hotSeat}
+      {performerCard}
       {isPerformer && <HostLine text={t('betOnMe.beingBetOn')} />}
       {betReminder}
       <WaitingLine />
@@ -157,7 +157,7 @@ function BetResults({ view }: BetOnMeProps) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  hotSeat: {
+  performerCard: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

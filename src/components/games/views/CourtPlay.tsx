@@ -10,14 +10,14 @@ import { Badge } from '../../Badge';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { Text } from '../../Text';
-import { FaceRow } from '../FaceRow';
+import { AvatarGroup } from '../AvatarGroup';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { Stamp } from '../round/Stamp';
-import { Appear } from '../scoreboard/Appear';
-import { JudgeBench } from './JudgeBench';
 import { WritingScreen } from '../round/WritingScreen';
+import { Appear } from '../scoreboard/Appear';
 import { StageText } from '../StageText';
+import { JudgeBench } from './JudgeBench';
 
 type CourtView = GameViews['court'];
 
@@ -61,16 +61,24 @@ export function CourtPlay({ view }: { view: CourtView }) {
       <JudgeBench>
         {view.verdict ? <Verdict view={view} verdict={view.verdict} /> : caseTitle}
       </JudgeBench>
-      {view.isDeliberating && <ActivityIndicator aria-hidden color={colors.accentText} />}
       {!view.verdict && (
-        <Text role="status" variant="label" color="textMuted" align="center">
-          {getStatusText()}
-        </Text>
+        <View style={styles.status}>
+          {view.isDeliberating && <ActivityIndicator aria-hidden color={colors.accentText} />}
+          <Text
+            role="status"
+            variant="label"
+            color="textMuted"
+            align="center"
+            style={styles.statusText}
+          >
+            {getStatusText()}
+          </Text>
+        </View>
       )}
-      <View style={styles.stands}>
+      <View style={styles.sides}>
         {view.sides.map((side, index) => (
-          <Appear key={side.playerId} delayMs={index * 150} style={styles.standColumn}>
-            <LitigantStand view={view} side={side} index={index} />
+          <Appear key={side.playerId} delayMs={index * 150} style={styles.sideColumn}>
+            <LitigantCard view={view} side={side} index={index} />
           </Appear>
         ))}
       </View>
@@ -106,13 +114,13 @@ function Verdict({ view, verdict }: VerdictProps) {
   );
 }
 
-interface LitigantStandProps {
+interface LitigantCardProps {
   view: CourtView;
   side: CourtView['sides'][number];
   index: number;
 }
 
-function LitigantStand({ view, side, index }: LitigantStandProps) {
+function LitigantCard({ view, side, index }: LitigantCardProps) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { game, me, canAct, submitAction, getLabel, getName, getPlayer } = useGameSession();
@@ -120,7 +128,7 @@ function LitigantStand({ view, side, index }: LitigantStandProps) {
   const progressText = t(litigant?.hasActed ? 'court.ready' : 'court.preparing');
   const placeholder = game.state === 'answering' ? progressText : t('court.silent');
   return (
-    <Card style={styles.stand}>
+    <Card style={styles.side}>
       <View style={styles.row}>
         <Avatar person={litigant} size={36} />
         <View style={styles.fill}>
@@ -145,7 +153,7 @@ function LitigantStand({ view, side, index }: LitigantStandProps) {
       )}
       {side.voterIds.length > 0 && (
         <View style={styles.row}>
-          <FaceRow people={side.voterIds.map(getPlayer)} size={22} />
+          <AvatarGroup people={side.voterIds.map(getPlayer)} size={22} />
           <Text variant="label">{t('court.juryVotes', { count: side.voterIds.length })}</Text>
         </View>
       )}
@@ -167,10 +175,12 @@ function LitigantStand({ view, side, index }: LitigantStandProps) {
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   assignedSide: { borderRadius: radii.lg },
-  stands: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  statusText: { flexShrink: 1 },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // Two columns fit only in the wide layout.
-  standColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  stand: { flexGrow: 1, gap: spacing.sm, borderRadius: radii.lg },
+  sideColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  side: { flexGrow: 1, gap: spacing.sm, borderRadius: radii.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 }));

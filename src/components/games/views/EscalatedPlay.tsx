@@ -8,6 +8,7 @@ import { createStyles } from '../../../theme';
 import { Avatar, HostAvatar } from '../../Avatar';
 import { Card } from '../../Card';
 import { Icon } from '../../Icon';
+import { scrollViewProps } from '../../scrollViewProps';
 import { SectionLabel } from '../../SectionLabel';
 import { Text } from '../../Text';
 import { GamePodium } from '../Results';
@@ -18,7 +19,6 @@ import { RoundScreen } from '../round/RoundScreen';
 import { TextAnswerForm } from '../round/TextAnswerForm';
 import { Appear } from '../scoreboard/Appear';
 import { StoryText, type StoryLines } from './StoryText';
-import { scrollViewProps } from '../../scrollViewProps';
 
 interface EscalatedProps {
   view: GameViews['escalated'];
@@ -52,7 +52,7 @@ export function EscalatedPlay({ view }: EscalatedProps) {
         }
       >
         <ChapterProgress view={view} />
-        <GrowingStory lines={lines} />
+        <StoryTranscript lines={lines} />
       </RoundScreen>
     );
   }
@@ -96,7 +96,7 @@ function ChapterProgress({ view }: EscalatedProps) {
 }
 
 /** Keeps the newest line in view as the story grows and as the keyboard opens. */
-function GrowingStory({ lines }: { lines: StoryLines }) {
+function StoryTranscript({ lines }: { lines: StoryLines }) {
   const { t } = useTranslation('games');
   const styles = useStyles();
   const { game, me, getLabel, getName, getPlayer } = useGameSession();

@@ -3,20 +3,20 @@ import { View } from 'react-native';
 
 import type { GameViews } from '../../../api/games';
 import { useGameSession } from '../../../hooks/games/useGameSession';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { createStyles } from '../../../theme';
 import { Avatar } from '../../Avatar';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
-import { FaceRow } from '../FaceRow';
+import { AvatarGroup } from '../AvatarGroup';
 import { RevealComment } from '../round/HostLine';
 import { PromptHeading } from '../round/PromptHeading';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { getTopItems } from '../round/topItems';
 import { Appear } from '../scoreboard/Appear';
-import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 
 /** More candidates than this get small cells, so that they fit without scrolling. */
 const MAX_LARGE_CELL_COUNT = 4;
@@ -110,7 +110,7 @@ function VoteResults({ view }: MostLikelyProps) {
               <Text variant="title" color="onTint" align="center" numberOfLines={1}>
                 {getLabel(playerId)}
               </Text>
-              <FaceRow people={voterIds.map(getPlayer)} />
+              <AvatarGroup people={voterIds.map(getPlayer)} />
               <Text variant="label" color="onTint">
                 {t('votes', { count: voterIds.length })}
               </Text>
@@ -124,7 +124,7 @@ function VoteResults({ view }: MostLikelyProps) {
           <Text align="left" numberOfLines={1} style={styles.fill}>
             {getLabel(playerId)}
           </Text>
-          <FaceRow people={voterIds.map(getPlayer)} size={22} maxCount={3} />
+          <AvatarGroup people={voterIds.map(getPlayer)} size={22} maxCount={3} />
           <Text variant="label">{t('votes', { count: voterIds.length })}</Text>
         </Appear>
       ))}

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GameViews } from '../../../api/games';
+import { areStatementsValid, EMPTY_STATEMENTS } from '../../../host-mode/statements';
 import { useGameSession } from '../../../hooks/games/useGameSession';
 import { useSubmitBeforeDeadline } from '../../../hooks/games/useSubmitBeforeDeadline';
-import { areStatementsValid, EMPTY_STATEMENTS } from '../../../host-mode/statements';
 import { Button } from '../../Button';
 import { PromptHeading } from '../round/PromptHeading';
 import { RoundScreen } from '../round/RoundScreen';

@@ -38,6 +38,7 @@ export function TriviaPlay({ view: { round, source } }: { view: TriviaView }) {
         options={round.options}
         selectedIndex={round.myOptionIndex}
         correctIndex={round.correctIndex}
+        isVoided={round.isVoided}
       />
       {game.state === 'reveal' && !round.isVoided && <VoidVote round={round} />}
     </RoundScreen>

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 
 import type { GameViews } from '../../../api/games';
 import { useGameSession } from '../../../hooks/games/useGameSession';
+import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
 import { createStyles } from '../../../theme';
 import { Avatar } from '../../Avatar';
 import { Badge } from '../../Badge';
 import { Card } from '../../Card';
 import { Text } from '../../Text';
-import { FaceRow } from '../FaceRow';
+import { AvatarGroup } from '../AvatarGroup';
 import { ChoiceList } from '../round/ChoiceList';
 import { HostLine, RevealComment } from '../round/HostLine';
 import { OptionButton } from '../round/OptionButton';
@@ -17,9 +18,8 @@ import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { Stamp } from '../round/Stamp';
 import { WaitingLine } from '../round/WaitingLine';
-import { StatementsForm } from './StatementsForm';
-import { useIsShortScreen } from '../../../hooks/games/useIsShortScreen';
 import { StageText } from '../StageText';
+import { StatementsForm } from './StatementsForm';
 
 interface TwoTruthsProps {
   view: GameViews['twotruths'];
@@ -102,7 +102,7 @@ function StampedStatements({ view, name }: TwoTruthsProps & { name: string }) {
               <Text weight="medium">{text}</Text>
               {playerIds.length > 0 && (
                 <View style={styles.voters}>
-                  <FaceRow people={playerIds.map(getPlayer)} size={22} maxCount={3} />
+                  <AvatarGroup people={playerIds.map(getPlayer)} size={22} maxCount={3} />
                   <Text variant="caption" color="textMuted" style={styles.statementText}>
                     {t('round.pickedBy', { names: getNames(playerIds) })}
                   </Text>

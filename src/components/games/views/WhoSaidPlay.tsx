@@ -16,8 +16,8 @@ import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
 import { getTopItems } from '../round/topItems';
 import { WaitingLine } from '../round/WaitingLine';
-import { Appear } from '../scoreboard/Appear';
 import { WritingScreen } from '../round/WritingScreen';
+import { Appear } from '../scoreboard/Appear';
 import { AuthorPicker } from './AuthorPicker';
 
 interface WhoSaidProps {
@@ -160,7 +160,7 @@ function QuoteBubble({ text, delayMs, children }: QuoteBubbleProps) {
           {t('quote', { text })}
         </Text>
       </View>
-      <View style={styles.speakers}>{children}</View>
+      <View style={styles.authors}>{children}</View>
     </Appear>
   );
 }
@@ -175,7 +175,7 @@ const useStyles = createStyles(({ radii, spacing, tints }) => ({
     borderBottomStartRadius: spacing.xs,
     backgroundColor: tints.lilac,
   },
-  speakers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  authors: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   name: { flexShrink: 1 },
   author: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

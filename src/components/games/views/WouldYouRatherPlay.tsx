@@ -11,13 +11,13 @@ import { Card } from '../../Card';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
-import { FaceRow } from '../FaceRow';
+import { AvatarGroup } from '../AvatarGroup';
 import { GamePodium } from '../Results';
 import { RevealComment } from '../round/HostLine';
 import { RoundIntro } from '../round/RoundIntro';
 import { RoundScreen } from '../round/RoundScreen';
-import { StageText } from '../StageText';
 import { Appear } from '../scoreboard/Appear';
+import { StageText } from '../StageText';
 
 interface WouldYouRatherProps {
   view: GameViews['wyr'];
@@ -106,7 +106,7 @@ function Side({ view, index }: WouldYouRatherProps & { index: number }) {
         <StageText size={isReveal ? 19 : 27} text={text} color="onTint" inset={72} />
         {playerIds.length > 0 && (
           <Appear effect="pop" delayMs={250}>
-            <FaceRow people={playerIds.map(getPlayer)} size={32} />
+            <AvatarGroup people={playerIds.map(getPlayer)} size={32} />
           </Appear>
         )}
         {isSelected && <Icon name="lock-closed" size={18} color="onTint" style={styles.lock} />}
@@ -124,7 +124,7 @@ export function WouldYouRatherResults({ view: { closestMatch } }: WouldYouRather
       <GamePodium />
       {closestMatch && (
         <Card tint="sky" style={styles.match}>
-          <FaceRow people={closestMatch.playerIds.map(getPlayer)} size={40} />
+          <AvatarGroup people={closestMatch.playerIds.map(getPlayer)} size={40} />
           <View style={styles.matchText}>
             <Text variant="overline" color="onTint">
               {t('wouldYouRather.matchTitle')}

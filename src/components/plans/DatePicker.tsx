@@ -1,38 +1,36 @@
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { createStyles } from '../../theme';
 import { PaperScope } from '../../theme/PaperScope';
-import { getLocale } from '../../utils/dates';
+import { getLocale, padNumber } from '../../utils/dates';
 import { Sheet } from '../Sheet';
-import { TimePicker as TimePickerSheet } from '../TimePicker';
 
 // expo-localization numbers the weekdays from Sunday = 1.
 const MONDAY = 2;
+/** The calendar fills its parent, which must be high enough for a month of six weeks. */
+const CALENDAR_HEIGHT = 430;
+const SHEET_FRAME_HEIGHT = 110;
 
 registerTranslation(getLocale(), en);
 
-interface PickerProps {
+/** Dates are YYYY-MM-DD. */
+interface DatePickerProps {
   value: string;
+  minDate: string;
   onChange: (value: string) => void;
   onClose: () => void;
 }
 
-const padNumber = (value: number) => String(value).padStart(2, '0');
-
 /** The calendar works in the device's time zone, in which noon exists on every day. */
 const parseLocalDate = (date: string) => new Date(`${date}T12:00:00`);
 
-export function DatePicker({
-  value,
-  minDate,
-  onChange,
-  onClose,
-}: PickerProps & { minDate: string }) {
+export function DatePicker({ value, minDate, onChange, onClose }: DatePickerProps) {
   const { t } = useTranslation('plans');
   const styles = useStyles();
+  const fitsWindow = useWindowDimensions().height >= CALENDAR_HEIGHT + SHEET_FRAME_HEIGHT;
   const selectDate = ({ date }: { date?: Date }) => {
     if (!date) return;
     const month = padNumber(date.getMonth() + 1);
@@ -40,7 +38,7 @@ export function DatePicker({
     onClose();
   };
   const calendar = (
-    <View style={styles.calendar}>
+    <View style={[styles.calendar, fitsWindow && styles.inFooter]}>
       <PaperScope>
         <Calendar
           mode="single"
@@ -53,24 +51,22 @@ export function DatePicker({
       </PaperScope>
     </View>
   );
-  // The footer is outside the sheet's ScrollView, which must not contain the calendar's year list.
+  // The calendar's year list should not be inside the sheet's ScrollView, so the calendar is the
+  // footer unless the window is too low for it, as a phone's is in landscape.
   return (
     <Sheet
       visible
       onClose={onClose}
       caption={t('form.pickDate')}
       padded={false}
-      footer={calendar}
-    />
+      footer={fitsWindow && calendar}
+    >
+      {!fitsWindow && calendar}
+    </Sheet>
   );
 }
 
-export function TimePicker(props: PickerProps) {
-  const { t } = useTranslation('plans');
-  return <TimePickerSheet title={t('form.pickTime')} {...props} />;
-}
-
-// The calendar fills its parent, which must be high enough for a month of six weeks.
 const useStyles = createStyles(({ spacing }) => ({
-  calendar: { height: 430, marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
+  calendar: { height: CALENDAR_HEIGHT },
+  inFooter: { marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
 }));

@@ -4,7 +4,7 @@ import { createStyles } from '../../theme';
 import { Avatar, type AvatarPerson } from '../Avatar';
 import { Text } from '../Text';
 
-interface FaceRowProps {
+interface AvatarGroupProps {
   people: (AvatarPerson | undefined)[];
   size?: number;
   /** The number of avatars to show before a count of the others. */
@@ -12,7 +12,7 @@ interface FaceRowProps {
 }
 
 /** Overlapping avatars. The caller supplies the accessible text. */
-export function FaceRow({ people, size = 28, maxCount = 5 }: FaceRowProps) {
+export function AvatarGroup({ people, size = 28, maxCount = 5 }: AvatarGroupProps) {
   const styles = useStyles();
   const hiddenCount = people.length - maxCount;
   return (
@@ -20,7 +20,7 @@ export function FaceRow({ people, size = 28, maxCount = 5 }: FaceRowProps) {
       {people.slice(0, maxCount).map((person, index) => (
         <View
           key={person?.id ?? index}
-          style={[styles.face, index > 0 && { marginStart: -size / 4 }]}
+          style={[styles.avatar, index > 0 && { marginStart: -size / 4 }]}
         >
           <Avatar person={person} size={size} />
         </View>
@@ -36,6 +36,6 @@ export function FaceRow({ people, size = 28, maxCount = 5 }: FaceRowProps) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  face: { borderWidth: 2, borderColor: colors.canvas, borderRadius: radii.pill },
+  avatar: { borderWidth: 2, borderColor: colors.canvas, borderRadius: radii.pill },
   overflow: { paddingHorizontal: 6, borderRadius: radii.pill, backgroundColor: colors.canvas },
 }));
