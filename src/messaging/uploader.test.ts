@@ -110,7 +110,7 @@ it('uploads only once the connection is back', async () => {
   expect(getSentAttachmentIds()).toEqual(['id-a']);
 });
 
-it('aborts the upload of a removed entry and goes on with the next', async () => {
+it('aborts the upload of a removed entry and continues with the next', async () => {
   const { launchApp, uploadEntry, getSentAttachmentIds } = createUploadSetup();
   uploadEntry.mockImplementationOnce(
     (_entry, signal) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),

@@ -162,7 +162,7 @@ describe('the microphone', () => {
     expect(screen.queryByText(/I heard/)).toBeNull();
   });
 
-  it('shows what it heard and lets the table correct it', async () => {
+  it('shows what it heard and lets the players correct it', async () => {
     await startListening();
 
     await emitTranscript('bee');

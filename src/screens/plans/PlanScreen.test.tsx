@@ -67,7 +67,7 @@ it('cancels the plan after the host confirms', async () => {
   expect(await screen.findByText('Canceled')).toBeOnTheScreen();
 });
 
-it('hands the calendar file to the device', async () => {
+it('passes the calendar file to the device', async () => {
   apiMock.onGet('/api/v1/plans/plan-1/calendar').reply(200, 'BEGIN:VCALENDAR');
   await renderPlan();
 
