@@ -8,7 +8,7 @@ import time_machine
 from emcee_server.chats.models import RoomType
 from tests.factories import create_chat, create_message
 from tests.friends.helpers import create_friendships
-from tests.games.table import Table
+from tests.games.game_chat import GameChat
 from tests.model_server import get_prompt_text
 from tests.places.factories import create_place
 from tests.support.assistant import ask_host
@@ -74,11 +74,11 @@ def test_heated_draft_is_absent(capture_prompt, sam, noor):
 
 
 def test_game_answer_is_absent(capture_prompt, clock, sam, noor, theo):
-    table = Table(clock, sam, noor, theo)
-    table.start_answering("fillin")
-    assert table.submit(noor, text=SECRET)["ok"]
+    game_chat = GameChat(clock, sam, noor, theo)
+    game_chat.start_answering("fillin")
+    assert game_chat.submit(noor, text=SECRET)["ok"]
 
-    assert SECRET not in capture_prompt(table.chat, sam)
+    assert SECRET not in capture_prompt(game_chat.chat, sam)
 
 
 def test_weekly_idea_and_its_answer_are_absent(capture_prompt, clock):

@@ -10,7 +10,7 @@ from emcee_server.chats.models import RoomType
 from emcee_server.clock import get_current_time
 from tests.factories import create_chat
 from tests.fuzzing.strategies import FUZZ_SETTINGS, JSON_VALUES, SCHEMAS, corrupt_value
-from tests.games.table import Table
+from tests.games.game_chat import GameChat
 from tests.support.clients import SocketClient
 from tests.support.engines import discard_writes
 from tests.support.openapi import DOCUMENT, build_example, get_client_event_schemas
@@ -52,16 +52,16 @@ def chat(sam, noor):
 
 
 @pytest.fixture
-def table(sam, noor):
+def game_chat(sam, noor):
     with time_machine.travel(get_current_time(), tick=False) as clock:
-        yield Table(clock, sam, noor)
+        yield GameChat(clock, sam, noor)
 
 
 @pytest.fixture
-def game(table, name):
+def game(game_chat, name):
     """A game whose current step accepts the event `name`."""
-    table.start_answering("wyr" if name == "game:vote" else "trivia")
-    return table.read_game()
+    game_chat.start_answering("wyr" if name == "game:vote" else "trivia")
+    return game_chat.read_game()
 
 
 @pytest.mark.parametrize("name", CHAT_EVENT_NAMES)

@@ -1,8 +1,8 @@
 import pytest
 import time_machine
 
+from tests.games.game_chat import GameChat
 from tests.games.simulation import START_TIME
-from tests.games.table import Table
 
 
 @pytest.fixture
@@ -12,5 +12,5 @@ def clock():
 
 
 @pytest.fixture
-def table(clock, sam, noor, theo):
-    return Table(clock, sam, noor, theo)
+def game_chat(clock, sam, noor, theo):
+    return GameChat(clock, sam, noor, theo)

@@ -16,19 +16,19 @@ RULING = {
 }
 
 
-def test_model_writes_questions_for_custom_topic(table, model_server):
+def test_model_writes_questions_for_custom_topic(game_chat, model_server):
     model_server.add_rule(marker="90s films", reply={"questions": [QUESTION]})
 
-    table.start_answering(topic="90s films")
+    game_chat.start_answering(topic="90s films")
 
-    view = table.read_game()["views"]["trivia"]
+    view = game_chat.read_game()["views"]["trivia"]
     assert (view["source"], view["round"]["question"]) == ("model", "Who is the shark?")
 
 
-def test_written_questions_use_no_quota(table, model_server, sam):
+def test_written_questions_use_no_quota(game_chat, model_server, sam):
     model_server.add_rule(marker="90s films", reply={"questions": [QUESTION]})
 
-    table.start_answering(topic="90s films")
+    game_chat.start_answering(topic="90s films")
 
     assert get_used_reply_count(sam) == 0
 
@@ -43,74 +43,74 @@ def test_written_questions_use_no_quota(table, model_server, sam):
         {"reply": {"questions": [QUESTION | {"wrong_answers": ["bruce", "B", "C"]}]}},
     ],
 )
-def test_invalid_questions_fall_back_to_packs(table, model_server, rule):
+def test_invalid_questions_fall_back_to_packs(game_chat, model_server, rule):
     model_server.add_rule(marker="90s films", **rule)
 
-    table.start_answering(topic="90s films")
+    game_chat.start_answering(topic="90s films")
 
-    view = table.read_game()["views"]["trivia"]
+    view = game_chat.read_game()["views"]["trivia"]
     assert (view["source"], len(view["round"]["options"])) == ("fallback", 4)
 
 
-def test_custom_topic_without_model_falls_back_to_packs(table):
-    table.start_answering(topic="90s films")
+def test_custom_topic_without_model_falls_back_to_packs(game_chat):
+    game_chat.start_answering(topic="90s films")
 
-    assert table.read_game()["views"]["trivia"]["source"] == "fallback"
+    assert game_chat.read_game()["views"]["trivia"]["source"] == "fallback"
 
 
-def test_game_starts_while_model_is_writing(table, model_server):
-    table.create_game(topic="90s films")
+def test_game_starts_while_model_is_writing(game_chat, model_server):
+    game_chat.create_game(topic="90s films")
 
-    game = table.send_command("start").json
+    game = game_chat.send_command("start").json
 
     assert (game["state"], game["views"]["trivia"]["source"]) == ("prompt", "writing")
 
 
-def test_typed_title_of_pack_topic_needs_no_model(table, model_server):
-    table.start_answering(topic="film and tv")
+def test_typed_title_of_pack_topic_needs_no_model(game_chat, model_server):
+    game_chat.start_answering(topic="film and tv")
 
-    assert (table.read_game()["topic"], model_server.get_requests("")) == ("film-tv", [])
+    assert (game_chat.read_game()["topic"], model_server.get_requests("")) == ("film-tv", [])
 
 
-def test_second_game_on_topic_names_earlier_questions(table, model_server):
+def test_second_game_on_topic_names_earlier_questions(game_chat, model_server):
     model_server.add_rule(marker="90s films", reply={"questions": [QUESTION]})
-    table.start_answering(topic="90s films")
-    table.send_command("end")
+    game_chat.start_answering(topic="90s films")
+    game_chat.send_command("end")
 
-    table.start_answering(topic="90s films")
+    game_chat.start_answering(topic="90s films")
 
     request = model_server.get_requests("90s films")[-1]
     assert get_prompt_data(request)["earlier_questions"] == ["Who is the shark?"]
 
 
-def test_rate_limited_chat_falls_back_to_packs(table, model_server, monkeypatch):
+def test_rate_limited_chat_falls_back_to_packs(game_chat, model_server, monkeypatch):
     monkeypatch.setitem(hosting.RATE_LIMITS, HostRequest.QUESTIONS, "1 per hour")
     model_server.add_rule(marker="90s films", reply={"questions": [QUESTION]})
-    table.start_answering(topic="90s films")
-    table.send_command("end")
+    game_chat.start_answering(topic="90s films")
+    game_chat.send_command("end")
 
-    table.start_answering(topic="90s films")
+    game_chat.start_answering(topic="90s films")
 
-    assert table.read_game()["views"]["trivia"]["source"] == "fallback"
-
-
-def reveal_would_you_rather(table):
-    table.start_answering("wyr", rounds=2)
-    for member, side in zip(table.members, (0, 0, 1), strict=True):
-        table.submit(member, optionIndex=side)
+    assert game_chat.read_game()["views"]["trivia"]["source"] == "fallback"
 
 
-def test_host_comments_on_reveal(table, model_server):
+def reveal_would_you_rather(game_chat):
+    game_chat.start_answering("wyr", rounds=2)
+    for member, side in zip(game_chat.members, (0, 0, 1), strict=True):
+        game_chat.submit(member, optionIndex=side)
+
+
+def test_host_comments_on_reveal(game_chat, model_server):
     model_server.add_rule(reply={"comment": "Theo stands alone."})
-    reveal_would_you_rather(table)
+    reveal_would_you_rather(game_chat)
 
     run_due_jobs()
 
-    assert table.get_last_event()["hostComment"] == "Theo stands alone."
+    assert game_chat.get_last_event()["hostComment"] == "Theo stands alone."
 
 
-def test_comment_prompt_names_players_and_holds_disclaimer(table, model_server):
-    reveal_would_you_rather(table)
+def test_comment_prompt_names_players_and_holds_disclaimer(game_chat, model_server):
+    reveal_would_you_rather(game_chat)
 
     run_due_jobs()
 
@@ -119,50 +119,50 @@ def test_comment_prompt_names_players_and_holds_disclaimer(table, model_server):
     assert DISCLAIMER in get_prompt_text(request)
 
 
-def test_comment_for_finished_reveal_is_not_requested(table, model_server):
-    reveal_would_you_rather(table)
-    for member in table.members:
-        table.submit(member, isReady=True)
+def test_comment_for_finished_reveal_is_not_requested(game_chat, model_server):
+    reveal_would_you_rather(game_chat)
+    for member in game_chat.members:
+        game_chat.submit(member, isReady=True)
 
     run_due_jobs()
 
     assert model_server.get_requests("") == []
 
 
-def hear_case(table):
-    sam, noor, theo = table.members
-    table.start_answering("court")
-    table.submit(sam, text="You can sip it.")
-    table.submit(noor, text="It needs a spoon.")
-    table.submit(theo, optionIndex=0)
+def hear_case(game_chat):
+    sam, noor, theo = game_chat.members
+    game_chat.start_answering("court")
+    game_chat.submit(sam, text="You can sip it.")
+    game_chat.submit(noor, text="It needs a spoon.")
+    game_chat.submit(theo, optionIndex=0)
     run_due_jobs()
-    return table.get_last_event()["views"]["court"]
+    return game_chat.get_last_event()["views"]["court"]
 
 
-def test_judge_summarizes_each_side_and_rules(table, model_server):
+def test_judge_summarizes_each_side_and_rules(game_chat, model_server):
     model_server.add_rule(marker="It needs a spoon.", reply=RULING)
 
-    view = hear_case(table)
+    view = hear_case(game_chat)
 
     assert [side["summary"] for side in view["sides"]] == ["Sam sips.", "Noor spoons."]
-    assert table.get_scores() == {"Sam": 50, "Noor": 100, "Theo": 0}
+    assert game_chat.get_scores() == {"Sam": 50, "Noor": 100, "Theo": 0}
 
 
-def test_jury_decides_when_ruling_lacks_summary(table, model_server):
+def test_jury_decides_when_ruling_lacks_summary(game_chat, model_server):
     model_server.add_rule(marker="It needs a spoon.", reply=RULING | {"second_side_summary": " "})
 
-    view = hear_case(table)
+    view = hear_case(game_chat)
 
     assert view["verdict"] == {"source": "jury", "winningSide": 0, "reasoning": None}
 
 
-def test_host_raises_stakes_of_story(table, model_server, sam):
+def test_host_raises_stakes_of_story(game_chat, model_server, sam):
     model_server.add_rule(marker="A goose arrived.", reply={"twist": "It had a lawyer."})
-    table.start_answering("escalated", rounds=2)
-    table.submit(sam, text="A goose arrived.")
+    game_chat.start_answering("escalated", rounds=2)
+    game_chat.submit(sam, text="A goose arrived.")
 
-    while table.get_last_event()["round"] == 1:
-        table.pass_deadline()
+    while game_chat.get_last_event()["round"] == 1:
+        game_chat.pass_deadline()
 
-    [story] = table.get_last_event()["views"]["escalated"]["stories"]
+    [story] = game_chat.get_last_event()["views"]["escalated"]["stories"]
     assert story["lines"][-1] == {"text": "It had a lawyer.", "authorId": None}

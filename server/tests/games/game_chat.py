@@ -8,7 +8,7 @@ from tests.support.clients import ApiClient, SocketClient
 from tests.support.jobs import run_due_jobs
 
 
-class Table:
+class GameChat:
     """A chat whose members all have a connected socket. The first member owns it."""
 
     def __init__(self, clock, *members, **chat_fields):
