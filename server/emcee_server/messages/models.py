@@ -85,6 +85,8 @@ class Message(Model):
         cascade="all, delete-orphan", passive_deletes=True, order_by=Reaction.created_at
     )
 
+    # Otherwise each INSERT and UPDATE returns `search_vector`, which only SQL reads.
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
     __table_args__ = (
         UniqueConstraint("chat_id", "sequence_number"),
         UniqueConstraint("chat_id", "thread_version"),
