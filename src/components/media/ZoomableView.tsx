@@ -43,6 +43,13 @@ export function ZoomableView({ contentSize, onSwipe, children }: ZoomableViewPro
     settleZoom(isAtFit ? zoomAround(NO_ZOOM, DOUBLE_TAP_SCALE, { x, y }, viewport) : NO_ZOOM);
   }
 
+  function updateViewport({ width, height }: Size): void {
+    const size = { width, height };
+    setViewport(size);
+    // After a rotation, the previous offset can leave the content outside the viewport.
+    zoom.set(clampZoom(zoom.get(), fitSize(contentSize, size), size));
+  }
+
   const pinchGesture = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) =>
       zoom.set(zoomAround(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport)),
@@ -77,9 +84,7 @@ export function ZoomableView({ contentSize, onSwipe, children }: ZoomableViewPro
       <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTapGesture)}>
         <View
           collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setViewport({ width: layout.width, height: layout.height })
-          }
+          onLayout={({ nativeEvent }) => updateViewport(nativeEvent.layout)}
           style={styles.viewport}
         >
           <Animated.View style={[StyleSheet.absoluteFill, styles.content, zoomStyle]}>

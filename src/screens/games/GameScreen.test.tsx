@@ -258,3 +258,12 @@ it('offers a retry when the game does not load', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeTruthy();
 });
+
+it('offers the way back to the chat when the game does not exist', async () => {
+  apiMock.onGet(GAME_URL).reply(404, { code: 'game_not_found', message: '', details: {} });
+  const { renderOptions } = createRealtimeSetup();
+
+  renderScreen(GameScreen, { chatId: 'chat-1', gameId: 'game-1' }, renderOptions);
+
+  expect(await screen.findByRole('button', { name: 'Back to chat' })).toBeTruthy();
+});

@@ -1,7 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api/ApiError';
 import type { Game, GameType, GameViews } from '../../api/games';
+import { EmptyState } from '../../components/EmptyState';
 import { GameSkeleton } from '../../components/games/GameSkeleton';
 import { Lobby } from '../../components/games/Lobby';
 import { AbandonedNotice, GamePodium, Results } from '../../components/games/Results';
@@ -13,18 +15,31 @@ import { useGameQuery } from '../../hooks/games/useGameQueries';
 import { GameSessionContext, useCreateGameSession } from '../../hooks/games/useGameSession';
 import type { ScreenProps } from '../../navigation/types';
 
-export function GameScreen({ route }: ScreenProps<'Game'>) {
+export function GameScreen({ navigation, route }: ScreenProps<'Game'>) {
   const { t } = useTranslation('games');
-  const query = useGameQuery(route.params.chatId, route.params.gameId);
+  const { chatId, gameId } = route.params;
+  const query = useGameQuery(chatId, gameId);
   // A locked phone drops the socket, and a player often waits a minute without touching it.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (query.data) return <LoadedGame key={query.data.id} game={query.data} />;
   return (
     <Screen header={<StackHeader title={t('title')} backIcon="down" />}>
-      <QueryState query={query} skeleton={<GameSkeleton />}>
-        {() => null}
-      </QueryState>
+      {hasErrorCode(query.error, 'game_not_found') ? (
+        <EmptyState
+          icon="game-controller-outline"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={{
+            label: t('results.backToChat'),
+            onPress: () => navigation.popTo('Thread', { chatId }),
+          }}
+        />
+      ) : (
+        <QueryState query={query} skeleton={<GameSkeleton />}>
+          {() => null}
+        </QueryState>
+      )}
     </Screen>
   );
 }
