@@ -14,5 +14,6 @@ def build_archive_url(session_id: UUID) -> str:
     return f"{API_PREFIX}/account-archives?token={token}"
 
 
-def decode_session_id(token: str) -> UUID:
+def decode_archive_token(token: str) -> UUID:
+    """Return the id of the session that requested the archive."""
     return UUID(decode_link_token("archive", token)["session"])

@@ -3,7 +3,7 @@ from typing import Any
 from flask import Response
 
 from emcee_server.account_data.archive import get_archive_name, stream_archive
-from emcee_server.account_data.archive_links import build_archive_url, decode_session_id
+from emcee_server.account_data.archive_links import build_archive_url, decode_archive_token
 from emcee_server.account_data.closure import close_account
 from emcee_server.account_data.export import build_export
 from emcee_server.account_data.schemas import AccountExportSchema, ArchiveLinkSchema
@@ -14,11 +14,12 @@ from emcee_server.accounts.authentication import (
     get_current_user_id,
 )
 from emcee_server.attachments.schemas import DownloadQuerySchema
+from emcee_server.attachments.transfer import BINARY_CONTENT
 from emcee_server.blueprints import allow_signed_out, create_blueprint
 from emcee_server.rate_limits import enforce_rate_limit
 
 EXPORT_LIMIT = "5 per hour"
-ZIP_BODY = {"content": {"application/zip": {"schema": {"type": "string", "format": "binary"}}}}
+ZIP_BODY = {"content": {"application/zip": BINARY_CONTENT}}
 
 blueprint = create_blueprint("account_data")
 
@@ -47,7 +48,7 @@ def create_archive_link() -> dict[str, str]:
 @allow_signed_out
 def download_archive(query: dict[str, Any]) -> Response:
     """Serve a signed URL while its session lasts."""
-    caller = authenticate_session(decode_session_id(query["token"]))
+    caller = authenticate_session(decode_archive_token(query["token"]))
     # Twice the limit on links, because a download manager may repeat a request.
     enforce_rate_limit("10 per hour", "archive downloads", caller.user_id)
     headers = {

@@ -16,12 +16,12 @@ from emcee_server.attachments.store import attachment_store_slot
 from emcee_server.database import db
 from emcee_server.errors import InvalidInputError, NotFoundError
 
-_BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
+BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
 # The OpenAPI descriptions of an upload and of a download.
-BINARY_BODY: dict[str, Any] = {"content": {"application/octet-stream": _BINARY_CONTENT}}
+BINARY_BODY: dict[str, Any] = {"content": {"application/octet-stream": BINARY_CONTENT}}
 FILE_RESPONSE: dict[str, Any] = {
     "description": "The file, in its own media type.",
-    "content": {"*/*": _BINARY_CONTENT},
+    "content": {"*/*": BINARY_CONTENT},
 }
 
 

@@ -35,7 +35,7 @@ _updated_chat = (
     .where(
         Chat.id == bindparam("chat_id"),
         _author_id.in_(SELECT_MEMBER_IDS),
-        # False if the statement waited for the row lock, when its members may be outdated.
+        # False if the chat changed during a wait for its lock, so the members may be outdated.
         Chat.thread_version == SNAPSHOT_VERSION,
         # False if another message was stored since `now` was read.
         or_(Chat.last_message_at.is_(None), Chat.last_message_at <= bindparam("now")),
