@@ -6,24 +6,26 @@ from emcee_server.assistant.triggers import needs_response, respond_to_message
 from emcee_server.chats.locking import lock_chat_for_member
 from emcee_server.chats.models import RoomType
 from emcee_server.coparenting.rewrites import store_rewrite
-from emcee_server.messages.fast_sending import build_plain_message, try_send_plain_message
+from emcee_server.messages.fast_sending import build_text_message, try_send_text_message
 from emcee_server.messages.models import Message
 from emcee_server.messages.schemas import MessageSchema, NewMessageSchema
 from emcee_server.messages.service import send_message
 from emcee_server.realtime import handle_client_event
 
-_PLAIN_TEXT_FIELDS = {"chat_id", "client_id", "text"}
+_TEXT_MESSAGE_FIELDS = {"chat_id", "client_id", "text", "reply_to_id", "asks_assistant"}
 
 
-def receive_plain_text(session_id: UUID, payload: dict[str, Any]) -> Message | None:
+def receive_text_message(session_id: UUID, payload: dict[str, Any]) -> Message | None:
     """Send a message that needs nothing but storing and delivering."""
-    if {name for name, value in payload.items() if value} != _PLAIN_TEXT_FIELDS:
+    if payload.get("asks_assistant") or payload.keys() - _TEXT_MESSAGE_FIELDS:
         return None
-    message = build_plain_message(payload["chat_id"], payload["client_id"], payload["text"])
-    return None if needs_response(message) else try_send_plain_message(session_id, message)
+    message = build_text_message(
+        payload["chat_id"], payload["client_id"], payload["text"], payload.get("reply_to_id")
+    )
+    return None if needs_response(message) else try_send_text_message(session_id, message)
 
 
-@handle_client_event("message:send", NewMessageSchema, MessageSchema, receive_plain_text)
+@handle_client_event("message:send", NewMessageSchema, MessageSchema, receive_text_message)
 def receive_message(payload: dict[str, Any]) -> Message:
     user_id = get_current_user_id()
     locked_chat = lock_chat_for_member(payload["chat_id"], user_id)
