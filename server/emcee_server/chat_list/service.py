@@ -4,7 +4,7 @@ from sqlalchemy import RowMapping, ScalarSelect, Select, func, select, true
 from sqlalchemy.orm import aliased, raiseload
 
 from emcee_server.accounts.models import User
-from emcee_server.chats.access import CAN_READ, IS_ACTIVE
+from emcee_server.chats.access import CAN_READ, IS_ACTIVE, MAX_READABLE_SEQUENCE_NUMBER
 from emcee_server.chats.models import Chat, Membership
 from emcee_server.database import db
 from emcee_server.invites.join_requests import build_awaiting_owner_condition
@@ -52,14 +52,11 @@ def list_chat_summaries(user_id: UUID) -> list[RowMapping]:
 
 def _select_latest_messages() -> Select[Message]:
     """Select the readable messages of the enclosing query's chat, newest first."""
-    last_readable_sequence_number = func.coalesce(
-        Membership.last_readable_sequence_number, Chat.last_sequence_number
-    )
     return (
         select(Message)
         .where(
             Message.chat_id == Chat.id,
-            Message.sequence_number <= last_readable_sequence_number,
+            Message.sequence_number <= MAX_READABLE_SEQUENCE_NUMBER,
             Message.deleted_at.is_(None),
         )
         .order_by(Message.sequence_number.desc())

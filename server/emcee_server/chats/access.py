@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.orm import joinedload
 
 from emcee_server.chats.models import Chat, Membership, MembershipStatus
@@ -11,6 +11,9 @@ from emcee_server.errors import ForbiddenError, NotFoundError
 
 IS_ACTIVE = Membership.status == MembershipStatus.ACTIVE
 CAN_READ = or_(IS_ACTIVE, Membership.last_readable_sequence_number.is_not(None))
+MAX_READABLE_SEQUENCE_NUMBER = func.coalesce(
+    Membership.last_readable_sequence_number, Chat.last_sequence_number
+)
 
 SELECT_MEMBER_IDS = (
     select(Membership.user_id)

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any, Optional
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, Uuid
+from sqlalchemy import Computed, ForeignKey, Index, Text, UniqueConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -92,7 +92,6 @@ class Message(Model):
         UniqueConstraint("chat_id", "thread_version"),
         UniqueConstraint("author_id", "chat_id", "client_id"),
         Index(None, "created_at"),
-        Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "attachment_id", postgresql_where="attachment_id IS NOT NULL"),
         Index(None, "reply_to_id", postgresql_where="reply_to_id IS NOT NULL"),
         Index(None, "requested_by_id", postgresql_where="requested_by_id IS NOT NULL"),
@@ -101,3 +100,19 @@ class Message(Model):
     @property
     def is_deleted(self) -> bool:
         return self.deleted_at is not None
+
+
+class MessageWord(Model):
+    """The search index: one row per lexeme of a message's `search_vector`.
+
+    Only the trigger `update_message_words` on `messages` writes it. The trigger also deletes the
+    rows, because a foreign key would need a second index.
+    """
+
+    __tablename__ = "message_words"
+
+    chat_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # In byte order, the words that share a prefix are one range.
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(primary_key=True)
+    sequence_number: Mapped[int] = mapped_column(primary_key=True)

@@ -1,68 +1,67 @@
-"""Turns search text into tsquery terms, and estimates how frequent each term is."""
+"""Turns search text into a tsquery and the lexemes that it requires."""
 
+import sys
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy import text as sql_text
 
 from emcee_server.database import db
 from emcee_server.messages.search_text import build_folding_sql
 
-# A shorter prefix matches so many index entries that it is searched as a whole word.
+# A shorter prefix matches so many words that it is searched as a whole word.
 MIN_PREFIX_LENGTH = 3
-SAMPLE_SIZE = 1000
-MAX_SAMPLE_CHAT_COUNT = 40
-MAX_RARE_MATCH_COUNT = 1
-# Reading a message costs about as much as reading this many entries of the text index.
-INDEX_ENTRIES_PER_MESSAGE = 20
 
-# PostgreSQL tokenizes and quotes each word, so a word cannot add query operators.
-_SELECT_TERMS = sql_text(f"""
-    WITH terms AS MATERIALIZED (
-        SELECT CAST(
-            concat(phrase, CASE WHEN length(word) >= {MIN_PREFIX_LENGTH} THEN ':*' END) AS tsquery
-        ) AS term
-        FROM unnest(CAST(:words AS text[])) AS word,
-             phraseto_tsquery('simple', {build_folding_sql("word")}) AS phrase
-        WHERE numnode(phrase) > 0
-    ), sample AS MATERIALIZED (
-        SELECT latest.search_vector
-        FROM unnest(CAST(:chat_ids AS uuid[])) AS chat(id), LATERAL (
-            SELECT search_vector FROM messages WHERE chat_id = chat.id
-            ORDER BY sequence_number DESC LIMIT :message_count_per_chat
-        ) AS latest
-    )
-    SELECT CAST(term AS text), (SELECT count(*) FROM sample WHERE search_vector @@ term) FROM terms
+_SELECT_LEXEMES = sql_text(f"""
+    SELECT array_agg(lexeme ORDER BY position)
+    FROM unnest(CAST(:words AS text[])) AS word,
+         unnest(to_tsvector('simple', {build_folding_sql("word")})),
+         unnest(positions) AS position
+    GROUP BY word
 """)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, order=True)
 class SearchTerm:
-    tsquery: str
-    # It affects the speed of a search, and never its result.
-    sample_match_count: int
+    lexeme: str
+    is_prefix: bool
 
     @property
-    def is_rare(self) -> bool:
-        return self.sample_match_count <= MAX_RARE_MATCH_COUNT
+    def tsquery(self) -> str:
+        # Folding removes all punctuation, so a lexeme has no quote or backslash to escape.
+        return f"'{self.lexeme}':*" if self.is_prefix else f"'{self.lexeme}'"
+
+    @property
+    def is_short_prefix(self) -> bool:
+        return self.is_prefix and len(self.lexeme) < MIN_PREFIX_LENGTH
+
+    @property
+    def upper_bound(self) -> str:
+        """The matching words lie from `lexeme` to this string inclusive, in byte order."""
+        return self.lexeme + chr(sys.maxunicode) if self.is_prefix else self.lexeme
 
 
-def parse_search_terms(text: str, chat_ids: list[UUID]) -> list[SearchTerm]:
-    """Return a term for each word with a letter or a digit.
-
-    The sample is the latest messages of the first of `chat_ids`, which must not be empty.
-    """
-    sample_chat_ids = chat_ids[:MAX_SAMPLE_CHAT_COUNT]
-    parameters = {
-        "words": text.split(),
-        "chat_ids": sample_chat_ids,
-        "message_count_per_chat": SAMPLE_SIZE // len(sample_chat_ids),
-    }
-    return [SearchTerm(*row) for row in db.session.execute(_SELECT_TERMS, parameters)]
+@dataclass(frozen=True)
+class SearchQuery:
+    tsquery: str
+    # Every match has these terms, but `tsquery` requires more: that the lexemes of one word are
+    # adjacent, and a short prefix such as the end of "that's", which is slow to look up.
+    terms: list[SearchTerm]
 
 
-def list_index_terms(terms: list[SearchTerm]) -> list[SearchTerm]:
-    """Omit the terms whose index entries cost more to read than the rarest term's messages."""
-    lowest_count = min(term.sample_match_count for term in terms)
-    max_count = INDEX_ENTRIES_PER_MESSAGE * (lowest_count + 1)
-    return [term for term in terms if term.sample_match_count <= max_count]
+def parse_search_query(text: str) -> SearchQuery | None:
+    """Return None if `text` has no letter or digit."""
+    rows = db.session.scalars(_SELECT_LEXEMES, {"words": list(set(text.split()))})
+    phrases = [_build_phrase(lexemes) for lexemes in rows]
+    if not phrases:
+        return None
+    return SearchQuery(
+        tsquery=" & ".join(" <-> ".join(term.tsquery for term in phrase) for phrase in phrases),
+        terms=sorted({term for phrase in phrases for term in phrase if not term.is_short_prefix}),
+    )
+
+
+def _build_phrase(lexemes: list[str]) -> list[SearchTerm]:
+    """A word such as "don't" has several lexemes, and only the last can be a prefix."""
+    is_prefix = len("".join(lexemes)) >= MIN_PREFIX_LENGTH
+    terms = [SearchTerm(lexeme, is_prefix=False) for lexeme in lexemes[:-1]]
+    return [*terms, SearchTerm(lexemes[-1], is_prefix)]
