@@ -4,6 +4,7 @@ from importlib import import_module
 from pkgutil import iter_modules
 
 from dev.seed.demo import create_demo
+from dev.seed.pushes import discard_pending_pushes
 
 
 def seed_database() -> None:
@@ -12,3 +13,4 @@ def seed_database() -> None:
         module = import_module(f"{__name__}.{module_info.name}")
         if hasattr(module, "add_demo_data"):
             module.add_demo_data(demo)
+    discard_pending_pushes()
