@@ -1,4 +1,4 @@
-"""Builds what a member may see of a game. No other code lets game state leave the server."""
+"""Builds what a member may see of a game. Only this and the data export send game state."""
 
 from typing import Any
 from uuid import UUID

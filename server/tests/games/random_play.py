@@ -53,3 +53,28 @@ def play_random_game(game_type, seed):
         # The server stores the state as JSON between steps.
         game.state = game.rules.state_class.model_validate_json(game.state.model_dump_json())
         yield game
+
+
+def change_hidden_content(game, viewer_id):
+    """Change the solution, the hidden authors and the later prompts, as `viewer_id` allows."""
+    state = game.state
+    state.prompts = state.prompts[: game.rules.get_prompt_count(state.round)]
+    match game.game_type:
+        case GameType.TRIVIA | GameType.BET_ON_ME:
+            state.question.answer = "A"
+        case GameType.TWO_TRUTHS:
+            for author_id, statement_set in state.current.statement_sets.items():
+                if author_id != viewer_id:
+                    statement_set.lie_index = (statement_set.lie_index + 1) % 3
+        case GameType.FILL_IN | GameType.WHO_SAID:
+            current = state.current
+            texts = current.answers if game.game_type is GameType.FILL_IN else current.quotes
+            other_ids = [author_id for author_id in texts if author_id != viewer_id]
+            new_ids = dict(zip(other_ids, other_ids[::-1], strict=True))
+            texts.update({new_ids[author_id]: texts[author_id] for author_id in other_ids})
+            current.shuffled_author_ids = [
+                new_ids.get(author_id, author_id) for author_id in current.shuffled_author_ids
+            ]
+            if game.game_type is GameType.FILL_IN:
+                for voter_id, author_id in current.votes.items():
+                    current.votes[voter_id] = new_ids.get(author_id, author_id)

@@ -8,7 +8,12 @@ from random import Random
 import pytest
 
 from emcee_server.games.rules.state import GameType, Phase, RuleViolationError
-from tests.games.random_play import USER_IDS, create_random_fields, play_random_game
+from tests.games.random_play import (
+    USER_IDS,
+    change_hidden_content,
+    create_random_fields,
+    play_random_game,
+)
 from tests.games.simulation import PARTY_GAME_TYPES
 
 SEEDS = range(8)
@@ -117,31 +122,6 @@ def test_view_does_not_depend_on_secret_action_of_another_player(game_type):
                 assert first.get_view(viewer_id) == second.get_view(viewer_id), f"seed {seed}"
 
     assert comparison_count > 0
-
-
-def change_hidden_content(game, viewer_id):
-    """Change the solution, the hidden authors and the later prompts, as `viewer_id` allows."""
-    state = game.state
-    state.prompts = state.prompts[: game.rules.get_prompt_count(state.round)]
-    match game.game_type:
-        case GameType.TRIVIA | GameType.BET_ON_ME:
-            state.question.answer = "A"
-        case GameType.TWO_TRUTHS:
-            for author_id, statement_set in state.current.statement_sets.items():
-                if author_id != viewer_id:
-                    statement_set.lie_index = (statement_set.lie_index + 1) % 3
-        case GameType.FILL_IN | GameType.WHO_SAID:
-            current = state.current
-            texts = current.answers if game.game_type is GameType.FILL_IN else current.quotes
-            other_ids = [author_id for author_id in texts if author_id != viewer_id]
-            new_ids = dict(zip(other_ids, other_ids[::-1], strict=True))
-            texts.update({new_ids[author_id]: texts[author_id] for author_id in other_ids})
-            current.shuffled_author_ids = [
-                new_ids.get(author_id, author_id) for author_id in current.shuffled_author_ids
-            ]
-            if game.game_type is GameType.FILL_IN:
-                for voter_id, author_id in current.votes.items():
-                    current.votes[voter_id] = new_ids.get(author_id, author_id)
 
 
 def test_view_before_reveal_does_not_depend_on_solution_or_authors(game_type):

@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import Choice, View
 from emcee_server.games.rules.party import (
     PartyRules,
     create_invalid_action_error,
@@ -85,6 +85,18 @@ class BetOnMeRules(PartyRules[BetOnMeState]):
         has_performer_left = current.performer_id not in state.get_present_player_ids()
         current.is_cancelled = has_performer_left and current.performer_choice is None
         self.reveal_round(state, {} if current.is_cancelled else _settle_bets(state), context)
+
+    def list_player_choices(self, state: BetOnMeState, player_id: str) -> list[Choice]:
+        current = state.current
+        if bet := current.bets.get(player_id):
+            # The question itself is secret until every bet is placed.
+            question = f"Will the performer get the {state.question.category} question right?"
+            prediction = "Yes" if bet.predicts_correct else "No"
+            return [Choice(state.round, question, f"{prediction}, for {bet.wager} chips")]
+        if player_id == current.performer_id and current.performer_choice is not None:
+            answer = current.options[current.performer_choice]
+            return [Choice(state.round, state.question.question, answer)]
+        return []
 
     def build_round_view(self, state: BetOnMeState, viewer_id: str | None) -> View:
         current = state.current

@@ -4,7 +4,7 @@ from enum import StrEnum
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import ERASED_TEXT, View
+from emcee_server.games.rules.interface import ERASED_TEXT, Choice, View
 from emcee_server.games.rules.party import (
     PartyRules,
     get_choosers,
@@ -112,6 +112,13 @@ class CourtRules(PartyRules[CourtState]):
         current.ruling = ruling
         if current.is_deliberating:
             self._reveal_verdict(state, context)
+
+    def list_player_choices(self, state: CourtState, player_id: str) -> list[Choice]:
+        side = state.current.votes.get(player_id)
+        if side is None:
+            return []
+        court_case = state.prompts[state.round - 1]
+        return [Choice(state.round, court_case.case, court_case.sides[side])]
 
     def list_player_texts(self, state: CourtState, player_id: str) -> list[str]:
         text = state.current.arguments.get(player_id)

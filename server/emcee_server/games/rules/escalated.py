@@ -4,7 +4,7 @@ from math import ceil
 
 from pydantic import BaseModel, Field
 
-from emcee_server.games.rules.interface import ERASED_TEXT, View
+from emcee_server.games.rules.interface import ERASED_TEXT, Choice, View
 from emcee_server.games.rules.party import (
     PartyRules,
     get_choosers,
@@ -98,6 +98,14 @@ class EscalatedRules(PartyRules[EscalatedState]):
             state.enter_phase(Phase.VOTING, context.now, state.timer_seconds, voter_ids)
         else:
             self.reveal_round(state, score_votes(state.votes.values()), context)
+
+    def list_player_choices(self, state: EscalatedState, player_id: str) -> list[Choice]:
+        author_id = state.votes.get(player_id)
+        if author_id is None:
+            return []
+        return [
+            Choice(state.round, "Which line is the best?", state.get_chapter_lines()[author_id])
+        ]
 
     def list_player_texts(self, state: EscalatedState, player_id: str) -> list[str]:
         lines = (line for story in state.stories for line in story)

@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import ERASED_TEXT, View
+from emcee_server.games.rules.interface import ERASED_TEXT, Choice, View
 from emcee_server.games.rules.party import (
     PartyRules,
     get_choosers,
@@ -54,6 +54,13 @@ class FillInRules(PartyRules[FillInState]):
             state.enter_phase(Phase.VOTING, context.now, state.timer_seconds, voter_ids)
         else:
             self.reveal_round(state, score_votes(current.votes.values()), context)
+
+    def list_player_choices(self, state: FillInState, player_id: str) -> list[Choice]:
+        author_id = state.current.votes.get(player_id)
+        if author_id is None:
+            return []
+        question = f"Which answer best completes “{state.prompts[state.round - 1]}”?"
+        return [Choice(state.round, question, state.current.answers[author_id])]
 
     def list_player_texts(self, state: FillInState, player_id: str) -> list[str]:
         text = state.current.answers.get(player_id)

@@ -2,6 +2,7 @@
 
 from abc import ABC, abstractmethod
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, Generic, TypeVar
 
@@ -11,6 +12,20 @@ StateT = TypeVar("StateT", bound=GameState)
 View = dict[str, Any]
 
 ERASED_TEXT = "…"
+
+
+@dataclass(frozen=True)
+class PlayerReference:
+    player_id: str
+
+
+@dataclass(frozen=True)
+class Choice:
+    """A vote, guess, bet or picked option, in the words of the data export."""
+
+    round: int
+    question: str
+    answer: str | PlayerReference
 
 
 class GameRules(ABC, Generic[StateT]):
@@ -47,6 +62,10 @@ class GameRules(ABC, Generic[StateT]):
 
     def erase_player_texts(self, state: StateT, player_id: str) -> None:
         """Replace what `player_id` wrote with `ERASED_TEXT`. The default does nothing."""
+
+    @abstractmethod
+    def list_player_choices(self, state: StateT, player_id: str) -> list[Choice]:
+        """Return the stored choices of `player_id`, with nothing that their view has not shown."""
 
     @abstractmethod
     def start_game(self, state: StateT, context: StepContext) -> None:

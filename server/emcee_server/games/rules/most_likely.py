@@ -2,7 +2,7 @@
 
 from pydantic import Field
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import Choice, PlayerReference, View
 from emcee_server.games.rules.party import (
     PartyRules,
     create_invalid_action_error,
@@ -35,6 +35,13 @@ class MostLikelyRules(PartyRules[MostLikelyState]):
 
     def close_step(self, state: MostLikelyState, context: StepContext) -> None:
         self.reveal_round(state, score_votes(state.votes.values()), context)
+
+    def list_player_choices(self, state: MostLikelyState, player_id: str) -> list[Choice]:
+        candidate_id = state.votes.get(player_id)
+        if candidate_id is None:
+            return []
+        question = f"Who is most likely to {state.prompts[state.round - 1]}?"
+        return [Choice(state.round, question, PlayerReference(candidate_id))]
 
     def build_round_view(self, state: MostLikelyState, viewer_id: str | None) -> View:
         return {

@@ -4,7 +4,7 @@
 own hand while playing. No action names a card, so no error can reveal who holds one.
 """
 
-from emcee_server.games.rules.interface import GameRules, View
+from emcee_server.games.rules.interface import Choice, GameRules, View
 from emcee_server.games.rules.party import create_invalid_action_error, require_option_index
 from emcee_server.games.rules.spades_cards import (
     HAND_SIZE,
@@ -12,6 +12,7 @@ from emcee_server.games.rules.spades_cards import (
     SPADES,
     choose_automatic_card,
     deal_hands,
+    describe_card,
     estimate_bid,
     get_suit,
 )
@@ -77,6 +78,20 @@ class SpadesRules(GameRules[SpadesState]):
                 _collect_trick(state, context)
             case Stage.HAND_SCORED:
                 _close_score_sheet(state, context)
+
+    def list_player_choices(self, state: SpadesState, player_id: str) -> list[Choice]:
+        seat_index = state.find_seat(player_id)
+        if seat_index is None or state.seats[seat_index].bid is None:
+            return []
+        bid = state.seats[seat_index].bid
+        bid_choice = Choice(state.round, "Your bid", "Nil" if bid == NIL else str(bid))
+        card_choices = [
+            Choice(state.round, f"Your card in trick {trick_number}", describe_card(card))
+            for trick_number, trick in enumerate([*state.completed_tricks, state.trick], start=1)
+            for card_index, card in enumerate(trick.cards)
+            if trick.get_seat(card_index) == seat_index
+        ]
+        return [bid_choice, *card_choices]
 
     def build_player_view(self, state: SpadesState, viewer_id: str | None) -> View:
         return build_spades_view(state, viewer_id)

@@ -11,6 +11,9 @@ DECK = tuple(rank + suit for suit in SUITS for rank in reversed(RANKS))
 SEAT_COUNT = 4
 HAND_SIZE = 13
 
+_RANK_NAMES = {"T": "10", "J": "Jack", "Q": "Queen", "K": "King", "A": "Ace"}
+_SUIT_NAMES = {"S": "spades", "H": "hearts", "C": "clubs", "D": "diamonds"}
+
 
 def get_suit(card: str) -> str:
     return card[1]
@@ -18,6 +21,11 @@ def get_suit(card: str) -> str:
 
 def get_rank_value(card: str) -> int:
     return RANKS.index(card[0])
+
+
+def describe_card(card: str) -> str:
+    rank, suit = card[0], get_suit(card)
+    return f"{_RANK_NAMES.get(rank, rank)} of {_SUIT_NAMES[suit]}"
 
 
 def deal_hands(random: Random) -> list[list[str]]:

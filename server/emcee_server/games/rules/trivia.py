@@ -5,7 +5,7 @@ from enum import StrEnum
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import Choice, View
 from emcee_server.games.rules.party import PartyRules, get_choosers, require_option_index
 from emcee_server.games.rules.questions import Question, shuffle_options
 from emcee_server.games.rules.state import (
@@ -84,6 +84,15 @@ class TriviaRules(PartyRules[TriviaState]):
             if state.current.options[option_index] == state.question.answer
         }
         self.reveal_round(state, points, context)
+
+    def list_player_choices(self, state: TriviaState, player_id: str) -> list[Choice]:
+        current = state.current
+        answers = []
+        if player_id in current.choices:
+            answers.append(current.options[current.choices[player_id]])
+        if player_id in current.void_voter_ids:
+            answers.append("Voted to void the question")
+        return [Choice(state.round, state.question.question, answer) for answer in answers]
 
     def build_player_view(self, state: TriviaState, viewer_id: str | None) -> View:
         return {

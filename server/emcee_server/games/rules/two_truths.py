@@ -2,7 +2,7 @@
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import ERASED_TEXT, View
+from emcee_server.games.rules.interface import ERASED_TEXT, Choice, View
 from emcee_server.games.rules.party import (
     PartyRules,
     create_invalid_action_error,
@@ -72,6 +72,18 @@ class TwoTruthsRules(PartyRules[TwoTruthsState]):
             _open_next_vote(state, context)
         else:
             super().close_reveal(state, context)
+
+    def list_player_choices(self, state: TwoTruthsState, player_id: str) -> list[Choice]:
+        current = state.current
+        choices = []
+        if own_set := current.statement_sets.get(player_id):
+            lie = own_set.shuffled_statements[own_set.lie_index]
+            choices.append(Choice(state.round, "Which of your statements is the lie?", lie))
+        if current.author_id and player_id in current.votes:
+            statements = current.statement_sets[current.author_id].shuffled_statements
+            guess = statements[current.votes[player_id]]
+            choices.append(Choice(state.round, "Which of their statements is the lie?", guess))
+        return choices
 
     def list_player_texts(self, state: TwoTruthsState, player_id: str) -> list[str]:
         statement_set = state.current.statement_sets.get(player_id)

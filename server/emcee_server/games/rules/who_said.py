@@ -4,7 +4,7 @@ from math import ceil
 
 from pydantic import BaseModel
 
-from emcee_server.games.rules.interface import ERASED_TEXT, View
+from emcee_server.games.rules.interface import ERASED_TEXT, Choice, PlayerReference, View
 from emcee_server.games.rules.party import PartyRules, create_invalid_action_error, require_text
 from emcee_server.games.rules.state import Action, GameState, Phase, StepContext
 
@@ -61,6 +61,17 @@ class WhoSaidRules(PartyRules[WhoSaidState]):
             for player_id in _get_correct_guesser_ids(state, quote_index):
                 points[player_id] = points.get(player_id, 0) + CORRECT_GUESS_POINTS
         self.reveal_round(state, points, context)
+
+    def list_player_choices(self, state: WhoSaidState, player_id: str) -> list[Choice]:
+        current = state.current
+        if player_id not in current.guesses:
+            return []
+        guesses = zip(current.shuffled_author_ids, current.guesses[player_id], strict=True)
+        return [
+            Choice(state.round, f"Who said “{current.quotes[author_id]}”?", PlayerReference(guess))
+            for author_id, guess in guesses
+            if guess is not None
+        ]
 
     def list_player_texts(self, state: WhoSaidState, player_id: str) -> list[str]:
         text = state.current.quotes.get(player_id)

@@ -4,7 +4,7 @@ from collections import Counter
 
 from pydantic import Field
 
-from emcee_server.games.rules.interface import View
+from emcee_server.games.rules.interface import Choice, View
 from emcee_server.games.rules.party import PartyRules, get_choosers, require_option_index
 from emcee_server.games.rules.state import Action, GameState, Phase, StepContext
 
@@ -41,6 +41,15 @@ class WouldYouRatherRules(PartyRules[WouldYouRatherState]):
         state.revealed_choices.append(dict(state.choices))
         self.reveal_round(state, points, context)
 
+    def list_player_choices(self, state: WouldYouRatherState, player_id: str) -> list[Choice]:
+        choices_by_round = dict(enumerate(state.revealed_choices, start=1))
+        choices_by_round[state.round] = state.choices
+        return [
+            _describe_choice(state, round_number, choices[player_id])
+            for round_number, choices in choices_by_round.items()
+            if player_id in choices
+        ]
+
     def build_round_view(self, state: WouldYouRatherState, viewer_id: str | None) -> View:
         return {
             "options": [
@@ -54,6 +63,11 @@ class WouldYouRatherRules(PartyRules[WouldYouRatherState]):
                 else None
             ),
         }
+
+
+def _describe_choice(state: WouldYouRatherState, round_number: int, side: int) -> Choice:
+    options = state.prompts[round_number - 1]
+    return Choice(round_number, f"Would you rather {options[0]}, or {options[1]}?", options[side])
 
 
 def _find_closest_match(state: WouldYouRatherState, viewer_id: str) -> View | None:
