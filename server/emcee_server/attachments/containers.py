@@ -15,6 +15,7 @@ _MUXER_BY_DEMUXER = {
     "aac": "adts",
     "aiff": "aiff",
     "asf": "asf",
+    "au": "au",
     "avi": "avi",
     "flac": "flac",
     "flv": "flv",
@@ -22,6 +23,7 @@ _MUXER_BY_DEMUXER = {
     "mov": "mp4",
     "mp3": "mp3",
     "ogg": "ogg",
+    "w64": "w64",
     "wav": "wav",
 }
 _INPUT_OPTIONS = {

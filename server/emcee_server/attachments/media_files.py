@@ -12,7 +12,12 @@ from emcee_server.attachments.models import AttachmentKind
 from emcee_server.attachments.processed_file import ProcessedFile
 
 # FFmpeg reads these with the demuxer of a more general format.
-_MUXER_BY_CONTENT_TYPE = {"audio/mp4": "ipod", "video/quicktime": "mov", "video/webm": "webm"}
+_MUXER_BY_CONTENT_TYPE = {
+    "audio/mp4": "ipod",
+    "video/3gpp": "3gp",
+    "video/quicktime": "mov",
+    "video/webm": "webm",
+}
 
 
 def process_media_file(source_path: Path, content_type: str) -> ProcessedFile:

@@ -3,13 +3,11 @@ from io import BytesIO
 import av
 import filetype
 import pytest
-from av.stream import Disposition
 
-from dev.sample_media import build_recording, build_video
-from tests.support.attachments import download_file, encode_image, send_file, upload_file
+from dev.sample_media import build_video
+from tests.attachments.tagged_audio import LOCATION, TAGS, build_tagged_audio, contains_location
+from tests.support.attachments import encode_image, upload_file
 
-LOCATION = "+45.7640+004.8357/"
-TAGS = {"location": LOCATION, "comment": LOCATION}
 VIDEO_FORMATS = [("avi", "mpeg4"), ("matroska", "libx264"), ("flv", "libx264"), ("asf", "wmv2")]
 AUDIO_FORMATS = [
     ("mp3", "mp3"),
@@ -21,36 +19,12 @@ AUDIO_FORMATS = [
     ("flac", "flac"),
     ("wav", "pcm_s16le"),
     ("aiff", "pcm_s16be"),
+    ("au", "pcm_s16be"),
 ]
-
-
-def build_tagged_audio(format_name, codec_name, cover_art=None):
-    output = BytesIO()
-    with av.open(output, "w", format_name) as container:
-        container.metadata.update(TAGS)
-        stream = container.add_stream(codec_name, 48_000, layout="stereo")
-        if cover_art is not None:
-            packet = av.Packet(cover_art)
-            packet.stream = container.add_stream("mjpeg", width=40, height=20, pix_fmt="yuvj420p")
-            packet.stream.disposition = Disposition.attached_pic
-            container.mux(packet)
-        for frame in av.open(BytesIO(build_recording())).decode(audio=0):
-            container.mux(stream.encode(frame))
-        container.mux(stream.encode(None))
-    return output.getvalue()
-
-
-def contains_location(content):
-    return any(LOCATION.encode(encoding) in content for encoding in ("utf-8", "utf-16-le"))
 
 
 def count_samples(content):
     return sum(frame.samples for frame in av.open(BytesIO(content)).decode(audio=0))
-
-
-@pytest.fixture
-def send_and_download(chat, sam, noor):
-    return lambda content: download_file(noor, send_file(chat, sam, content)).data
 
 
 @pytest.mark.parametrize(("format_name", "codec_name"), VIDEO_FORMATS)
@@ -105,10 +79,39 @@ def test_audio_file_loses_its_cover_art(send_and_download, format_name, codec_na
     assert cover_art not in send_and_download(content)
 
 
-def test_damaged_audio_file_stays_byte_identical(send_and_download):
-    content = build_tagged_audio("flac", "flac")[:100]
+def test_flac_file_behind_an_id3_tag_loses_its_location(send_and_download):
+    content = b"ID3\x04\0\0\0\0\0\x10" + bytes(16) + build_tagged_audio("flac", "flac")
 
-    assert send_and_download(content) == content
+    assert not contains_location(send_and_download(content))
+
+
+def test_rf64_file_loses_its_location(send_and_download):
+    content = build_tagged_audio("wav", "pcm_s16le", options={"rf64": "always"})
+    assert content.startswith(b"RF64")
+
+    assert not contains_location(send_and_download(content))
+
+
+def test_w64_file_loses_an_appended_chunk(send_and_download):
+    chunk = b"list".ljust(16, b"\0") + (48).to_bytes(8, "little") + LOCATION.encode().ljust(24)
+
+    assert not contains_location(send_and_download(build_tagged_audio("w64", "pcm_s16le") + chunk))
+
+
+def test_3gp_file_without_an_mp4_brand_loses_its_location(send_and_download):
+    content = build_tagged_audio("3gp", "aac").replace(b"isom", b"3gp4", 1)
+    assert contains_location(content)
+
+    assert not contains_location(send_and_download(content))
+
+
+@pytest.mark.parametrize(
+    "content",
+    [build_tagged_audio("flac", "flac")[:100], build_tagged_audio("asf", "flac")],
+    ids=["damaged", "unsupported codec"],
+)
+def test_audio_file_that_would_keep_its_tags_is_refused(chat, sam, content):
+    assert upload_file(chat, sam, content).json["code"] == "media_unreadable"
 
 
 def test_damaged_matroska_file_is_refused(chat, sam):
@@ -119,8 +122,26 @@ def test_damaged_matroska_file_is_refused(chat, sam):
 
 @pytest.mark.parametrize(
     "content",
-    [f"%PDF-1.7 {LOCATION}".encode(), b"ID3,name\n1,Sam\n", b"\xff\xfb" + bytes(range(256))],
-    ids=["pdf", "text that starts like an mp3 tag", "data that starts like an mp3 frame"],
+    [
+        f"%PDF-1.7 {LOCATION}".encode(),
+        b"ID3,name\n1,Sam\n",
+        b"\xff\xfb" + bytes(range(256)),
+        b"M4A files to convert",
+        b"OggS is a signature",
+        b"fLaC is another",
+        b"caffeine,mg\n",
+        "\ufeffNotes".encode("utf-16-le"),
+    ],
+    ids=[
+        "pdf",
+        "text that starts like an mp3 tag",
+        "data that starts like an mp3 frame",
+        "text that starts like m4a",
+        "text that starts like ogg",
+        "text that starts like flac",
+        "text that starts like caf",
+        "utf-16 text",
+    ],
 )
 def test_document_stays_byte_identical(send_and_download, content):
     assert send_and_download(content) == content
