@@ -13,8 +13,9 @@ from emcee_server.database import run_after_commit
 socketio = SocketIO()
 
 ClientEventHandler = Callable[[dict[str, Any]], object]
+SerializedPayload = dict[str, Any]
 # Takes the socket's session id, which it must check itself. None leaves the event to the handler.
-FastEventHandler = Callable[[UUID, dict[str, Any]], object | None]
+FastEventHandler = Callable[[UUID, dict[str, Any]], SerializedPayload | None]
 
 
 def get_user_room(user_id: UUID) -> str:
@@ -36,10 +37,12 @@ class ServerEvent:
         data = self.schema.dump(payload)
         run_after_commit(lambda: emit_to_rooms(self.name, data, rooms))
 
-    def emit_now(self, user_ids: Iterable[UUID], payload: object) -> None:
-        """Send a `payload` that is transient or already committed."""
+    def emit_now(self, user_ids: Iterable[UUID], payload: object) -> SerializedPayload:
+        """Send a `payload` that is transient or already committed, and return what was sent."""
         rooms = [get_user_room(user_id) for user_id in user_ids]
-        emit_to_rooms(self.name, self.schema.dump(payload), rooms)
+        data: SerializedPayload = self.schema.dump(payload)
+        emit_to_rooms(self.name, data, rooms)
+        return data
 
 
 @dataclass(frozen=True)

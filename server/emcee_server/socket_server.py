@@ -111,7 +111,7 @@ def _run_event(event: ClientEvent, socket_id: str, payload: Any) -> object:
         raise UnauthorizedError("unauthorized", f"Socket {socket_id} has disconnected.")
     arguments = event.request_schema.load(payload)
     if event.fast_handler and (result := event.fast_handler(session_id, arguments)):
-        return event.serialize_result(result)
+        return result
     authenticate_session(session_id)
     data = event.serialize_result(event.handler(arguments))
     db.session.commit()

@@ -10,18 +10,19 @@ from emcee_server.messages.fast_sending import build_text_message, try_send_text
 from emcee_server.messages.models import Message
 from emcee_server.messages.schemas import MessageSchema, NewMessageSchema
 from emcee_server.messages.service import send_message
-from emcee_server.realtime import handle_client_event
+from emcee_server.realtime import SerializedPayload, handle_client_event
 
 _TEXT_MESSAGE_FIELDS = {"chat_id", "client_id", "text", "reply_to_id", "asks_assistant"}
 
 
-def receive_text_message(session_id: UUID, payload: dict[str, Any]) -> Message | None:
+def receive_text_message(session_id: UUID, payload: dict[str, Any]) -> SerializedPayload | None:
     """Send a message that needs nothing but storing and delivering."""
     if payload.get("asks_assistant") or payload.keys() - _TEXT_MESSAGE_FIELDS:
         return None
     message = build_text_message(
         payload["chat_id"], payload["client_id"], payload["text"], payload.get("reply_to_id")
     )
+    # The quote is not loaded yet, so the statement itself declines a reply to the host.
     return None if needs_response(message) else try_send_text_message(session_id, message)
 
 

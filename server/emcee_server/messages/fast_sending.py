@@ -24,6 +24,11 @@ from emcee_server.messages.fast_sending_statements import (
 from emcee_server.messages.mentions import can_mention_members, match_mentions
 from emcee_server.messages.models import Message
 from emcee_server.messages.service import MESSAGE_NEW
+from emcee_server.realtime import SerializedPayload
+
+# An attempt that overlaps another change to the chat stores nothing. A second one is cheaper than
+# `send_message`, which holds the chat's lock for several round trips and so fails further attempts.
+MAX_ATTEMPT_COUNT = 2
 
 
 def build_text_message(
@@ -41,20 +46,34 @@ def build_text_message(
     )
 
 
-def try_send_text_message(session_id: UUID, message: Message) -> Message | None:
-    """Commit and deliver `message` from the session's user. Return None if nothing was stored."""
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        row = _store_message(connection, session_id, message)
+def try_send_text_message(session_id: UUID, message: Message) -> SerializedPayload | None:
+    """Commit and deliver `message` from the session's user, and return it as delivered.
+
+    Return None if nothing was stored.
+    """
+    row = _store_message(session_id, message)
     if row is None:
         return None
     message.author_id, message.sequence_number, message.thread_version, member_ids, *quote = row
     if quote:
         message.reply_to = Message(**dict(zip(QUOTE_COLUMNS, quote, strict=True)))
-    MESSAGE_NEW.emit_now(member_ids, message)
-    return message
+    return MESSAGE_NEW.emit_now(member_ids, message)
 
 
-def _store_message(
+def _store_message(session_id: UUID, message: Message) -> Sequence[Any] | None:
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        try:
+            for _ in range(MAX_ATTEMPT_COUNT):
+                if row := _insert_with_mentions(connection, session_id, message):
+                    return row
+        except IntegrityError as error:
+            # A resend violates the unique constraint on `client_id`.
+            if not isinstance(error.orig, UniqueViolation):
+                raise
+    return None
+
+
+def _insert_with_mentions(
     connection: Connection, session_id: UUID, message: Message
 ) -> Sequence[Any] | None:
     if not can_mention_members(message.text):
@@ -83,10 +102,4 @@ def _insert_message(
         "now": message.created_at,
     }
     statement = INSERT_REPLY if message.reply_to_id else INSERT_TEXT
-    try:
-        return connection.execute(statement, parameters).first()
-    except IntegrityError as error:
-        # A resend violates the unique constraint on `client_id`.
-        if isinstance(error.orig, UniqueViolation):
-            return None
-        raise
+    return connection.execute(statement, parameters).first()

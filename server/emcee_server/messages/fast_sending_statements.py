@@ -96,7 +96,7 @@ _quote = (
     .where(
         Message.id == bindparam("reply_to_id"),
         Message.chat_id == bindparam("chat_id"),
-        # Whatever follows a reply to the host needs the transaction of `send_message`.
+        # The host responds to a reply to its message, in the transaction of `send_message`.
         ~Message.is_from_assistant,
     )
     .cte()

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from types import SimpleNamespace
 from uuid import uuid4
@@ -13,11 +14,12 @@ from emcee_server.messages.fast_sending import build_text_message, try_send_text
 from emcee_server.messages.models import MessageKind
 from emcee_server.messages.schemas import EXCERPT_LENGTH, MessageSchema
 from emcee_server.messages.service import send_message
+from tests.chats.locks import commit_when_blocked
 from tests.factories import create_chat, create_message
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.queries import count_queries
 
-UNIQUE_FIELDS = ["id", "client_id", "sequence_number", "thread_version", "created_at"]
+UNIQUE_FIELDS = ["id", "clientId", "sequenceNumber", "threadVersion", "createdAt"]
 
 
 def try_send(chat, author, text, reply_to_id=None):
@@ -27,12 +29,15 @@ def try_send(chat, author, text, reply_to_id=None):
     return try_send_text_message(session_id, message)
 
 
+def omit_unique_fields(message):
+    return {name: value for name, value in message.items() if name not in UNIQUE_FIELDS}
+
+
 def send_on_both_paths(chat, author, text, reply_to_id=None):
     """Return the serialized results of the fast path and of `send_message`."""
     message = try_send(chat, author, text, reply_to_id)
     expected = send_message(lock_chat(chat.id), author.id, uuid4(), text, reply_to_id).message
-    schema = MessageSchema(exclude=UNIQUE_FIELDS)
-    return schema.dump(message), schema.dump(expected)
+    return omit_unique_fields(message), omit_unique_fields(MessageSchema().dump(expected))
 
 
 def test_plain_text_takes_one_query(sam):
@@ -146,3 +151,20 @@ def test_nothing_is_stored_after_a_message_with_a_later_time(sam):
     chat.last_message_at = get_current_time() + timedelta(minutes=1)
 
     assert try_send(chat, sam, "Hello") is None
+
+
+def test_message_that_waited_for_another_send_is_stored_after_it(app, sam):
+    chat_id = create_chat(sam).id
+    session_id = decode_session_id(start_session(sam.id))
+    db.session.commit()
+    first_message = send_message(lock_chat(chat_id), sam.id, uuid4(), "First").message
+
+    def send_text():
+        with app.app_context():
+            return try_send_text_message(session_id, build_text_message(chat_id, uuid4(), "Hi"))
+
+    with ThreadPoolExecutor() as executor:
+        result = executor.submit(send_text)
+        commit_when_blocked(result)
+
+    assert result.result()["sequenceNumber"] == first_message.sequence_number + 1
