@@ -62,6 +62,8 @@ test('thread: replying, mentioning and message actions', async ({ openApp }) => 
 
   await page.getByRole('button', { name: 'Reply', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Ask AI' }).click();
+  await captureScreen(page, 'thread-ask-ai');
+
   await getComposer(page).fill('What do you think, @');
   await captureScreen(page, 'thread-composer');
 });

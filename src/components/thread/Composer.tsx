@@ -6,6 +6,7 @@ import type { Chat } from '../../api/messages';
 import { useCurrentUserId } from '../../hooks/account/useCurrentUser';
 import { useComposer } from '../../hooks/thread/useComposer';
 import { useComposerInputProps } from '../../hooks/thread/useComposerInputProps';
+import { useComposerPlaceholder } from '../../hooks/thread/useComposerPlaceholder';
 import { createStyles, useTheme } from '../../theme';
 import type { AvatarPerson } from '../Avatar';
 import { Chip } from '../Chip';
@@ -32,6 +33,7 @@ export function Composer({ chat, inputRef }: ComposerProps) {
   // Counted from the end, the caret's position holds while the user types.
   const [lengthAfterCaret, setLengthAfterCaret] = useState(0);
   const asksAssistant = draft.asksAssistant && !draft.edit;
+  const placeholder = useComposerPlaceholder(asksAssistant);
 
   const mentionQuery = findMentionQuery(text, text.length - lengthAfterCaret);
   const people: AvatarPerson[] = [
@@ -78,7 +80,7 @@ export function Composer({ chat, inputRef }: ComposerProps) {
         ref={inputRef}
         multiline
         aria-label={t('composer.label')}
-        placeholder={t(asksAssistant ? 'composer.askPlaceholder' : 'composer.label')}
+        placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         keyboardAppearance={scheme}

@@ -7,6 +7,11 @@ import type { ComposerInputOptions } from './useComposerInputProps';
 const COMPOSITION_KEY_CODE = 229;
 
 function fitHeightToText(textArea: HTMLTextAreaElement): void {
+  // Unlike a measured height, `field-sizing` also follows the placeholder and the font size.
+  if (CSS.supports('field-sizing', 'content')) {
+    textArea.style.setProperty('field-sizing', 'content');
+    return;
+  }
   textArea.style.height = 'auto';
   // An input in a hidden screen has no layout.
   if (textArea.scrollHeight > 0) textArea.style.height = `${textArea.scrollHeight}px`;
