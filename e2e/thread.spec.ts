@@ -1,6 +1,13 @@
+import type { Route } from '@playwright/test';
+
 import { createChat, createUser, expect, runSql, sendMessage, test } from './support';
+import { runWithLargeText } from './support/largeText';
 import { createPoll } from './support/polls';
+import { scrollUntilVisible } from './support/scrolling';
 import { addHistory, findRow, getComposer, openMessageActions, sendText } from './support/thread';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports';
+
+const LAYOUT_SETTLE_TIME_MS = 1000;
 
 async function createSharedChat() {
   const [sam, noor] = await Promise.all([createUser('Sam'), createUser('Noor')]);
@@ -84,12 +91,26 @@ test('scrolling up pages in the history with a bounded number of rows', async ({
   const page = await openApp(sam, path);
   await findRow(page, 'Note 130').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -1200);
-    await expect(findRow(page, 'Note 1')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilVisible(page, findRow(page, 'Note 1'), -1200);
 
   expect(await page.getByRole('listitem').count()).toBeLessThan(60);
+});
+
+test('the visible rows keep their position when an older page loads', async ({ openApp }) => {
+  const { sam, noor, chatId, path } = await createSharedChat();
+  await addHistory(chatId, noor, 130);
+  const page = await openApp(sam, path);
+  await findRow(page, 'Note 130').hover();
+  const pageRoute = new Promise<Route>((resolve) => void page.route('**/messages?*', resolve));
+  await scrollUntilVisible(page, findRow(page, 'Note 90'), -200);
+  await findRow(page, 'Note 95').hover();
+  const initialBox = await findRow(page, 'Note 95').boundingBox();
+
+  await Promise.all([page.waitForResponse('**/messages?*'), (await pageRoute).continue()]);
+  // The list corrects its offset after it measures the new rows, and gives no completion signal.
+  await page.waitForTimeout(LAYOUT_SETTLE_TIME_MS);
+
+  expect(await findRow(page, 'Note 95').boundingBox()).toEqual(initialBox);
 });
 
 test('a thread with 300 unread messages opens at the first of them', async ({ openApp }) => {
@@ -126,4 +147,18 @@ test('the jump button hides when a larger window shows the whole thread', async 
   await page.setViewportSize({ width: 390, height: 900 });
 
   await expect(jumpButton).toBeHidden();
+});
+
+test('the composer shows its whole placeholder in large text', async ({ openApp }) => {
+  const { sam, path } = await createSharedChat();
+  const page = await openApp(sam, path, { viewport: SMALL_PHONE_VIEWPORT });
+  await page.getByRole('checkbox', { name: 'Ask AI' }).check();
+
+  await runWithLargeText(page, async () => {
+    const clippedHeight = await getComposer(page).evaluate(
+      (input) => input.scrollHeight - input.clientHeight,
+    );
+
+    expect(clippedHeight).toBe(0);
+  });
 });

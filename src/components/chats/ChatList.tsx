@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import type { ChatSummary } from '../../api/messages';
@@ -8,6 +7,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme';
+import { RecyclingList } from '../platform/RecyclingList';
 import { ChatActionsSheet } from './ChatActionsSheet';
 import { ChatRow } from './ChatRow';
 
@@ -39,7 +39,7 @@ export function ChatList({ chats, selectedChatId, header, onRefresh }: ChatListP
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={chats}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { toggleItem } from '../../utils/toggleItem';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
+import { RecyclingList } from '../platform/RecyclingList';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 
@@ -44,7 +44,7 @@ export function ContactPicker({ contacts, invitation, onSent }: ContactPickerPro
         onChangeText={setSearchText}
         containerStyle={styles.block}
       />
-      <FlashList
+      <RecyclingList
         data={contacts.filter(({ name }) => matchesSearch(name, searchText))}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +14,7 @@ import type { ThreadPosition } from '../../hooks/thread/useThreadPosition';
 import type { ThreadState } from '../../messaging/threadState';
 import { createStyles, useTheme } from '../../theme';
 import { Chip } from '../Chip';
+import { RecyclingList } from '../platform/RecyclingList';
 import { MessageRow } from './MessageRow';
 import { isStoredMessage, type ThreadRow } from './threadRows';
 
@@ -22,6 +23,8 @@ const HIGHLIGHT_DURATION_MS = 2000;
 const END_THRESHOLD = 0.25;
 /** Within this distance from its end, the list also follows a row that grows. */
 const PINNED_DISTANCE = 8;
+/** A browser's smooth scroll from the end starts with an event that pins the list there again. */
+const JUMP_OPTIONS = { viewPosition: 0.25, animated: Platform.select({ web: false }) };
 
 interface MessageListProps {
   chatId: string;
@@ -70,7 +73,7 @@ export function MessageList(props: MessageListProps) {
     const index = findTargetIndex(rows, position);
     if (index >= 0) isPinnedToEnd.current = false;
     if (position.target === 'latest') listRef.current?.scrollToEnd({ animated: false });
-    else if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.25 });
+    else if (index >= 0) void listRef.current?.scrollToIndex({ index, ...JUMP_OPTIONS });
     if (index === 0) reportUnscrolledPosition();
   });
   useEffect(() => {
@@ -106,7 +109,7 @@ export function MessageList(props: MessageListProps) {
       onLayout={({ nativeEvent }) => updateHeights({ list: nativeEvent.layout.height })}
       style={styles.fill}
     >
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { RecyclingList } from '../../components/platform/RecyclingList';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SearchHitRow } from '../../components/search/SearchHitRow';
@@ -91,7 +91,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'MessageSearch'>
                 message={t('empty.message', { text: searchText })}
               />
             ) : (
-              <FlashList
+              <RecyclingList
                 data={hits}
                 keyExtractor={(hit) => hit.messageId}
                 keyboardDismissMode="on-drag"
