@@ -15,15 +15,14 @@ _MUXER_BY_DEMUXER = {
     "aac": "adts",
     "aiff": "aiff",
     "asf": "asf",
-    "au": "au",
     "avi": "avi",
+    "caf": "caf",
     "flac": "flac",
     "flv": "flv",
     "matroska": "matroska",
     "mov": "mp4",
     "mp3": "mp3",
     "ogg": "ogg",
-    "w64": "w64",
     "wav": "wav",
 }
 _INPUT_OPTIONS = {

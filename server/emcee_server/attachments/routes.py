@@ -9,10 +9,10 @@ from emcee_server.accounts.authentication import (
     get_current_user_id,
 )
 from emcee_server.attachments import service
-from emcee_server.attachments.content_types import GENERIC_CONTENT_TYPE
 from emcee_server.attachments.images import THUMBNAIL_CONTENT_TYPE
 from emcee_server.attachments.links import LINK_LIFETIME, build_download_url, decode_download_token
 from emcee_server.attachments.models import Attachment, AttachmentKind, FileVariant
+from emcee_server.attachments.processing import GENERIC_CONTENT_TYPE
 from emcee_server.attachments.schemas import (
     AttachmentLinksSchema,
     AttachmentSchema,

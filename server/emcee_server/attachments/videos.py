@@ -18,9 +18,11 @@ from emcee_server.attachments.processed_file import ProcessedFile
 from emcee_server.schemas import MAX_DATABASE_INTEGER
 
 
-def has_video_stream(path: Path) -> bool:
+def has_playable_video(path: Path) -> bool:
+    """H.263, the codec of old phones' 3GP files, is not playable, because MP4 cannot hold it."""
     with open_container(path) as container:
-        return bool(list_video_streams(container))
+        streams = list_video_streams(container)
+        return any(stream.cctx and stream.cctx.name != "h263" for stream in streams)
 
 
 def process_video(source_path: Path, source_content_type: str) -> ProcessedFile:
