@@ -1,4 +1,4 @@
-// The stack navigator and react-query set state from timers, which a test cannot wrap in `act`.
+// Sheets, navigators and react-query set state from timers, which a test cannot wrap in `act`.
 
 import { notifyManager } from '@tanstack/react-query';
 import { act } from 'react';
@@ -22,4 +22,12 @@ const requestFrame = globalThis.requestAnimationFrame;
 globalThis.requestAnimationFrame = (callback) =>
   requestFrame((timestamp) => runInAct(() => callback(timestamp)));
 
+const setRealTimeout = globalThis.setTimeout;
+globalThis.setTimeout = ((
+  callback: (...values: unknown[]) => void,
+  delayMs?: number,
+  ...values: unknown[]
+) => setRealTimeout(() => runInAct(() => callback(...values)), delayMs)) as typeof setTimeout;
+
+// Fake timers replace the wrapped `setTimeout`, so react-query also needs a scheduler of its own.
 notifyManager.setScheduler((callback) => setTimeout(() => runInAct(callback), 0));
