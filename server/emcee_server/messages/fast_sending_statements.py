@@ -12,6 +12,7 @@ from sqlalchemy import (
     Insert,
     Integer,
     bindparam,
+    exists,
     func,
     insert,
     inspect,
@@ -91,17 +92,14 @@ def _build_insert(*conditions: ColumnElement[bool]) -> Insert:
     )
 
 
-_quote = (
-    select(*QUOTE_COLUMNS.values())
-    .where(
-        Message.id == bindparam("reply_to_id"),
-        Message.chat_id == bindparam("chat_id"),
-        # The host responds to a reply to its message, in the transaction of `send_message`.
-        ~Message.is_from_assistant,
-    )
-    .cte()
+# With a condition on `chat_id` here, PostgreSQL can choose to scan the chat's messages.
+_quote = select(*QUOTE_COLUMNS.values()).where(Message.id == bindparam("reply_to_id")).cte()
+_is_quote_accepted = exists().where(
+    _quote.c.chat_id == bindparam("chat_id"),
+    # The host responds to a reply to its message, in the transaction of `send_message`.
+    ~_quote.c.is_from_assistant,
 )
-_inserted_reply = _build_insert(select(_quote.c.id).exists()).cte()
+_inserted_reply = _build_insert(_is_quote_accepted).cte()
 
 INSERT_TEXT = _build_insert()
 # Returns the columns of INSERT_TEXT, then QUOTE_COLUMNS.
