@@ -36,7 +36,8 @@ export async function addHistory(chatId: string, author: TestUser, count: number
      ), read_memberships AS (
        UPDATE memberships SET last_read_sequence_number = $3 WHERE chat_id = $1
      )
-     UPDATE chats SET thread_version = $3, last_sequence_number = $3 WHERE id = $1`,
+     UPDATE chats SET thread_version = $3, last_sequence_number = $3, last_message_at = now()
+     WHERE id = $1`,
     [chatId, author.id, count],
   );
 }
