@@ -96,14 +96,15 @@ test('scrolling up pages in the history with a bounded number of rows', async ({
   expect(await page.getByRole('listitem').count()).toBeLessThan(60);
 });
 
-test('the visible rows keep their position when an older page loads', async ({ openApp }) => {
+test('a list at rest keeps its rows in position when an older page loads', async ({ openApp }) => {
   const { sam, noor, chatId, path } = await createSharedChat();
   await addHistory(chatId, noor, 130);
   const page = await openApp(sam, path);
   await findRow(page, 'Note 130').hover();
   const pageRoute = new Promise<Route>((resolve) => void page.route('**/messages?*', resolve));
   await scrollUntilVisible(page, findRow(page, 'Note 90'), -200);
-  await findRow(page, 'Note 95').hover();
+  // FlashList chooses the row to hold in position once the scroll has ended.
+  await page.waitForTimeout(LAYOUT_SETTLE_TIME_MS);
   const initialBox = await findRow(page, 'Note 95').boundingBox();
 
   await Promise.all([page.waitForResponse('**/messages?*'), (await pageRoute).continue()]);
