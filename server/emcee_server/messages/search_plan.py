@@ -104,7 +104,7 @@ def _list_start_times(scope: SearchScope, entries_per_message: float) -> list[da
     """Size the windows as if the entries were spread evenly over the history."""
     extent = db.session.execute(_SELECT_HISTORY_EXTENT, asdict(scope))
     message_count, first_time, last_time = extent.one()
-    if not message_count:
+    if not message_count or last_time is None:
         return []
     end_time = min(last_time, scope.end_time)
     start_times = []
