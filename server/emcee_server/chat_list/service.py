@@ -1,6 +1,8 @@
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, ScalarSelect, Select, func, select, true
+from sqlalchemy import RowMapping, ScalarSelect, Select, Uuid, bindparam, func, select, true
 from sqlalchemy.orm import aliased, raiseload
 
 from emcee_server.accounts.models import User
@@ -13,15 +15,22 @@ from emcee_server.messages.models import Message
 
 # Counting stops here, so that the query's cost does not grow with a neglected chat.
 MAX_UNREAD_COUNT = 100
+_USER_ID = bindparam("user_id", type_=Uuid)
 
 
 def list_chat_summaries(user_id: UUID) -> list[RowMapping]:
     """Return the user's chats, most recently active first, in one query."""
+    return list(db.session.execute(_select_summaries(), {"user_id": user_id}).mappings())
+
+
+# Building the statement takes about as long as running it.
+@cache
+def _select_summaries() -> Select[*tuple[Any, ...]]:
     last_message = aliased(
         Message, _select_latest_messages().limit(1).lateral(), name="last_message"
     )
     last_activity_at = func.coalesce(last_message.created_at, Membership.joined_at)
-    query = (
+    return (
         select(
             Chat.id,
             func.coalesce(Membership.kept_chat_name, Chat.name).label("name"),
@@ -36,18 +45,17 @@ def list_chat_summaries(user_id: UUID) -> list[RowMapping]:
             last_message,
             User.display_name.label("last_author_name"),
             last_activity_at.label("last_activity_at"),
-            _count_unread_messages(user_id).label("unread_count"),
-            _count_join_requests(user_id).label("join_request_count"),
+            _count_unread_messages().label("unread_count"),
+            _count_join_requests().label("join_request_count"),
         )
         .select_from(Membership)
         .join(Membership.chat)
         .outerjoin(last_message, true())
         .outerjoin(User, (User.id == last_message.author_id) & User.deletion_requested_at.is_(None))
-        .where(Membership.user_id == user_id, CAN_READ)
+        .where(Membership.user_id == _USER_ID, CAN_READ)
         .options(raiseload(last_message.attachment))
         .order_by(last_activity_at.desc())
     )
-    return list(db.session.execute(query).mappings())
 
 
 def _select_latest_messages() -> Select[Message]:
@@ -64,13 +72,13 @@ def _select_latest_messages() -> Select[Message]:
     )
 
 
-def _count_unread_messages(user_id: UUID) -> ScalarSelect[int]:
+def _count_unread_messages() -> ScalarSelect[int]:
     unread_messages = (
         _select_latest_messages()
         .with_only_columns(Message.id)
         .where(
             Message.sequence_number > Membership.last_read_sequence_number,
-            Message.author_id.is_distinct_from(user_id),
+            Message.author_id.is_distinct_from(_USER_ID),
             Message.system_event.is_(None),
         )
         .limit(MAX_UNREAD_COUNT)
@@ -79,14 +87,14 @@ def _count_unread_messages(user_id: UUID) -> ScalarSelect[int]:
     return select(func.count()).select_from(unread_messages).scalar_subquery()
 
 
-def _count_join_requests(user_id: UUID) -> ScalarSelect[int]:
+def _count_join_requests() -> ScalarSelect[int]:
     return (
         select(func.count())
         .select_from(JoinRequest)
         .where(
             JoinRequest.chat_id == Chat.id,
-            Chat.owner_id == user_id,
-            build_awaiting_owner_condition(user_id),
+            Chat.owner_id == _USER_ID,
+            build_awaiting_owner_condition(_USER_ID),
         )
         .correlate(Chat)
         .scalar_subquery()

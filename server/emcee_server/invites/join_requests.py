@@ -39,7 +39,7 @@ def add_join_request(
         notifications.notify_owner(request, chat.owner_id)
 
 
-def build_awaiting_owner_condition(owner_id: UUID) -> ColumnElement[bool]:
+def build_awaiting_owner_condition(owner_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     """Return the SQL condition that a request is pending and visible to `owner_id`."""
     return and_(
         JoinRequest.declined_at.is_(None),
