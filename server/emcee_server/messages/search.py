@@ -64,7 +64,7 @@ def search_messages(
 
 
 def _find_message_ids(scope: SearchScope, query: SearchQuery, limit: int) -> list[UUID]:
-    plan = plan_search(scope, query.terms)
+    plan = plan_search(scope, query)
     for start_time in plan.start_times:
         message_ids = find_matches(scope, query.tsquery, plan.index_terms, start_time, limit)
         if len(message_ids) == limit:

@@ -4,6 +4,7 @@ The choice rests on a sample of the user's latest messages. It affects the speed
 never its result.
 """
 
+import math
 from dataclasses import asdict, dataclass
 from datetime import datetime
 
@@ -13,14 +14,15 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 from emcee_server.database import db
 from emcee_server.messages.models import Message
 from emcee_server.messages.search_scope import MIN_TIME, SCOPE_CHATS, SearchScope
-from emcee_server.messages.search_terms import SearchTerm
+from emcee_server.messages.search_terms import SearchQuery, SearchTerm
 
 SAMPLE_SIZE = 1000
 MAX_SAMPLE_CHAT_COUNT = 40
 MAX_INDEX_TERM_COUNT = 4
 # Checking a message costs about as much as reading this many entries of the index.
 ENTRIES_PER_MESSAGE_CHECK = 20
-FIRST_WINDOW_ENTRY_COUNT = 4000
+# More than a page, so that a rough estimate seldom needs a second window.
+FIRST_WINDOW_MATCH_COUNT = 80
 WINDOW_GROWTH_FACTOR = 4
 
 _sample_chats = (
@@ -75,18 +77,18 @@ class SearchPlan:
     start_times: list[datetime]
 
 
-def plan_search(scope: SearchScope, terms: list[SearchTerm]) -> SearchPlan:
-    frequencies = _estimate_frequencies(scope, terms)
-    index_terms = _choose_index_terms(frequencies)
-    entries_per_message = sum(frequencies[term] for term in index_terms)
-    return SearchPlan(index_terms, [*_list_start_times(scope, entries_per_message), MIN_TIME])
-
-
-def _estimate_frequencies(scope: SearchScope, terms: list[SearchTerm]) -> dict[SearchTerm, float]:
-    """Map each term to the share of messages that have it, which is never estimated as zero."""
-    parameters = asdict(scope) | {"tsqueries": [term.tsquery for term in terms]}
-    counts = db.session.scalars(_SELECT_MATCH_COUNTS, parameters)
-    return {term: (count + 0.5) / SAMPLE_SIZE for term, count in zip(terms, counts, strict=True)}
+def plan_search(scope: SearchScope, query: SearchQuery) -> SearchPlan:
+    tsqueries = [query.tsquery, *(term.tsquery for term in query.terms)]
+    parameters = asdict(scope) | {"tsqueries": tsqueries}
+    match_count, *term_counts = db.session.scalars(_SELECT_MATCH_COUNTS, parameters)
+    # The half keeps a term that the sample lacks from having a frequency of zero.
+    frequencies = [(count + 0.5) / SAMPLE_SIZE for count in term_counts]
+    # The product is the estimate for independent terms, where the sample has too few matches.
+    match_frequency = max(match_count / SAMPLE_SIZE, math.prod(frequencies))
+    return SearchPlan(
+        index_terms=_choose_index_terms(dict(zip(query.terms, frequencies, strict=True))),
+        start_times=[*_list_start_times(scope, match_frequency), MIN_TIME],
+    )
 
 
 def _choose_index_terms(frequencies: dict[SearchTerm, float]) -> list[SearchTerm]:
@@ -100,17 +102,19 @@ def _choose_index_terms(frequencies: dict[SearchTerm, float]) -> list[SearchTerm
     return index_terms
 
 
-def _list_start_times(scope: SearchScope, entries_per_message: float) -> list[datetime]:
-    """Size the windows as if the entries were spread evenly over the history."""
+def _list_start_times(scope: SearchScope, match_frequency: float) -> list[datetime]:
+    """Size the windows as if the matches were spread evenly over the history."""
     extent = db.session.execute(_SELECT_HISTORY_EXTENT, asdict(scope))
     message_count, first_time, last_time = extent.one()
     if not message_count or last_time is None:
         return []
     end_time = min(last_time, scope.end_time)
+    total_match_count = match_frequency * message_count
+    window_match_count = FIRST_WINDOW_MATCH_COUNT
     start_times = []
-    history_share = FIRST_WINDOW_ENTRY_COUNT / (entries_per_message * message_count)
     # A larger window would save too little to be worth a query of its own.
-    while history_share < 1 / 2:
+    while window_match_count < total_match_count / 2:
+        history_share = window_match_count / total_match_count
         start_times.append(end_time - (last_time - first_time) * history_share)
-        history_share *= WINDOW_GROWTH_FACTOR
+        window_match_count *= WINDOW_GROWTH_FACTOR
     return start_times

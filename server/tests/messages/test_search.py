@@ -129,7 +129,7 @@ def test_frequent_word_is_required_beside_a_rare_one(sam):
 
 def test_match_before_the_first_window_is_found(sam, monkeypatch):
     monkeypatch.setattr("emcee_server.messages.search_plan.SAMPLE_SIZE", 5)
-    monkeypatch.setattr("emcee_server.messages.search_plan.FIRST_WINDOW_ENTRY_COUNT", 1)
+    monkeypatch.setattr("emcee_server.messages.search_plan.FIRST_WINDOW_MATCH_COUNT", 1)
     chat = create_chat(sam)
     texts = [f"ramen {index}" for index in range(10)]
     for text in texts:

@@ -50,7 +50,7 @@ def search_every_page(user, words):
 def test_pages_equal_a_scan_of_the_messages(sam, monkeypatch, seed):
     monkeypatch.setattr(search, "SEARCH_PAGE_SIZE", 3)
     monkeypatch.setattr(search_plan, "SAMPLE_SIZE", 30)
-    monkeypatch.setattr(search_plan, "FIRST_WINDOW_ENTRY_COUNT", 4)
+    monkeypatch.setattr(search_plan, "FIRST_WINDOW_MATCH_COUNT", 1)
     generator = random.Random(seed)
     with time_machine.travel(START_TIME):
         chats = [create_chat(sam) for _ in range(3)]
