@@ -41,12 +41,14 @@ _MEDIA_FILE_TYPES = {
     "video/x-ms-wmv",
     "video/x-msvideo",
 }
-# Where `filetype` is wrong: it misses these formats, and takes a text such as "ID3,name" for audio.
+# `filetype` takes a text such as "GIFT LIST" or "FORMAT: AIFF" for media. In a real file within the
+# size limit, a version or a length after these letters has a byte that text does not have.
+_TEXT_HEADER = re.compile(rb"GIF(?!8[79]a)|(ID3|M4A |OggS|fLaC|FORM|RIFF)[^\0-\x08\xff]*\Z")
+# `filetype` misses these formats.
 _SIGNATURE_BY_CONTENT_TYPE = {
     "audio/x-aiff": re.compile(rb"FORM....AIFC", re.DOTALL),
     "audio/x-caf": re.compile(rb"caff\0\x01"),
     "video/3gpp": re.compile(rb"\0...ftyp3g", re.DOTALL),
-    GENERIC_CONTENT_TYPE: re.compile(rb"ID3[^\x02-\x04]|M4A |OggS[^\0]|fLaC[^\0\x80]"),
 }
 # The signature of an MP3 or AAC stream without a leading tag is two bytes, so other data matches.
 _FRAME_SIGNATURE = b"\xff"
@@ -75,6 +77,8 @@ def process_upload(source_path: Path, *, is_voice: bool = False) -> ProcessedFil
 
 
 def _detect_content_type(path: Path, header: bytes) -> str:
+    if _TEXT_HEADER.match(header):
+        return GENERIC_CONTENT_TYPE
     for content_type, signature in _SIGNATURE_BY_CONTENT_TYPE.items():
         if signature.match(header):
             return content_type

@@ -146,18 +146,38 @@ def test_damaged_matroska_file_is_refused(chat, sam):
 
 @pytest.mark.parametrize(
     "content",
-    [
-        f"%PDF-1.7 {LOCATION}".encode(),
-        b"ID3,name\n1,Sam\n",
-        b"M4A or MP3?",
-        b"\xff\xfb" + bytes(range(256)),
-    ],
-    ids=[
-        "pdf",
-        "text that starts like an mp3 tag",
-        "text that starts like an m4a brand",
-        "data that starts like an mp3 frame",
-    ],
+    [f"%PDF-1.7 {LOCATION}".encode(), b"\xff\xfb" + bytes(range(256))],
+    ids=["pdf", "data that starts like an mp3 frame"],
 )
 def test_document_stays_byte_identical(send_and_download, content):
     assert send_and_download(content) == content
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "GIFT LIST\nSocks",
+        "ID3",
+        "ID3,name\n1,Sam\n",
+        "M4A or MP3?",
+        "FORMAT: AIFF, 44.1 kHz",
+        "FORMAT: AIFC",
+        "RIFF vs WAVE",
+        "OggS\tPage marker",
+        "fLaC\u2026",
+    ],
+)
+def test_text_that_starts_like_a_media_file_stays_byte_identical(send_and_download, text):
+    assert send_and_download(text.encode()) == text.encode()
+
+
+def test_wav_file_of_unknown_length_loses_its_location(send_and_download):
+    content = b"RIFF\xff\xff\xff\xff" + build_tagged_audio("wav", "pcm_s16le")[8:]
+
+    assert not contains_location(send_and_download(content))
+
+
+def test_audio_file_whose_codec_cannot_be_copied_is_refused(chat, sam):
+    content = build_tagged_audio("caf", "pcm_s16le").replace(b"lpcm", b"zzzz")
+
+    assert upload_file(chat, sam, content).json["code"] == "media_unreadable"
