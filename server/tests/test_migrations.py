@@ -84,3 +84,12 @@ def test_upgraded_rows_are_served(database_at_0001, path, expected_text):
     response = sign_in_as_sam().get(path)
 
     assert expected_text in response.text
+
+
+def test_messages_are_searchable_after_a_downgrade_and_an_upgrade(database_at_0001):
+    flask_migrate.upgrade()
+    flask_migrate.downgrade(revision="0002")
+
+    flask_migrate.upgrade()
+
+    assert "handed in the thesis" in sign_in_as_sam().get("/messages/search?text=thesis").text

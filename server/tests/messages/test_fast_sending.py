@@ -124,8 +124,9 @@ def test_reply_to_missing_message_does_not_change_the_thread_version(sam):
     chat = create_chat(sam)
     expected_version = chat.thread_version
 
-    SocketClient(sam).send_message(chat, replyToId=str(uuid4()))
+    acknowledgement = SocketClient(sam).send_message(chat, replyToId=str(uuid4()))
 
+    assert acknowledgement["error"]["code"] == "message_not_found"
     assert chat.thread_version == expected_version
 
 

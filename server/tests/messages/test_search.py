@@ -54,6 +54,13 @@ def test_query_operators_are_searched_as_text(sam, text):
     assert search_texts(sam, text) == []
 
 
+@pytest.mark.parametrize("separator", ["\uff07", "\uff3c"], ids=["quote", "backslash"])
+def test_full_width_punctuation_cannot_end_a_lexeme_of_the_tsquery(sam, separator):
+    create_message(create_chat(sam), sam, "ramen pizza")
+
+    assert search_texts(sam, f"ramen{separator}pizza{separator}") == ["ramen pizza"]
+
+
 def test_search_covers_own_chats_only_newest_first(sam, noor):
     create_message(create_chat(sam), sam, "ramen one")
     create_message(create_chat(noor), noor, "ramen private")
