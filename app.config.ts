@@ -27,7 +27,7 @@ const config: ExpoConfig = {
   name: 'Emcee',
   slug: 'emcee',
   description: 'Group chat with a shared AI host, party games and plans.',
-  version: '0.2.0',
+  version: '0.3.0',
   scheme: 'emcee',
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
