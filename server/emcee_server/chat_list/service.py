@@ -1,9 +1,10 @@
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, ScalarSelect, Select, Uuid, bindparam, func, select, true
-from sqlalchemy.orm import aliased, raiseload
+from sqlalchemy import Row, ScalarSelect, Select, Uuid, bindparam, func, select, true
+from sqlalchemy.orm import Bundle
 
 from emcee_server.accounts.models import User
 from emcee_server.chats.access import CAN_READ, IS_ACTIVE, MAX_READABLE_SEQUENCE_NUMBER
@@ -12,24 +13,40 @@ from emcee_server.database import db
 from emcee_server.invites.join_requests import build_awaiting_owner_condition
 from emcee_server.invites.models import JoinRequest
 from emcee_server.messages.models import Message
+from emcee_server.messages.schemas import EXCERPT_LENGTH
 
 # Counting stops here, so that the query's cost does not grow with a neglected chat.
 MAX_UNREAD_COUNT = 100
 _USER_ID = bindparam("user_id", type_=Uuid)
+_EXCERPT_COLUMNS = (
+    Message.id,
+    Message.sequence_number,
+    Message.thread_version,
+    Message.author_id,
+    Message.is_from_assistant,
+    Message.kind,
+    Message.status,
+    Message.deleted_at.is_not(None).label("is_deleted"),
+    Message.system_event,
+    Message.card,
+    Message.created_at,
+    func.left(Message.text, EXCERPT_LENGTH).label("text"),
+)
 
 
-def list_chat_summaries(user_id: UUID) -> list[RowMapping]:
-    """Return the user's chats, most recently active first, in one query."""
-    return list(db.session.execute(_select_summaries(), {"user_id": user_id}).mappings())
+def list_chat_summaries(user_id: UUID) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Return the user's chats, most recently active first, in one query.
+
+    In a chat without messages, every column of `last_message` is None.
+    """
+    return db.session.execute(_select_summaries(), {"user_id": user_id}).all()
 
 
 # Building the statement takes about as long as running it.
 @cache
 def _select_summaries() -> Select[*tuple[Any, ...]]:
-    last_message = aliased(
-        Message, _select_latest_messages().limit(1).lateral(), name="last_message"
-    )
-    last_activity_at = func.coalesce(last_message.created_at, Membership.joined_at)
+    last_message = _select_latest_messages().with_only_columns(*_EXCERPT_COLUMNS).limit(1).lateral()
+    last_activity_at = func.coalesce(last_message.c.created_at, Membership.joined_at)
     return (
         select(
             Chat.id,
@@ -42,7 +59,7 @@ def _select_summaries() -> Select[*tuple[Any, ...]]:
             Membership.last_read_sequence_number,
             Membership.is_muted,
             (~IS_ACTIVE).label("is_read_only"),
-            last_message,
+            Bundle("last_message", *last_message.c),
             User.display_name.label("last_author_name"),
             last_activity_at.label("last_activity_at"),
             _count_unread_messages().label("unread_count"),
@@ -51,9 +68,10 @@ def _select_summaries() -> Select[*tuple[Any, ...]]:
         .select_from(Membership)
         .join(Membership.chat)
         .outerjoin(last_message, true())
-        .outerjoin(User, (User.id == last_message.author_id) & User.deletion_requested_at.is_(None))
+        .outerjoin(
+            User, (User.id == last_message.c.author_id) & User.deletion_requested_at.is_(None)
+        )
         .where(Membership.user_id == _USER_ID, CAN_READ)
-        .options(raiseload(last_message.attachment))
         .order_by(last_activity_at.desc())
     )
 
