@@ -18,6 +18,8 @@ from emcee_server.messages.search_terms import SearchQuery, SearchTerm
 
 SAMPLE_SIZE = 1000
 MAX_SAMPLE_CHAT_COUNT = 40
+# A term that the sample lacks can still be in older messages.
+MIN_FREQUENCY = 0.5 / SAMPLE_SIZE
 MAX_INDEX_TERM_COUNT = 4
 # Checking a message costs about as much as reading this many entries of the index.
 ENTRIES_PER_MESSAGE_CHECK = 20
@@ -80,11 +82,10 @@ class SearchPlan:
 def plan_search(scope: SearchScope, query: SearchQuery) -> SearchPlan:
     tsqueries = [query.tsquery, *(term.tsquery for term in query.terms)]
     parameters = asdict(scope) | {"tsqueries": tsqueries}
-    match_count, *term_counts = db.session.scalars(_SELECT_MATCH_COUNTS, parameters)
-    # The half keeps a term that the sample lacks from having a frequency of zero.
-    frequencies = [(count + 0.5) / SAMPLE_SIZE for count in term_counts]
+    counts = db.session.scalars(_SELECT_MATCH_COUNTS, parameters)
+    query_frequency, *frequencies = (count / SAMPLE_SIZE for count in counts)
     # The product is the estimate for independent terms, where the sample has too few matches.
-    match_frequency = max(match_count / SAMPLE_SIZE, math.prod(frequencies))
+    match_frequency = max(query_frequency, math.prod(frequencies))
     return SearchPlan(
         index_terms=_choose_index_terms(dict(zip(query.terms, frequencies, strict=True))),
         start_times=[*_list_start_times(scope, match_frequency), MIN_TIME],
@@ -96,14 +97,17 @@ def _choose_index_terms(frequencies: dict[SearchTerm, float]) -> list[SearchTerm
     index_terms = []
     candidate_share = 1.0
     for term in sorted(frequencies, key=frequencies.__getitem__)[:MAX_INDEX_TERM_COUNT]:
-        if frequencies[term] < candidate_share * ENTRIES_PER_MESSAGE_CHECK:
+        frequency = max(frequencies[term], MIN_FREQUENCY)
+        if frequency < candidate_share * ENTRIES_PER_MESSAGE_CHECK:
             index_terms.append(term)
-            candidate_share *= frequencies[term]
+            candidate_share *= frequency
     return index_terms
 
 
 def _list_start_times(scope: SearchScope, match_frequency: float) -> list[datetime]:
     """Size the windows as if the matches were spread evenly over the history."""
+    if match_frequency == 0:
+        return []
     extent = db.session.execute(_SELECT_HISTORY_EXTENT, asdict(scope))
     message_count, first_time, last_time = extent.one()
     if not message_count or last_time is None:
