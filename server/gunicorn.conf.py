@@ -12,6 +12,9 @@ worker_class = "gevent"
 worker_connections = 10_000
 # Open WebSockets never finish by themselves, and clients reconnect.
 graceful_timeout = 5
+# Longer than a proxy keeps an idle connection (Caddy: 120 s). Otherwise it can send a request on a
+# connection that gunicorn is closing, and that request fails.
+keepalive = 130
 control_socket_disable = True
 
 
