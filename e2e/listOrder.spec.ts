@@ -8,10 +8,14 @@ function buildRange(first: number, count: number, step = 1): number[] {
   return Array.from({ length: count }, (_, index) => first + index * step);
 }
 
-/** The number in "Note <number>" or "Chat <number>" of each of `rows`, in DOM order. */
+/** The number in "Note <number>" or "Chat <number>". */
+function parseRowNumber(text: string): number {
+  return Number(/(?:Note|Chat) (\d+)/.exec(text)?.[1]);
+}
+
+/** The number of each of `rows`, in DOM order. */
 async function readRowNumbers(rows: Locator): Promise<number[]> {
-  const texts = await rows.allInnerTexts();
-  return texts.map((text) => Number(/(?:Note|Chat) (\d+)/.exec(text)?.[1]));
+  return (await rows.allInnerTexts()).map(parseRowNumber);
 }
 
 async function expectConsecutiveRows(rows: Locator, step: 1 | -1): Promise<void> {
@@ -26,13 +30,16 @@ function findNoteRows(page: Page): Locator {
 
 /** Presses `key` `count` times, and returns the number of the focused row after each press. */
 async function collectFocusedRows(page: Page, key: string, count: number): Promise<number[]> {
-  const focusedRow = page.getByRole('listitem').filter({ has: page.locator(':focus') });
   const numbers: number[] = [];
   for (let index = 0; index < count; index += 1) {
     await page.keyboard.press(key);
     // The list mounts the next rows on the scroll event of the following frame.
     await page.evaluate(() => new Promise(requestAnimationFrame));
-    numbers.push(...(await readRowNumbers(focusedRow)));
+    // A locator finds the cell and reads it in two steps, between which it can be recycled.
+    const text = await page.evaluate(
+      () => document.activeElement?.closest<HTMLElement>('[role=listitem]')?.innerText ?? '',
+    );
+    numbers.push(parseRowNumber(text));
   }
   return numbers;
 }
